@@ -1,0 +1,7 @@
+module.exports = {
+  arrowParens: 'avoid',
+  bracketSameLine: true,
+  printWidth: 80,
+  singleQuote: true,
+  trailingComma: 'all',
+};

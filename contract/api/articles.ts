@@ -1,0 +1,3 @@
+import type { EndpointGroup } from '../endpoint';
+
+export const articleEndpoints = {} as const satisfies EndpointGroup;

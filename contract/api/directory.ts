@@ -1,0 +1,3 @@
+import type { EndpointGroup } from '../endpoint';
+
+export const directoryEndpoints = {} as const satisfies EndpointGroup;

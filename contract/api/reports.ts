@@ -1,0 +1,3 @@
+import type { EndpointGroup } from '../endpoint';
+
+export const reportEndpoints = {} as const satisfies EndpointGroup;

@@ -1,0 +1,3 @@
+import type { EndpointGroup } from '../endpoint';
+
+export const searchEndpoints = {} as const satisfies EndpointGroup;
