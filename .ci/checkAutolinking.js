@@ -16,7 +16,9 @@ const isNative = name =>
     file => file === 'android' || file.endsWith('.podspec'),
   );
 
-const native = Object.keys(app.dependencies).filter(isNative);
+const native = Object.keys(app.dependencies).filter(
+  name => name !== 'react-native' && isNative(name),
+);
 
 for (const platform of ['android', 'ios']) {
   const wanted = native.filter(
