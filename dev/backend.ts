@@ -1,0 +1,83 @@
+import { randomBytes } from 'node:crypto';
+import { createServer } from 'node:http';
+import { serveKnotyard } from '@knotyard/server/app';
+import { readSettings } from '@knotyard/server/config/settings';
+import type { Context } from '@knotyard/server/services/context';
+import { createLogger } from '@knotyard/server/services/logger';
+import {
+  createSmtpMailer,
+  type Mail,
+} from '@knotyard/server/services/mail/mailer';
+import type { Push } from '@knotyard/server/services/notifications/pushSender';
+import { listen } from './listen';
+import { createSettableClock, type SettableClock } from './standIns/clock';
+import { startMailbox } from './standIns/mailbox';
+import { createRecorder, type Recorder } from './standIns/recorder';
+
+export const OPERATOR_EMAIL = 'operator@knotyard.example';
+
+/** The real server, with a local stand-in for each thing that it talks to. */
+export interface Backend {
+  url: string;
+  mailboxUrl: string;
+  context: Context;
+  clock: SettableClock;
+  mail: Recorder<Mail>;
+  pushes: Recorder<Push>;
+  close(): Promise<void>;
+}
+
+interface BackendOptions {
+  databaseUrl: string;
+  /** Any free port is taken for one that is left out. */
+  ports?: { server: number; mailbox: number };
+  /** Told of each mail and push. */
+  report?: (line: string) => void;
+}
+
+export const startBackend = async ({
+  databaseUrl,
+  ports,
+  report,
+}: BackendOptions): Promise<Backend> => {
+  const httpServer = createServer();
+  const url = `http://${await listen(httpServer, ports?.server)}`;
+
+  const clock = createSettableClock();
+  const mail = createRecorder<Mail>(({ to, subject }) =>
+    report?.(`Mail to ${to}: ${subject}`),
+  );
+  const pushes = createRecorder<Push>(({ title }) =>
+    report?.(`Push: ${title}`),
+  );
+  const mailbox = await startMailbox(mail, ports?.mailbox);
+
+  const settings = readSettings({
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: url,
+    APP_SECRET: randomBytes(32).toString('hex'),
+    SMTP_URL: mailbox.smtpUrl,
+    MAIL_FROM: 'Knotyard <hello@knotyard.example>',
+    OPERATOR_EMAILS: OPERATOR_EMAIL,
+  });
+  const knotyard = await serveKnotyard(httpServer, {
+    settings,
+    clock: clock.now,
+    logger: createLogger('error'),
+    mailer: createSmtpMailer(settings),
+    pushSender: pushes,
+  });
+
+  return {
+    url,
+    mailboxUrl: mailbox.pageUrl,
+    context: knotyard.context,
+    clock,
+    mail,
+    pushes,
+    close: async () => {
+      await knotyard.close();
+      await mailbox.close();
+    },
+  };
+};

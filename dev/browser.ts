@@ -1,0 +1,4 @@
+import { startPreview } from './preview';
+import { runWorkbench } from './workbench';
+
+runWorkbench(startPreview);
