@@ -34,6 +34,11 @@ module.exports = [
       'react/jsx-no-literals': 'error',
     },
   },
+  {
+    // The server's views have no hooks, and `use…` means other things there.
+    files: ['server/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
   ...[...hermesRules, ...importRules].map(rules => ({
     ...rules,
     ignores: TESTS,

@@ -33,14 +33,16 @@ export const opaque = (max: number): z.ZodString => storable.min(1).max(max);
 // Fifteen digits at most, so that an id is exact as a JavaScript number too.
 export const id = z.string().regex(/^[1-9]\d{0,14}$/, 'This isn’t an id.');
 
+const PLAUSIBLE_YEAR = /^(19|2\d)/;
+
 const NOT_A_DAY = 'Use a real date, such as 2026-03-14.';
-export const day = z.iso.date(NOT_A_DAY).regex(/^(19|2\d)/, NOT_A_DAY);
+export const day = z.iso.date(NOT_A_DAY).regex(PLAUSIBLE_YEAR, NOT_A_DAY);
 
 export const month = z
   .string()
   .regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/, 'Use a month, such as 2026-03.');
 
-export const instant = z.iso.datetime({ offset: true });
+export const instant = z.iso.datetime({ offset: true }).regex(PLAUSIBLE_YEAR);
 
 export const count = z.int().nonnegative();
 

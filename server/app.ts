@@ -1,0 +1,46 @@
+import type { Server } from 'node:http';
+import { API_ROOT } from '@knotyard/contract/endpoint';
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { accessLog } from './middleware/accessLog';
+import { createAnswerCache } from './routes/answerCache';
+import { createApiRouter } from './routes/apiRouter';
+import { createPictureRouter } from './routes/pictures';
+import {
+  closeContext,
+  type Context,
+  type Dependencies,
+  openContext,
+} from './services/context';
+import { createWebsiteRouter } from './website/router';
+
+export interface Knotyard {
+  context: Context;
+  /** Finishes the requests in hand, then lets go of every connection. */
+  close(): Promise<void>;
+}
+
+/** Serves the API, the live socket and the website on an HTTP server. */
+export const serveKnotyard = async (
+  httpServer: Server,
+  dependencies: Dependencies,
+): Promise<Knotyard> => {
+  const context = openContext(dependencies);
+
+  const app = express();
+  app.set('trust proxy', context.settings.TRUST_PROXY);
+  app.use(accessLog(context.logger), helmet(), compression());
+  app.use(API_ROOT, createApiRouter(context, createAnswerCache()));
+  app.use('/pictures', createPictureRouter(context));
+  app.use(createWebsiteRouter(context));
+  httpServer.on('request', app);
+
+  return {
+    context,
+    close: async () => {
+      await new Promise(resolve => httpServer.close(resolve));
+      await closeContext(context);
+    },
+  };
+};

@@ -1,0 +1,26 @@
+import { config } from 'dotenv';
+import type { Dependencies } from '../services/context';
+import { createLogger } from '../services/logger';
+import { createSmtpMailer } from '../services/mail/mailer';
+import { createPushRelay } from '../services/notifications/pushSender';
+import type { Settings } from './settings';
+
+/** The real clock, log, mailer and push relay. */
+export const connectDependencies = (settings: Settings): Dependencies => ({
+  settings,
+  clock: () => new Date(),
+  logger: createLogger(),
+  mailer: createSmtpMailer(settings),
+  pushSender: settings.PUSH_RELAY_URL
+    ? createPushRelay(settings.PUSH_RELAY_URL)
+    : undefined,
+});
+
+/** Runs a command with `.env` loaded; a failure is told plainly and exits 1. */
+export const runCommand = (command: () => Promise<void>): void => {
+  config({ quiet: true });
+  command().catch((error: Error) => {
+    console.error(error.message || error);
+    process.exit(1);
+  });
+};

@@ -1,0 +1,105 @@
+import { dayOf } from '@knotyard/contract/calendar';
+import pg from 'pg';
+import { QueryTypes, Sequelize } from 'sequelize';
+import { defineModels, type Models } from './models';
+import type { JsonText, Statement } from './statement';
+import { afterCommit, inTransaction } from './transactionScope';
+
+const CONNECT_TIMEOUT_MS = 3_000;
+
+export interface Database {
+  models: Models;
+  /** For the job queue, rate limits and NOTIFY, which join no transaction. */
+  sidePool: pg.Pool;
+  /**
+   * The JSON in a statement's one column, or undefined with no row. Prepared,
+   * and on a pool that writes can't exhaust, so it sees no open transaction.
+   */
+  read<Parameters extends object, Value>(
+    statement: Statement<Parameters, JsonText<Value>>,
+    parameters: NoInfer<Parameters>,
+  ): Promise<JsonText<Value> | undefined>;
+  /** A statement's rows, inside the open transaction if there is one. */
+  query<Parameters extends object, Row extends object>(
+    statement: Statement<Parameters, Row>,
+    parameters: NoInfer<Parameters>,
+  ): Promise<Row[]>;
+  /** Opens a transaction, or joins the open one. Models and `query` follow. */
+  transaction<Result>(work: () => Promise<Result>): Promise<Result>;
+  /** Runs once the open transaction commits, or at once when there is none. */
+  afterCommit(effect: () => void): void;
+  close(): Promise<void>;
+}
+
+export interface DatabaseOptions {
+  url: string;
+  publicUrl: string;
+  clock: () => Date;
+  onConnectionError: (error: Error) => void;
+}
+
+export const connectSequelize = (url: string): Sequelize =>
+  new Sequelize(url, {
+    dialectModule: pg,
+    dialectOptions: { connectionTimeoutMillis: CONNECT_TIMEOUT_MS },
+    pool: { max: 8 },
+    define: { timestamps: false, underscored: true },
+    logging: false,
+  });
+
+export const openDatabase = ({
+  url,
+  publicUrl,
+  clock,
+  onConnectionError,
+}: DatabaseOptions): Database => {
+  const openPool = (max: number): pg.Pool =>
+    new pg.Pool({
+      connectionString: url,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      max,
+    })
+      .on('error', onConnectionError)
+      .on('connect', client => client.on('error', onConnectionError));
+
+  const sequelize = connectSequelize(url);
+  const readPool = openPool(8);
+  const sidePool = openPool(6);
+
+  const valuesFor = (names: string[], parameters: object): unknown[] => {
+    const now = clock();
+    const known: Record<string, unknown> = {
+      now,
+      today: dayOf(now),
+      publicUrl,
+      ...parameters,
+    };
+    return names.map(name => known[name] ?? null);
+  };
+
+  return {
+    models: defineModels(sequelize),
+    sidePool,
+    read: async ({ name, text, parameterNames }, parameters) => {
+      const values = valuesFor(parameterNames, parameters);
+      const result = await readPool.query({
+        name,
+        text,
+        values,
+        rowMode: 'array',
+        types: { getTypeParser: () => String },
+      });
+      return result.rows[0]?.[0];
+    },
+    query: ({ text, parameterNames }, parameters) =>
+      sequelize.query(text, {
+        bind: valuesFor(parameterNames, parameters),
+        type: QueryTypes.SELECT,
+      }),
+    transaction: work => inTransaction(sequelize, work),
+    afterCommit,
+    close: async () => {
+      await Promise.all([sequelize.close(), readPool.end(), sidePool.end()]);
+    },
+  };
+};

@@ -1,0 +1,36 @@
+import type { Sequelize } from 'sequelize';
+import { defineLaunch } from './launch';
+import { defineNotification } from './notification';
+import { definePicture } from './picture';
+import { defineProduct } from './product';
+import { defineSession } from './session';
+import { defineTicket } from './ticket';
+import { defineTimelineNote } from './timelineNote';
+import { defineTool } from './tool';
+import { defineToolUsage } from './toolUsage';
+import { defineUser } from './user';
+
+const definitions = {
+  Launch: defineLaunch,
+  Notification: defineNotification,
+  Picture: definePicture,
+  Product: defineProduct,
+  Session: defineSession,
+  Ticket: defineTicket,
+  TimelineNote: defineTimelineNote,
+  Tool: defineTool,
+  ToolUsage: defineToolUsage,
+  User: defineUser,
+};
+
+export type Models = {
+  [Name in keyof typeof definitions]: ReturnType<(typeof definitions)[Name]>;
+};
+
+export const defineModels = (sequelize: Sequelize): Models =>
+  Object.fromEntries(
+    Object.entries(definitions).map(([name, define]) => [
+      name,
+      define(sequelize),
+    ]),
+  ) as Models;

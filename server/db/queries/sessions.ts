@@ -1,0 +1,41 @@
+import { type JsonText, NOW, statement } from '../statement';
+import { jsonObject } from './json';
+
+export interface LiveSession {
+  sessionId: string;
+  userId: string;
+  /** True when `last_used_at` is old enough to be worth a write. */
+  needsTouch: boolean;
+}
+
+export const isLiveSession = (session: string): string => `(
+  ${session}.last_used_at > ${NOW} - interval '30 days'
+  and ${session}.created_at > ${NOW} - interval '1 year')`;
+
+export const sessionByToken = statement<
+  { tokenHash: string },
+  JsonText<LiveSession>
+>(`
+  select ${jsonObject<LiveSession>({
+    sessionId: 'session.id::text',
+    userId: 'session.user_id::text',
+    needsTouch: `session.last_used_at < ${NOW} - interval '1 hour'`,
+  })}
+  from sessions session left join sessions parent on parent.id = session.parent_id
+  where session.token_hash = $tokenHash and ${isLiveSession('session')}
+    and (parent.id is null or ${isLiveSession('parent')})`);
+
+export interface SpentTicket {
+  sessionId: string;
+  userId: string;
+  subject: string;
+}
+
+export const deleteTicket = statement<
+  { tokenHash: string; purpose: string },
+  SpentTicket
+>(`
+  delete from tickets using sessions session
+  where session.id = tickets.session_id and tickets.token_hash = $tokenHash
+    and purpose = $purpose and expires_at > ${NOW}
+  returning session.id as "sessionId", session.user_id as "userId", subject`);

@@ -1,0 +1,15 @@
+import type { Context } from '../services/context';
+import { announceDueLaunches } from '../services/launches/announce';
+import { closeEndedBoards } from '../services/launches/board';
+
+// Each does whatever the clock has made due, so it catches up after downtime
+// and is safe to repeat.
+const SWEEPS = [closeEndedBoards, announceDueLaunches];
+
+export const runSweeps = async (context: Context): Promise<void> => {
+  for (const sweep of SWEEPS) {
+    await sweep(context).catch(err =>
+      context.logger.error({ err }, `Sweep ${sweep.name} failed`),
+    );
+  }
+};

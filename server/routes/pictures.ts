@@ -1,0 +1,21 @@
+import { Router } from 'express';
+import { z } from 'zod';
+import { answerError, presentAsJson } from '../middleware/answerError';
+import type { Context } from '../services/context';
+import { readPicture } from '../services/pictures';
+import { found } from '../services/refusal';
+
+const pictureId = z.uuid();
+
+export const createPictureRouter = (context: Context): Router =>
+  Router()
+    .get('/:id.webp', async (request, response) => {
+      const id = found(pictureId.safeParse(request.params.id).data, 'picture');
+      const webp = await readPicture(context, id);
+      response
+        .set('Cache-Control', 'public, max-age=31536000, immutable')
+        .set('Cross-Origin-Resource-Policy', 'cross-origin')
+        .type('webp')
+        .send(webp);
+    })
+    .use(answerError(context, presentAsJson));

@@ -1,0 +1,43 @@
+import { Transaction } from 'sequelize';
+import type { ProductRow } from '../../db/models/product';
+import type { Context } from '../context';
+import { found, Refusal } from '../refusal';
+import { refreshCompleteness } from './completeness';
+
+/** A product, and the user who is acting on it. */
+export interface ListingRef {
+  productId: string;
+  userId: string;
+}
+
+const requireOwner = (
+  product: ProductRow | null,
+  userId: string,
+): ProductRow => {
+  const listing = found(product, 'product');
+  if (listing.ownerId !== userId) {
+    throw new Refusal('forbidden', 'Only this product’s owner can do that.');
+  }
+  return listing;
+};
+
+export const findOwnListing = async (
+  { db }: Context,
+  { productId, userId }: ListingRef,
+): Promise<ProductRow> =>
+  requireOwner(await db.models.Product.findByPk(productId), userId);
+
+/** Runs an owner's change with the product locked, then redoes its checklist. */
+export const changeListing = <Result>(
+  context: Context,
+  { productId, userId }: ListingRef,
+  change: (product: ProductRow) => Promise<Result>,
+): Promise<Result> =>
+  context.db.transaction(async () => {
+    const product = await context.db.models.Product.findByPk(productId, {
+      lock: Transaction.LOCK.NO_KEY_UPDATE,
+    });
+    const result = await change(requireOwner(product, userId));
+    await refreshCompleteness(context, productId);
+    return result;
+  });

@@ -1,0 +1,42 @@
+import sharp from 'sharp';
+import type { Context } from './context';
+import { found, refuseField } from './refusal';
+
+export const MAX_PICTURE_BYTES = 8 * 1024 * 1024;
+const MAX_MEGAPIXELS = 50;
+const STORED_SIDE = 256;
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+
+const reencode = async (upload: Buffer): Promise<Buffer> => {
+  const picture = sharp(upload, { limitInputPixels: MAX_MEGAPIXELS * 1e6 });
+  const { format } = await picture.metadata();
+  if (!ACCEPTED_FORMATS.includes(format)) {
+    throw new Error(`${format} is not accepted`);
+  }
+  return picture
+    .autoOrient()
+    .resize(STORED_SIDE, STORED_SIDE)
+    .webp({ quality: 90 })
+    .toBuffer();
+};
+
+/** Stores an upload, re-encoded, and gives its id. `field` names a refusal. */
+export const storePicture = async (
+  { db }: Context,
+  field: string,
+  upload: Buffer,
+): Promise<string> => {
+  const webp = await reencode(upload).catch(() => {
+    throw refuseField(
+      field,
+      `Choose a PNG, JPEG or WebP picture of up to ${MAX_MEGAPIXELS} megapixels.`,
+    );
+  });
+  return (await db.models.Picture.create({ webp })).id;
+};
+
+export const readPicture = async (
+  { db }: Context,
+  id: string,
+): Promise<Buffer> =>
+  found(await db.models.Picture.findByPk(id), 'picture').webp;
