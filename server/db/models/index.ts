@@ -1,9 +1,13 @@
 import type { Sequelize } from 'sequelize';
+import { defineArticle } from './article';
 import { defineLaunch } from './launch';
 import { defineNotification } from './notification';
 import { definePicture } from './picture';
+import { definePost } from './post';
 import { defineProduct } from './product';
 import { defineSession } from './session';
+import { defineShipEvent } from './shipEvent';
+import { defineThread } from './thread';
 import { defineTicket } from './ticket';
 import { defineTimelineNote } from './timelineNote';
 import { defineTool } from './tool';
@@ -11,11 +15,15 @@ import { defineToolUsage } from './toolUsage';
 import { defineUser } from './user';
 
 const definitions = {
+  Article: defineArticle,
   Launch: defineLaunch,
   Notification: defineNotification,
   Picture: definePicture,
+  Post: definePost,
   Product: defineProduct,
   Session: defineSession,
+  ShipEvent: defineShipEvent,
+  Thread: defineThread,
   Ticket: defineTicket,
   TimelineNote: defineTimelineNote,
   Tool: defineTool,

@@ -23,6 +23,8 @@ export interface PageQuery<Parameters, Answer> {
   keyTypes: KeyType[];
   first: Statement<Parameters, JsonText<Answer>>;
   next: Statement<Parameters, JsonText<Answer>>;
+  /** The first page as an expression, for a field of a larger answer. */
+  nested: string;
 }
 
 const base64url = (text: string): string =>
@@ -54,8 +56,7 @@ export const pageQuery = <
       then ${base64url('max(cursor)')} end`,
   });
 
-  const build = (condition: string): Statement<Parameters, JsonText<Answer>> =>
-    statement(`
+  const build = (condition: string): string => `
       select ${answer}
       from (
         select
@@ -69,7 +70,12 @@ export const pageQuery = <
         window list_order as (order by ${order} rows unbounded preceding)
         order by ${order}
         limit ${PAGE_SIZE + 1}
-      ) page`);
+      ) page`;
 
-  return { keyTypes, first: build('true'), next: build(pastCursor) };
+  return {
+    keyTypes,
+    first: statement(build('true')),
+    next: statement(build(pastCursor)),
+    nested: `(${build('true').replaceAll('$passed', '0')})`,
+  };
 };

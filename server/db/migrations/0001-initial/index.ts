@@ -9,6 +9,7 @@ import { revenue } from './revenue';
 import { search } from './search';
 import { stacks } from './stacks';
 import { votes } from './votes';
+import { withheldKnots } from './withheldKnots';
 
 export const initial = [
   basics,
@@ -19,6 +20,7 @@ export const initial = [
   directory,
   community,
   votes,
+  withheldKnots,
   inbox,
   notifications,
   search,
