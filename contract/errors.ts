@@ -14,6 +14,7 @@ export const ERROR_STATUS = {
   confirmation_needed: 403,
   not_found: 404,
   conflict: 409,
+  email_needed: 409,
   too_large: 413,
   rate_limited: 429,
   internal: 500,

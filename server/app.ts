@@ -13,6 +13,7 @@ import {
   type Dependencies,
   openContext,
 } from './services/context';
+import { serveSockets } from './socket/serveSockets';
 import { createWebsiteRouter } from './website/router';
 
 export interface Knotyard {
@@ -35,10 +36,12 @@ export const serveKnotyard = async (
   app.use('/pictures', createPictureRouter(context));
   app.use(createWebsiteRouter(context));
   httpServer.on('request', app);
+  const closeSockets = await serveSockets(httpServer, context);
 
   return {
     context,
     close: async () => {
+      await closeSockets();
       await new Promise(resolve => httpServer.close(resolve));
       await closeContext(context);
     },

@@ -6,6 +6,11 @@ import { message } from './inbox';
 import { notification } from './notifications';
 import { voteTally, voteTarget } from './votes';
 
+export const LIVE_PATH = '/live';
+
+/** How often the server sends a `heartbeat` frame. */
+export const HEARTBEAT_MS = 25_000;
+
 export const liveEvents = {
   'message.new': message,
   'notification.new': notification,
@@ -17,6 +22,10 @@ export type LiveEventName = keyof typeof liveEvents;
 export type LiveData<Name extends LiveEventName> = z.infer<
   (typeof liveEvents)[Name]
 >;
+
+export type LiveFrame = {
+  [Name in LiveEventName]: { event: Name; data: LiveData<Name> };
+}[LiveEventName];
 
 export const liveEndpoints = {
   createLiveTicket: {

@@ -1,5 +1,6 @@
 import type { Context } from '../services/context';
 import type { JobPayloads } from '../services/jobQueue';
+import { pushNotification } from '../services/notifications/push';
 
 type Tasks = {
   [Name in keyof JobPayloads]: (
@@ -8,4 +9,4 @@ type Tasks = {
   ) => Promise<void>;
 };
 
-export const tasks: Partial<Tasks> = {};
+export const tasks: Partial<Tasks> = { pushNotification };

@@ -33,9 +33,12 @@ export const openContext = (dependencies: Dependencies): Context => {
   return {
     ...dependencies,
     db,
-    live: createLiveBus(db),
+    live: createLiveBus(db, logger),
     rateLimiter: createRateLimiter(db),
   };
 };
 
-export const closeContext = ({ db }: Context): Promise<void> => db.close();
+export const closeContext = async ({ db, live }: Context): Promise<void> => {
+  await live.close();
+  await db.close();
+};

@@ -1,21 +1,38 @@
-import type { NotificationKind } from '@knotyard/contract/api/notifications';
+import {
+  insertNotification,
+  type Notice,
+} from '../../db/queries/notifications';
 import type { Context } from '../context';
+import { queueJob } from '../jobQueue';
 
-export interface Notice {
-  userId: string;
-  /** The person who caused it, if one did. */
-  actorId?: string;
-  kind: NotificationKind;
-  title: string;
-  detail: string;
-  /** The path in the app that it opens. */
-  targetRef: string;
-}
+const DETAIL_LENGTH = 160;
 
-/** Call it inside the transaction that causes the notice. */
-export const notify = async (
-  { db, clock }: Context,
-  notice: Notice,
-): Promise<void> => {
-  await db.models.Notification.create({ ...notice, createdAt: clock() });
+const excerptOf = (text: string): string => {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return characters.length > DETAIL_LENGTH
+    ? `${characters.slice(0, DETAIL_LENGTH).join('').trimEnd()}…`
+    : characters.join('');
 };
+
+/**
+ * Call it inside the transaction that causes the notice. It does nothing when
+ * either person has blocked the other, and keeps only the start of `detail`.
+ */
+export const notify = (context: Context, notice: Notice): Promise<void> =>
+  context.db.transaction(async () => {
+    const [made] = await context.db.query(insertNotification, {
+      ...notice,
+      detail: excerptOf(notice.detail),
+    });
+    if (!made) {
+      return;
+    }
+    const notificationId = made.notification.id;
+    for (const deviceId of made.deviceIds) {
+      await queueJob(context, 'pushNotification', { notificationId, deviceId });
+    }
+    if (made.wantsMail) {
+      await queueJob(context, 'mailNotification', { notificationId });
+    }
+    context.live.publish('notification.new', made.notification, notice.userId);
+  });
