@@ -1,5 +1,7 @@
 import type { Sequelize } from 'sequelize';
 import { defineArticle } from './article';
+import { defineInvestor } from './investor';
+import { defineJob } from './job';
 import { defineLaunch } from './launch';
 import { defineNotification } from './notification';
 import { definePicture } from './picture';
@@ -7,15 +9,19 @@ import { definePost } from './post';
 import { defineProduct } from './product';
 import { defineSession } from './session';
 import { defineShipEvent } from './shipEvent';
+import { defineStackReport } from './stackReport';
 import { defineThread } from './thread';
 import { defineTicket } from './ticket';
 import { defineTimelineNote } from './timelineNote';
 import { defineTool } from './tool';
+import { defineToolPriceChange } from './toolPriceChange';
 import { defineToolUsage } from './toolUsage';
 import { defineUser } from './user';
 
 const definitions = {
   Article: defineArticle,
+  Investor: defineInvestor,
+  Job: defineJob,
   Launch: defineLaunch,
   Notification: defineNotification,
   Picture: definePicture,
@@ -23,10 +29,12 @@ const definitions = {
   Product: defineProduct,
   Session: defineSession,
   ShipEvent: defineShipEvent,
+  StackReport: defineStackReport,
   Thread: defineThread,
   Ticket: defineTicket,
   TimelineNote: defineTimelineNote,
   Tool: defineTool,
+  ToolPriceChange: defineToolPriceChange,
   ToolUsage: defineToolUsage,
   User: defineUser,
 };
