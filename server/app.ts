@@ -7,6 +7,8 @@ import { accessLog } from './middleware/accessLog';
 import { createAnswerCache } from './routes/answerCache';
 import { createApiRouter } from './routes/apiRouter';
 import { createPictureRouter } from './routes/pictures';
+import { createProviderCallbackRouter } from './routes/providerCallback';
+import { PROVIDER_CALLBACK_ROOT } from './services/accounts/openId';
 import {
   closeContext,
   type Context,
@@ -34,6 +36,7 @@ export const serveKnotyard = async (
   app.use(accessLog(context.logger), helmet(), compression());
   app.use(API_ROOT, createApiRouter(context, createAnswerCache()));
   app.use('/pictures', createPictureRouter(context));
+  app.use(PROVIDER_CALLBACK_ROOT, createProviderCallbackRouter(context));
   app.use(createWebsiteRouter(context));
   httpServer.on('request', app);
   const closeSockets = await serveSockets(httpServer, context);

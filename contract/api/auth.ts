@@ -5,6 +5,12 @@ import { user } from './people';
 
 export const CODE_LENGTH = 6;
 
+/** How long a mailed code, or a trip to a provider, stays good. */
+export const ATTEMPT_MINUTES = 10;
+
+/** Where a provider's answer is sent on to, in the app or on the website. */
+export const PROVIDER_RETURN_PATH = '/signin/return';
+
 export const signInCode = z
   .string()
   .overwrite(typed => typed.replace(/[\s-]/g, ''))
@@ -12,6 +18,20 @@ export const signInCode = z
 
 const attempt = opaque(100);
 const provider = opaque(100);
+
+export const codeRequest = z.object({ email });
+
+export const codeProof = z.object({ attempt, email, code: signInCode });
+export type CodeProof = z.infer<typeof codeProof>;
+
+export const providerProof = z.object({
+  attempt,
+  provider,
+  token: opaque(8000).describe(
+    'The query string that the browser came back with',
+  ),
+});
+export type ProviderProof = z.infer<typeof providerProof>;
 
 export const identityProvider = z.object({ id: z.string(), name: z.string() });
 export type IdentityProvider = z.infer<typeof identityProvider>;
@@ -22,7 +42,7 @@ export const authEndpoints = {
     path: '/auth/codes',
     access: 'public',
     summary: 'Mail a sign-in code',
-    input: z.object({ email }),
+    input: codeRequest,
     answer: z.object({ attempt }),
   },
   listProviders: {
@@ -46,10 +66,7 @@ export const authEndpoints = {
     path: '/auth/signin',
     access: 'public',
     summary: 'Trade a mailed code or a provider’s answer for a token',
-    input: z.union([
-      z.object({ attempt, email, code: signInCode }),
-      z.object({ attempt, provider, token: opaque(8000) }),
-    ]),
+    input: z.union([codeProof, providerProof]),
     answer: z.object({ token: z.string(), user }),
   },
   signOut: {

@@ -1,10 +1,11 @@
+import { deleteLapsedSignIns } from '../services/accounts/sweep';
 import type { Context } from '../services/context';
 import { announceDueLaunches } from '../services/launches/announce';
 import { closeEndedBoards } from '../services/launches/board';
 
 // Each does whatever the clock has made due, so it catches up after downtime
 // and is safe to repeat.
-const SWEEPS = [closeEndedBoards, announceDueLaunches];
+const SWEEPS = [closeEndedBoards, announceDueLaunches, deleteLapsedSignIns];
 
 export const runSweeps = async (context: Context): Promise<void> => {
   for (const sweep of SWEEPS) {

@@ -37,6 +37,12 @@ export const found = <Value>(
   return value;
 };
 
+// An input that may take several shapes is judged by the one it is nearest to.
+const narrowDown = (issue: z.core.$ZodIssue): z.core.$ZodIssue[] =>
+  issue.code === 'invalid_union' && issue.path.length === 0
+    ? (issue.errors.toSorted((a, b) => a.length - b.length)[0] ?? [issue])
+    : [issue];
+
 export const parseInput = <Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
@@ -46,7 +52,7 @@ export const parseInput = <Schema extends z.ZodType>(
     return result.data;
   }
   const faults: Record<string, string> = {};
-  for (const { path, message } of result.error.issues) {
+  for (const { path, message } of result.error.issues.flatMap(narrowDown)) {
     faults[path.join('.')] ??= message;
   }
   const [message = 'That input isn’t valid.'] = Object.values(faults);

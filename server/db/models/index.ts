@@ -2,12 +2,15 @@ import type { Sequelize } from 'sequelize';
 import { defineArticle } from './article';
 import { defineInvestor } from './investor';
 import { defineJob } from './job';
+import { defineAttempt } from './attempt';
+import { defineIdentity } from './identity';
 import { defineLaunch } from './launch';
 import { defineNotification } from './notification';
 import { definePicture } from './picture';
 import { definePost } from './post';
 import { defineProduct } from './product';
 import { defineSession } from './session';
+import { defineSignInBar } from './signInBar';
 import { defineShipEvent } from './shipEvent';
 import { defineStackReport } from './stackReport';
 import { defineThread } from './thread';
@@ -22,12 +25,15 @@ const definitions = {
   Article: defineArticle,
   Investor: defineInvestor,
   Job: defineJob,
+  Attempt: defineAttempt,
+  Identity: defineIdentity,
   Launch: defineLaunch,
   Notification: defineNotification,
   Picture: definePicture,
   Post: definePost,
   Product: defineProduct,
   Session: defineSession,
+  SignInBar: defineSignInBar,
   ShipEvent: defineShipEvent,
   StackReport: defineStackReport,
   Thread: defineThread,

@@ -21,7 +21,9 @@ export const sessionByToken = statement<
     userId: 'session.user_id::text',
     needsTouch: `session.last_used_at < ${NOW} - interval '1 hour'`,
   })}
-  from sessions session left join sessions parent on parent.id = session.parent_id
+  from sessions session
+  join users on users.id = session.user_id and users.suspended_at is null
+  left join sessions parent on parent.id = session.parent_id
   where session.token_hash = $tokenHash and ${isLiveSession('session')}
     and (parent.id is null or ${isLiveSession('parent')})`);
 
@@ -39,3 +41,27 @@ export const deleteTicket = statement<
   where session.id = tickets.session_id and tickets.token_hash = $tokenHash
     and purpose = $purpose and expires_at > ${NOW}
   returning session.id as "sessionId", session.user_id as "userId", subject`);
+
+export interface SignedInDevice {
+  sessionId: string;
+  name: string;
+  isCurrent: boolean;
+  /** Opened by a hand-off, so it ends with the app's own session. */
+  isFromApp: boolean;
+  signedInAt: Date;
+  lastUsedAt: Date;
+}
+
+export const devicesOfUser = statement<
+  { userId: string; sessionId: string },
+  SignedInDevice
+>(`
+  select id as "sessionId", device as name, id = $sessionId as "isCurrent",
+    parent_id is not null as "isFromApp",
+    created_at as "signedInAt", last_used_at as "lastUsedAt"
+  from sessions where user_id = $userId and ${isLiveSession('sessions')}
+  order by "isCurrent" desc, last_used_at desc, id desc`);
+
+export const deleteLapsedSessions = statement<object>(
+  `delete from sessions where not ${isLiveSession('sessions')}`,
+);

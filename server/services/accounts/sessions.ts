@@ -52,3 +52,11 @@ export const findCaller = async (
   }
   return caller;
 };
+
+/** Its sockets, push registration and hand-offs end with it. */
+export const endSession = async (
+  { db }: Context,
+  { userId, sessionId }: Caller,
+): Promise<void> => {
+  await db.models.Session.destroy({ where: { id: sessionId, userId } });
+};

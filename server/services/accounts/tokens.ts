@@ -16,3 +16,6 @@ export const keyedHash = (
   createHmac('sha256', settings.APP_SECRET)
     .update(`${purpose}:${value}`)
     .digest('base64url');
+
+export const hashEmail = (context: Context, email: string): string =>
+  keyedHash(context, 'email', email);

@@ -30,6 +30,8 @@ export const accounts = `
   );
   create index on sessions (user_id);
   create index on sessions (parent_id) where parent_id is not null;
+  create index on sessions (last_used_at);
+  create index on sessions (created_at);
 
   create table tickets (
     token_hash text primary key,
@@ -39,4 +41,30 @@ export const accounts = `
     expires_at timestamptz not null
   );
   create index on tickets (session_id);
+
+  create table identities (
+    ${ID},
+    user_id bigint not null references users on delete cascade,
+    issuer text not null,
+    subject text not null,
+    unique (issuer, subject),
+    unique (user_id, issuer)
+  );
+
+  -- A mailed code, or a trip to a provider, which has no address or code.
+  create table attempts (
+    key_hash text primary key,
+    email_hash text,
+    code_hash text,
+    failures integer not null default 0,
+    spent boolean not null default false,
+    created_at timestamptz not null
+  );
+  create index on attempts (email_hash) where failures > 0;
+  create index on attempts (created_at);
+
+  -- Keyed hashes of addresses and identities. They outlive their account.
+  create table sign_in_bars (
+    key_hash text primary key
+  );
 `;
