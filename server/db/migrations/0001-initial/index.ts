@@ -5,9 +5,11 @@ import { directory } from './directory';
 import { inbox } from './inbox';
 import { listings } from './listings';
 import { notifications } from './notifications';
+import { reports } from './reports';
 import { revenue } from './revenue';
 import { search } from './search';
 import { stacks } from './stacks';
+import { views } from './views';
 import { votes } from './votes';
 import { withheldKnots } from './withheldKnots';
 
@@ -22,6 +24,8 @@ export const initial = [
   votes,
   withheldKnots,
   inbox,
+  reports,
+  views,
   notifications,
   search,
 ].join('\n');
