@@ -1,5 +1,6 @@
 import type { Context } from '../services/context';
 import type { JobPayloads } from '../services/jobQueue';
+import { mailNotification } from '../services/notifications/mail';
 import { pushNotification } from '../services/notifications/push';
 
 type Tasks = {
@@ -9,4 +10,4 @@ type Tasks = {
   ) => Promise<void>;
 };
 
-export const tasks: Partial<Tasks> = { pushNotification };
+export const tasks: Partial<Tasks> = { mailNotification, pushNotification };
