@@ -1,0 +1,96 @@
+import type {
+  Dashboard,
+  Listing,
+  Watcher,
+} from '@knotyard/contract/api/listings';
+import { checklistItem } from '@knotyard/contract/api/products';
+import type { AnswerOf } from '@knotyard/contract/endpoints';
+import { type JsonText, statement } from '../statement';
+import { eitherBlocks } from './blocks';
+import { type Fields, isoInstant, jsonArray, jsonObject } from './json';
+import { launchFields } from './launches';
+import { pageQuery } from './page';
+import { costedProductFields, personFields } from './presenters';
+import { investorViewsOf, viewTrendOf } from './views';
+
+const LATEST_WATCHERS = 5;
+
+interface OwnListing {
+  productId: string;
+  userId: string;
+}
+
+const listingFields: Fields<Listing> = {
+  ...costedProductFields('product'),
+  websiteUrl: 'product.website_url',
+  pricing: 'product.pricing',
+  completeness: 'product.completeness',
+  createdAt: isoInstant('product.created_at'),
+  hidden: 'product.hidden_by is not null',
+  views7Days: viewTrendOf('product', 7),
+};
+
+export const listingPages = pageQuery<
+  { userId: string },
+  AnswerOf<'listMyListings'>
+>({
+  item: jsonObject(listingFields),
+  from: 'products product',
+  where: 'product.owner_id = $userId',
+  key: { 'product.id': 'bigint' },
+  direction: 'desc',
+});
+
+const watcherJson = jsonObject<Watcher>({
+  id: 'investor.id::text',
+  userId: 'investor.user_id::text',
+  name: 'investor.name',
+  avatarUrl: personFields('account').avatarUrl,
+  type: 'investor.type',
+  checkMinCents: 'investor.check_min_cents',
+  checkMaxCents: 'investor.check_max_cents',
+  since: isoInstant('watch.since'),
+});
+
+const WATCHES = `watches watch
+  join investors investor on investor.id = watch.investor_id
+  join users account on account.id = investor.user_id`;
+
+const WATCH_COUNTS = `watch.product_id = $productId and watch.since is not null
+  and investor.approved_at is not null and account.suspended_at is null
+  and not ${eitherBlocks('$userId', 'account.id')}`;
+
+export const watcherPages = pageQuery<OwnListing, AnswerOf<'listWatchers'>>({
+  item: watcherJson,
+  from: WATCHES,
+  where: WATCH_COUNTS,
+  key: { 'watch.since': 'timestamptz', 'watch.investor_id': 'bigint' },
+  direction: 'desc',
+});
+
+export const ownDashboard = statement<OwnListing, JsonText<Dashboard>>(`
+  select ${jsonObject<Dashboard>({
+    ...listingFields,
+    views30Days: viewTrendOf('product', 30),
+    investorViews7Days: investorViewsOf('product', 7),
+    watcherCount: `(select count(*) from ${WATCHES} where ${WATCH_COUNTS})`,
+    watchers: jsonArray(
+      watcherJson,
+      `from ${WATCHES} where ${WATCH_COUNTS}
+      order by watch.since desc, watch.investor_id desc limit ${LATEST_WATCHERS}`,
+    ),
+    launches: jsonArray(
+      jsonObject(launchFields('launch')),
+      `from launches launch where launch.product_id = product.id
+      order by launch.launch_date desc`,
+    ),
+    missingItems: jsonArray(
+      'item',
+      `from unnest('{${checklistItem.options}}'::text[]) item
+      where item <> all(product.completed_items)`,
+    ),
+    stackSize: `(select count(*) from tool_usages
+      where product_id = product.id and until is null)`,
+  })}
+  from products product
+  where product.id = $productId and product.owner_id = $userId`);
