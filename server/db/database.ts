@@ -58,6 +58,9 @@ export const openDatabase = ({
       connectionString: url,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       max,
+      // The default suits spinning disks, and makes a prepared list sort all of
+      // a busy thread's rows instead of reading one page off its index.
+      options: '-c random_page_cost=1.1',
     })
       .on('error', onConnectionError)
       .on('connect', client => client.on('error', onConnectionError));
