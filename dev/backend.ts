@@ -10,6 +10,10 @@ import {
 } from '@knotyard/server/services/mail/mailer';
 import type { Push } from '@knotyard/server/services/notifications/pushSender';
 import { listen } from './listen';
+import {
+  type BillingSource,
+  startBillingSource,
+} from './standIns/billingSource/billingSource';
 import { createSettableClock, type SettableClock } from './standIns/clock';
 import { startMailbox } from './standIns/mailbox';
 import { createRecorder, type Recorder } from './standIns/recorder';
@@ -22,6 +26,7 @@ export interface Backend {
   mailboxUrl: string;
   context: Context;
   clock: SettableClock;
+  billing: BillingSource;
   mail: Recorder<Mail>;
   pushes: Recorder<Push>;
   close(): Promise<void>;
@@ -51,6 +56,14 @@ export const startBackend = async ({
     report?.(`Push: ${title}`),
   );
   const mailbox = await startMailbox(mail, ports?.mailbox);
+  const billing: BillingSource = await startBillingSource({
+    serverUrl: url,
+    clock: clock.now,
+    linkedAccounts: () =>
+      knotyard.context.db.models.BillingAccount.findAll({
+        where: { counting: true },
+      }),
+  });
 
   const settings = readSettings({
     DATABASE_URL: databaseUrl,
@@ -59,6 +72,7 @@ export const startBackend = async ({
     SMTP_URL: mailbox.smtpUrl,
     MAIL_FROM: 'Knotyard <hello@knotyard.example>',
     OPERATOR_EMAILS: OPERATOR_EMAIL,
+    BILLING_SOURCES: JSON.stringify([billing.settings]),
   });
   const knotyard = await serveKnotyard(httpServer, {
     settings,
@@ -73,9 +87,11 @@ export const startBackend = async ({
     mailboxUrl: mailbox.pageUrl,
     context: knotyard.context,
     clock,
+    billing,
     mail,
     pushes,
     close: async () => {
+      await billing.close();
       await knotyard.close();
       await mailbox.close();
     },

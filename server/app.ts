@@ -6,6 +6,7 @@ import helmet from 'helmet';
 import { accessLog } from './middleware/accessLog';
 import { createAnswerCache } from './routes/answerCache';
 import { createApiRouter } from './routes/apiRouter';
+import { BILLING_PATH, createBillingRouter } from './routes/billing';
 import { createPictureRouter } from './routes/pictures';
 import { createProviderCallbackRouter } from './routes/providerCallback';
 import { PROVIDER_CALLBACK_ROOT } from './services/accounts/openId';
@@ -34,6 +35,7 @@ export const serveKnotyard = async (
   const app = express();
   app.set('trust proxy', context.settings.TRUST_PROXY);
   app.use(accessLog(context.logger), helmet(), compression());
+  app.use(BILLING_PATH, createBillingRouter(context));
   app.use(API_ROOT, createApiRouter(context, createAnswerCache()));
   app.use('/pictures', createPictureRouter(context));
   app.use(PROVIDER_CALLBACK_ROOT, createProviderCallbackRouter(context));

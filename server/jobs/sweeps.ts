@@ -2,10 +2,18 @@ import { deleteLapsedSignIns } from '../services/accounts/sweep';
 import type { Context } from '../services/context';
 import { announceDueLaunches } from '../services/launches/announce';
 import { closeEndedBoards } from '../services/launches/board';
+import { dropAbandonedLinks } from '../services/revenue/connecting';
+import { queueDueRefreshes } from '../services/revenue/schedule';
 
 // Each does whatever the clock has made due, so it catches up after downtime
 // and is safe to repeat.
-const SWEEPS = [closeEndedBoards, announceDueLaunches, deleteLapsedSignIns];
+const SWEEPS = [
+  closeEndedBoards,
+  announceDueLaunches,
+  deleteLapsedSignIns,
+  queueDueRefreshes,
+  dropAbandonedLinks,
+];
 
 export const runSweeps = async (context: Context): Promise<void> => {
   for (const sweep of SWEEPS) {

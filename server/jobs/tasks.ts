@@ -2,6 +2,7 @@ import type { Context } from '../services/context';
 import type { JobPayloads } from '../services/jobQueue';
 import { mailNotification } from '../services/notifications/mail';
 import { pushNotification } from '../services/notifications/push';
+import { refreshRevenue } from '../services/revenue/refresh';
 
 type Tasks = {
   [Name in keyof JobPayloads]: (
@@ -10,4 +11,8 @@ type Tasks = {
   ) => Promise<void>;
 };
 
-export const tasks: Partial<Tasks> = { mailNotification, pushNotification };
+export const tasks: Partial<Tasks> = {
+  mailNotification,
+  pushNotification,
+  refreshRevenue,
+};

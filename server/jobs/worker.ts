@@ -34,6 +34,8 @@ export const startWorker = (context: Context): Promise<Runner> =>
   run({
     ...workerOptions(context),
     concurrency: 3,
+    // A delayed job is found only by polling.
+    pollInterval: 500,
     crontab: '* * * * * sweep ?max=1&jobKey=sweep',
   });
 

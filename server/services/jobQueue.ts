@@ -1,4 +1,4 @@
-import { addJob } from '../db/queries/jobQueue';
+import { addJob, addJobSoon, addUnhurriedJobs } from '../db/queries/jobQueue';
 import type { Context } from './context';
 
 export interface JobPayloads {
@@ -21,5 +21,31 @@ export const queueJob = async <Name extends keyof JobPayloads>(
     name,
     payload: JSON.stringify(payload),
     key: key && `${name}:${key}`,
+  });
+};
+
+/** Queues a job for the next whole second, so that a burst of calls is one run. */
+export const queueJobSoon = async <Name extends keyof JobPayloads>(
+  { db }: Context,
+  name: Name,
+  payload: JobPayloads[Name],
+  waitMs = 0,
+): Promise<void> => {
+  await db.query(addJobSoon, {
+    name,
+    payload: JSON.stringify(payload),
+    waitMs,
+  });
+};
+
+/** Queues jobs that run only while no other is waiting. */
+export const queueUnhurriedJobs = async <Name extends keyof JobPayloads>(
+  { db }: Context,
+  name: Name,
+  payloads: JobPayloads[Name][],
+): Promise<void> => {
+  await db.query(addUnhurriedJobs, {
+    name,
+    payloads: JSON.stringify(payloads),
   });
 };

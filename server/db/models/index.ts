@@ -1,5 +1,7 @@
 import type { Sequelize } from 'sequelize';
 import { defineArticle } from './article';
+import { defineBillingAccount } from './billingAccount';
+import { defineBillingLink } from './billingLink';
 import { defineInvestor } from './investor';
 import { defineJob } from './job';
 import { defineAttempt } from './attempt';
@@ -23,6 +25,8 @@ import { defineUser } from './user';
 
 const definitions = {
   Article: defineArticle,
+  BillingAccount: defineBillingAccount,
+  BillingLink: defineBillingLink,
   Investor: defineInvestor,
   Job: defineJob,
   Attempt: defineAttempt,

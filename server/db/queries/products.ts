@@ -17,7 +17,7 @@ const revenueSources = jsonArray(
     name: 'coalesce($sourceNames::jsonb ->> source_id, source_id)',
     lastHeardAt: isoInstant('max(synced_at)'),
   }),
-  `from billing_accounts where ${OF_VERIFIED_PRODUCT} and synced_at is not null
+  `from billing_accounts where ${OF_VERIFIED_PRODUCT} and counting
   group by source_id order by source_id`,
 );
 

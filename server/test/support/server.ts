@@ -8,6 +8,7 @@ import { readSettings } from '../../config/settings';
 import { migrate } from '../../db/migrate';
 import { createLogger } from '../../services/logger';
 import { createBuilders } from './builders';
+import { TEST_SOURCE } from './revenue';
 
 export const START_OF_TEST = '2026-03-14T12:00:00.000Z';
 
@@ -37,6 +38,7 @@ const start = async (databaseUrl, environment, shared) => {
       APP_SECRET: 'a secret that only these tests know',
       SMTP_URL: 'smtp://127.0.0.1',
       MAIL_FROM: 'hello@knotyard.example',
+      BILLING_SOURCES: JSON.stringify([TEST_SOURCE]),
       ...(await environment(url)),
     }),
     clock: shared.clock.now,
