@@ -10,11 +10,13 @@ import {
 } from '@knotyard/server/services/mail/mailer';
 import type { Push } from '@knotyard/server/services/notifications/pushSender';
 import { listen } from './listen';
+import { sendAppLinksTo } from './standIns/appLinks';
 import {
   type BillingSource,
   startBillingSource,
 } from './standIns/billingSource/billingSource';
 import { createSettableClock, type SettableClock } from './standIns/clock';
+import { startIdentityProviders } from './standIns/identityProviders';
 import { startMailbox } from './standIns/mailbox';
 import { createRecorder, type Recorder } from './standIns/recorder';
 
@@ -29,13 +31,15 @@ export interface Backend {
   billing: BillingSource;
   mail: Recorder<Mail>;
   pushes: Recorder<Push>;
+  /** For an app that runs in a browser, which has no URL scheme of its own. */
+  sendAppLinksTo(previewUrl: string): void;
   close(): Promise<void>;
 }
 
 interface BackendOptions {
   databaseUrl: string;
   /** Any free port is taken for one that is left out. */
-  ports?: { server: number; mailbox: number };
+  ports?: { server: number; mailbox: number; firstIssuer: number };
   /** Told of each mail and push. */
   report?: (line: string) => void;
 }
@@ -64,6 +68,7 @@ export const startBackend = async ({
         where: { counting: true },
       }),
   });
+  const issuers = await startIdentityProviders(url, ports?.firstIssuer);
 
   const settings = readSettings({
     DATABASE_URL: databaseUrl,
@@ -72,6 +77,7 @@ export const startBackend = async ({
     SMTP_URL: mailbox.smtpUrl,
     MAIL_FROM: 'Knotyard <hello@knotyard.example>',
     OPERATOR_EMAILS: OPERATOR_EMAIL,
+    IDENTITY_PROVIDERS: JSON.stringify(issuers.map(issuer => issuer.settings)),
     BILLING_SOURCES: JSON.stringify([billing.settings]),
   });
   const knotyard = await serveKnotyard(httpServer, {
@@ -90,10 +96,12 @@ export const startBackend = async ({
     billing,
     mail,
     pushes,
+    sendAppLinksTo: previewUrl => sendAppLinksTo(httpServer, previewUrl),
     close: async () => {
       await billing.close();
       await knotyard.close();
       await mailbox.close();
+      await Promise.all(issuers.map(issuer => issuer.close()));
     },
   };
 };

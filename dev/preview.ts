@@ -12,7 +12,7 @@ export const PREVIEW_CONFIG = fileURLToPath(
 export const PREVIEW_SETTINGS_PATH = '/preview.json';
 
 export const startPreview = async (
-  { url: serverUrl }: Backend,
+  { url: serverUrl, sendAppLinksTo }: Backend,
   port: number,
 ): Promise<Frontend> => {
   const vite = await createServer({
@@ -32,5 +32,7 @@ export const startPreview = async (
     ],
   });
   await vite.listen();
-  return { howToOpen: `http://${LOOPBACK}:${port}`, close: () => vite.close() };
+  const previewUrl = `http://${LOOPBACK}:${port}`;
+  sendAppLinksTo(previewUrl);
+  return { howToOpen: previewUrl, close: () => vite.close() };
 };

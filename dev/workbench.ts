@@ -28,7 +28,7 @@ export const runWorkbench = (
     );
     const backend = await startBackend({
       databaseUrl: database.url,
-      ports: { server: port, mailbox: port + 2 },
+      ports: { server: port, mailbox: port + 2, firstIssuer: port + 3 },
       report: console.log,
     });
     const worker = await startWorker(backend.context);

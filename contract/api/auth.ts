@@ -11,10 +11,11 @@ export const ATTEMPT_MINUTES = 10;
 /** Where a provider's answer is sent on to, in the app or on the website. */
 export const PROVIDER_RETURN_PATH = '/signin/return';
 
+const NOT_A_CODE = 'Enter the six-digit code.';
 export const signInCode = z
-  .string()
+  .string(NOT_A_CODE)
   .overwrite(typed => typed.replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'Enter the six-digit code.');
+  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), NOT_A_CODE);
 
 const attempt = opaque(100);
 const provider = opaque(100);

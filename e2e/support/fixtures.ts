@@ -66,6 +66,7 @@ export const test = base.extend({
   /** `page.goto('/')` opens the app; the website is at `server.url`. */
   baseURL: async ({ server }, provide) => {
     const preview = await servePreview(server.url);
+    server.sendAppLinksTo(preview.url);
     await provide(preview.url);
     await preview.close();
   },
