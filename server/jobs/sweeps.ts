@@ -4,6 +4,8 @@ import { announceDueLaunches } from '../services/launches/announce';
 import { closeEndedBoards } from '../services/launches/board';
 import { dropAbandonedLinks } from '../services/revenue/connecting';
 import { queueDueRefreshes } from '../services/revenue/schedule';
+import { refreshStackFigures } from '../services/stacks/refresh';
+import { writeDueReports } from '../services/stacks/reports';
 
 // Each does whatever the clock has made due, so it catches up after downtime
 // and is safe to repeat.
@@ -13,6 +15,8 @@ const SWEEPS = [
   deleteLapsedSignIns,
   queueDueRefreshes,
   dropAbandonedLinks,
+  refreshStackFigures,
+  writeDueReports,
 ];
 
 export const runSweeps = async (context: Context): Promise<void> => {

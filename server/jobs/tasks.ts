@@ -3,6 +3,7 @@ import type { JobPayloads } from '../services/jobQueue';
 import { mailNotification } from '../services/notifications/mail';
 import { pushNotification } from '../services/notifications/push';
 import { refreshRevenue } from '../services/revenue/refresh';
+import { refreshStackFigures } from '../services/stacks/refresh';
 
 type Tasks = {
   [Name in keyof JobPayloads]: (
@@ -11,8 +12,9 @@ type Tasks = {
   ) => Promise<void>;
 };
 
-export const tasks: Partial<Tasks> = {
+export const tasks: Tasks = {
   mailNotification,
   pushNotification,
   refreshRevenue,
+  refreshStackFigures,
 };

@@ -7,6 +7,7 @@ import {
   type Task,
 } from 'graphile-worker';
 import type { Context } from '../services/context';
+import { refreshStackFigures } from '../services/stacks/refresh';
 import { runSweeps } from './sweeps';
 import { tasks } from './tasks';
 
@@ -43,4 +44,6 @@ export const startWorker = (context: Context): Promise<Runner> =>
 export const runDueWork = async (context: Context): Promise<void> => {
   await runSweeps(context);
   await runOnce(workerOptions(context));
+  // Its own job, if the work above queued one, isn't due for another second.
+  await refreshStackFigures(context);
 };

@@ -3,6 +3,8 @@ import type { Context } from './context';
 
 export interface JobPayloads {
   refreshRevenue: { productId: string };
+  /** Queued by the database's own triggers. */
+  refreshStackFigures: object;
   mailNotification: { notificationId: string };
   pushNotification: { notificationId: string; deviceId: string };
 }

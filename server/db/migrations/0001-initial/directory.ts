@@ -31,7 +31,8 @@ export const directory = `
     since timestamptz,
     primary key (product_id, investor_id)
   );
-  create index on watches (investor_id);
+  create index on watches (investor_id, since, product_id);
+  create index on watches (product_id, since, investor_id) where since is not null;
 
   create table jobs (
     ${ID},
