@@ -22,10 +22,11 @@ const NOTIFICATION = jsonObject<Notification>({
   readAt: isoInstant('notice.read_at'),
 });
 
-const mayReach = (actorId: string, userId: string): string => `
-  not ${eitherBlocks(actorId, userId)} and not exists (
-    select from users actor
-    where actor.id = ${actorId} and actor.suspended_at is not null)`;
+// Written so, each short list is hashed once, and not probed for every row.
+const mayReach = (actorId: string, userId: string): string => `(
+  ${eitherBlocks(actorId, userId)}
+  or ${actorId} in (select id from users where suspended_at is not null)
+) is not true`;
 
 const IN_VIEW = mayReach('notice.actor_id', 'notice.user_id');
 const MINE_IN_VIEW = `notice.user_id = $userId::bigint

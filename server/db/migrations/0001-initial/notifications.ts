@@ -17,6 +17,7 @@ export const notifications = `
   create index on notifications (user_id, target_ref) include (actor_id)
     where read_at is null;
   create index on notifications (actor_id) where actor_id is not null;
+  create index suspended_users on users (id) where suspended_at is not null;
 
   -- A missing row, or a null, leaves the default in force.
   create table notification_prefs (
