@@ -15,6 +15,8 @@ const startMetro = async ({ context }: Backend): Promise<Frontend> => {
     [
       join(reactNative, 'cli.js'),
       'start',
+      '--config',
+      '../dev/metro.config.cjs',
       '--host',
       LOOPBACK,
       '--no-interactive',

@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import { config } from 'dotenv';
 import type { Dependencies } from '../services/context';
 import { createLogger } from '../services/logger';
@@ -20,7 +21,9 @@ export const connectDependencies = (settings: Settings): Dependencies => ({
 export const runCommand = (command: () => Promise<void>): void => {
   config({ quiet: true });
   command().catch((error: Error) => {
-    console.error(error.message || error);
-    process.exit(1);
+    // Exiting at once would cut a long message short in a pipe.
+    process.stderr.write(`${error.message || inspect(error)}\n`, () =>
+      process.exit(1),
+    );
   });
 };

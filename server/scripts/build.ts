@@ -4,7 +4,11 @@ import { dependencies } from '../package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { index: 'index.ts', migrate: 'migrate.ts' },
+  entryPoints: {
+    index: 'index.ts',
+    migrate: 'migrate.ts',
+    import: 'scripts/import.ts',
+  },
   outdir: 'dist',
   bundle: true,
   splitting: true,

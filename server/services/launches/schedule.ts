@@ -15,8 +15,8 @@ export const DAYS_BETWEEN_LAUNCHES = 30;
 const launchInput = z.object({ launchDate: day });
 
 /**
- * Adds a launch on any day, in the open transaction. After adding past ones,
- * as an import does, call `closeEndedBoards` to give them their ranks.
+ * Adds a launch on any day; safe to repeat. After adding past ones, as an
+ * import does, call `closeEndedBoards` to give them their ranks.
  */
 export const addLaunch = async (
   context: Context,
@@ -24,7 +24,7 @@ export const addLaunch = async (
   launchDate: string,
 ): Promise<LaunchRow> => {
   const { Launch } = context.db.models;
-  const tooClose = await Launch.findOne({
+  const nearby = await Launch.findOne({
     where: {
       productId,
       launchDate: {
@@ -33,10 +33,13 @@ export const addLaunch = async (
       },
     },
   });
-  if (tooClose) {
+  if (nearby?.launchDate === launchDate) {
+    return nearby;
+  }
+  if (nearby) {
     throw refuseField(
       'launchDate',
-      `Launches are at least ${DAYS_BETWEEN_LAUNCHES} days apart, and there is one on ${tooClose.launchDate}.`,
+      `Launches are at least ${DAYS_BETWEEN_LAUNCHES} days apart, and there is one on ${nearby.launchDate}.`,
       'conflict',
     );
   }

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { addMissingTools, toolsNamed } from '../../db/queries/listings';
 import type { Context } from '../context';
 import { found, parseInput, refuseField } from '../refusal';
+import { refreshCompleteness } from './completeness';
 import { changeListing, type ListingRef } from './ownership';
 
 export const MAX_STACK_ENTRIES = 60;
@@ -25,7 +26,10 @@ const stackInput = z.object({
     .max(MAX_STACK_ENTRIES, `List at most ${MAX_STACK_ENTRIES} tools.`),
 });
 
-type Usage = z.output<typeof usageInput> & { toolId: string };
+type Usage = z.output<typeof usageInput> & {
+  productId: string;
+  toolId: string;
+};
 
 const startsDuring = (one: Usage, other: Usage): boolean =>
   one.since === other.since ||
@@ -53,26 +57,52 @@ const checkMonths = (usages: Usage[], thisMonth: string): void =>
     }
   });
 
-/** Replaces a product's stack, past and present, adding tools that are new. */
+/** Checks a stack and finds its tools, adding those that are new. */
+const resolveStack = async (
+  { db, clock }: Context,
+  productId: string,
+  input: UsageInput[],
+): Promise<Usage[]> => {
+  const { stack } = parseInput(stackInput, { stack: input });
+  const names = stack.map(({ name }) => name);
+  await db.query(addMissingTools, { names, category: UNSORTED_CATEGORY });
+  const tools = await db.query(toolsNamed, { names });
+  const toolIds = new Map(tools.map(({ wanted, id }) => [wanted, id]));
+  const usages = stack.map(usage => ({
+    ...usage,
+    productId,
+    toolId: found(toolIds.get(usage.name), 'tool'),
+  }));
+  checkMonths(usages, monthOf(clock()));
+  return usages;
+};
+
+/** Replaces a product's stack, past and present. */
 export const setStack = (
   context: Context,
   listing: ListingRef,
   input: UsageInput[],
 ): Promise<void> =>
   changeListing(context, listing, async ({ id: productId }) => {
-    const { db, clock } = context;
-    const { stack } = parseInput(stackInput, { stack: input });
-    const names = stack.map(({ name }) => name);
-    await db.query(addMissingTools, { names, category: UNSORTED_CATEGORY });
-    const tools = await db.query(toolsNamed, { names });
-    const toolIds = new Map(tools.map(({ wanted, id }) => [wanted, id]));
-    const usages = stack.map(usage => ({
-      ...usage,
-      productId,
-      toolId: found(toolIds.get(usage.name), 'tool'),
-    }));
-    checkMonths(usages, monthOf(clock()));
-
-    await db.models.ToolUsage.destroy({ where: { productId } });
-    await db.models.ToolUsage.bulkCreate(usages);
+    const { ToolUsage } = context.db.models;
+    const usages = await resolveStack(context, productId, input);
+    await ToolUsage.destroy({ where: { productId } });
+    await ToolUsage.bulkCreate(usages);
   });
+
+/** For an import: adds the tools that the product has never listed. */
+export const addToStack = async (
+  context: Context,
+  productId: string,
+  input: UsageInput[],
+): Promise<void> => {
+  const { ToolUsage } = context.db.models;
+  const usages = await resolveStack(context, productId, input);
+  const listed = await ToolUsage.findAll({ where: { productId } });
+  await ToolUsage.bulkCreate(
+    usages.filter(
+      usage => !listed.some(({ toolId }) => toolId === usage.toolId),
+    ),
+  );
+  await refreshCompleteness(context, productId);
+};

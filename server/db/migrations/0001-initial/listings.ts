@@ -31,6 +31,7 @@ export const listings = `
     check (verified_mrr is not null or mrr_growth_pct is null)
   );
   create index on products (owner_id, id);
+  create index on products (lower(name));
   create index on products (id) where hidden_by is not null;
 
   create trigger drop_logo after update of logo_id or delete on products

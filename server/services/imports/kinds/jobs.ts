@@ -1,0 +1,51 @@
+import { currencyCode } from '../../currency';
+import { saveJob } from '../../directory/jobs';
+import { parseInput, Refusal } from '../../refusal';
+import { readMoney } from '../../typed/money';
+import { readChoice, readFlag, readText, readWebAddress } from '../cells';
+import { findProductId } from '../findProduct';
+import {
+  type ImportKind,
+  optional,
+  required,
+  type RowOf,
+  type Surroundings,
+} from '../importKind';
+
+const readPay = (typed: string, { cells }: Surroundings): number => {
+  const currency = currencyCode.safeParse(cells.currency).data;
+  if (!currency) {
+    throw new Refusal('invalid', 'Pay can’t be read without its currency.');
+  }
+  return readMoney(typed, currency);
+};
+
+const readPeriod = readChoice({
+  year: /^(per |a |\/)?(year(ly)?|yr|annual(ly)?|annum)$/,
+  month: /^(per |a |\/)?(month(ly)?|mo)$/,
+  hour: /^(per |an |\/)?(hour(ly)?|hr?)$/,
+});
+
+const columns = {
+  company: required(readText),
+  title: required(readText),
+  'pay min': required(readPay, 'payMinCents'),
+  'pay max': required(readPay, 'payMaxCents'),
+  currency: required(typed => parseInput(currencyCode, typed)),
+  location: required(readText),
+  'apply url': required(readWebAddress, 'applyUrl'),
+  period: optional(readPeriod),
+  remote: optional(readFlag),
+};
+
+export const jobs: ImportKind<RowOf<typeof columns>> = {
+  columns,
+  keyOf: row => `${row.title} at ${row['apply url']}`,
+  save: async (context, row) =>
+    saveJob(context, await findProductId(context, 'company', row.company), {
+      ...row,
+      payMinCents: row['pay min'],
+      payMaxCents: row['pay max'],
+      applyUrl: row['apply url'],
+    }),
+};

@@ -1,0 +1,22 @@
+import { savePriceChange } from '../../stacks/catalog';
+import { readDate, readDollars, readText } from '../cells';
+import { type ImportKind, optional, required, type RowOf } from '../importKind';
+
+const columns = {
+  tool: required(readText),
+  date: required(readDate),
+  'old price': required(readDollars, 'oldPrice'),
+  'new price': required(readDollars, 'newPrice'),
+  note: optional(readText),
+};
+
+export const toolPrices: ImportKind<RowOf<typeof columns>> = {
+  columns,
+  keyOf: row => `${row.tool} on ${row.date}`,
+  save: (context, row) =>
+    savePriceChange(context, {
+      ...row,
+      oldPrice: row['old price'],
+      newPrice: row['new price'],
+    }),
+};

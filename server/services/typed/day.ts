@@ -1,0 +1,77 @@
+import { utc } from '@date-fns/utc';
+import { dayOf } from '@knotyard/contract/calendar';
+import { day } from '@knotyard/contract/fields';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import { Refusal } from '../refusal';
+
+// Two-digit years fall within fifty years of this one.
+const REFERENCE = new Date('2030-01-01T00:00:00Z');
+
+const withEitherYear = (...starts: string[]): string[] =>
+  starts.flatMap(start => [`${start} yyyy`, `${start} yy`]);
+
+const FORMATS = {
+  plain: ['yyyy M d', 'yyyy MMMM d', ...withEitherYear('d MMMM', 'MMMM d')],
+  dayFirst: withEitherYear('d M'),
+  monthFirst: withEitherYear('M d'),
+};
+
+export type DayOrder = 'dayFirst' | 'monthFirst';
+
+const wordsOf = (typed: string): string =>
+  typed
+    .toLowerCase()
+    .trim()
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
+    .replace(/(t|\s)\d\d?:\d\d.*$/, '')
+    .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/, '')
+    .replace(/(?<=\d)(st|nd|rd|th)( of)?|(?<=sep)t\b/g, '')
+    .replace(/(?<=\d)(?=[a-z])|(?<=[a-z])(?=\d)|[\s,./\-–年月日]+/g, ' ')
+    .trim();
+
+const readAs = (
+  typed: string,
+  kind: keyof typeof FORMATS,
+): string | undefined => {
+  const words = wordsOf(typed);
+  for (const format of FORMATS[kind]) {
+    const moment = parse(words, format, REFERENCE, { in: utc });
+    if (isValid(moment) && day.safeParse(dayOf(moment)).success) {
+      return dayOf(moment);
+    }
+  }
+  return undefined;
+};
+
+/** The order that a column's dates prove, as 25/03/2026 does, if they agree. */
+export const findDayOrder = (column: string[]): DayOrder | undefined => {
+  const proves = (order: DayOrder, other: DayOrder): boolean =>
+    column.some(typed => readAs(typed, order) && !readAs(typed, other));
+  const isDayFirst = proves('dayFirst', 'monthFirst');
+  if (isDayFirst === proves('monthFirst', 'dayFirst')) {
+    return undefined;
+  }
+  return isDayFirst ? 'dayFirst' : 'monthFirst';
+};
+
+/** YYYY-MM-DD from a date as people write it. */
+export const readDay = (typed: string, order?: DayOrder): string => {
+  const orders: DayOrder[] = order ? [order] : ['dayFirst', 'monthFirst'];
+  const [reading, otherReading] = new Set(
+    ['plain' as const, ...orders].flatMap(kind => readAs(typed, kind) ?? []),
+  );
+  if (!reading) {
+    throw new Refusal(
+      'invalid',
+      `“${typed}” isn’t a date. Write it like 2026-03-14.`,
+    );
+  }
+  if (otherReading) {
+    throw new Refusal(
+      'invalid',
+      `“${typed}” is ambiguous, as the day or the month could come first: write ${reading} or ${otherReading}.`,
+    );
+  }
+  return reading;
+};

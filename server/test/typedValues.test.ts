@@ -1,0 +1,85 @@
+import fc from 'fast-check';
+import { findDayOrder, readDay } from '../services/typed/day';
+import { readMoney } from '../services/typed/money';
+
+describe('money', () => {
+  it.each([
+    ['$1,200.50', 'USD', 120_050],
+    [' US$ 1,200 ', 'USD', 120_000],
+    ['1.200,50', 'USD', 120_050],
+    ['1 200,5 €', 'EUR', 120_050],
+    ['CHF 1’200.50', 'CHF', 120_050],
+    ['80k', 'USD', 8_000_000],
+    ['£1.5 M', 'GBP', 150_000_000],
+    ['80000 kr', 'SEK', 8_000_000],
+    ['19.99 usd', 'USD', 1_999],
+    ['₹12,00,000', 'INR', 120_000_000],
+    ['¥7,000,000', 'JPY', 7_000_000],
+    ['1.250', 'KWD', 1_250],
+    ['0', 'USD', 0],
+  ])('reads %s in %s', (typed, currency, minorUnits) => {
+    expect(readMoney(typed, currency)).toBe(minorUnits);
+  });
+
+  it.each([
+    ['1.200', 'ambiguous: write 1.2 or 1200'],
+    ['€50', 'in USD'],
+    ['-5', 'below zero'],
+    ['(5.00)', 'below zero'],
+    ['0.005', 'more decimals'],
+    ['80-100k', 'isn’t an amount'],
+    ['1,20,0', 'isn’t an amount'],
+    ['1e9', 'isn’t an amount'],
+    ['competitive', 'isn’t an amount'],
+    ['9999999b', 'too large'],
+  ])('refuses %s', (typed, cause) => {
+    expect(() => readMoney(typed)).toThrow(cause);
+  });
+
+  it('reads back any amount as any of these countries prints it', () => {
+    const locale = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN');
+    fc.assert(
+      fc.property(fc.nat(), locale, (cents, where) => {
+        const printed = (cents / 100).toLocaleString(where, {
+          style: 'currency',
+          currency: 'EUR',
+        });
+        expect(readMoney(printed, 'EUR')).toBe(cents);
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('dates', () => {
+  it.each([
+    '2026-09-14',
+    '2026/9/14',
+    '20260914',
+    '2026-09-14T00:00:00Z',
+    '14.09.2026',
+    '9/14/26 12:00 AM',
+    '14-Sep-26',
+    '14 SEPT 2026',
+    'Monday, September 14th, 2026',
+    '2026年9月14日',
+  ])('reads %s', typed => {
+    expect(readDay(typed)).toBe('2026-09-14');
+  });
+
+  it.each(['2026-02-30', 'March 2026', '46095', 'soon'])(
+    'refuses %s',
+    typed => {
+      expect(() => readDay(typed)).toThrow('isn’t a date');
+    },
+  );
+
+  it('reads 03/04/2026 only when its column shows the order', () => {
+    const among = (...others) => readDay('03/04/2026', findDayOrder(others));
+
+    expect(among('25/03/2026')).toBe('2026-04-03');
+    expect(among('03/25/2026')).toBe('2026-03-04');
+    expect(() => among('2026-03-25')).toThrow('ambiguous');
+    expect(() => among('25/03/2026', '03/25/2026')).toThrow('ambiguous');
+  });
+});
