@@ -98,3 +98,23 @@ export const verifyRevenue = async (
   ]);
   return product.reload();
 };
+
+/** Gives each test Ada's product Tidepool, with `ACCOUNT` linked to it. */
+export const linkedProductForEachTest = server => {
+  const scene = {
+    ...playSource(server),
+    page: (product = scene.product) =>
+      server.visitor.getProduct({ id: product.id }),
+    /** Moves the clock, with the source still syncing. */
+    reach: when => {
+      server.clock.set(when);
+      return scene.deliver(synced(when));
+    },
+  };
+  beforeEach(async () => {
+    scene.ada = await server.member('Ada');
+    scene.product = await server.product(scene.ada, 'Tidepool');
+    await scene.link(scene.product);
+  });
+  return scene;
+};
