@@ -7,7 +7,6 @@ import { closeContext, openContext } from '../services/context';
 import { IMPORT_KINDS, importFile } from '../services/imports/importFile';
 
 const MOST_MEGABYTES = 50;
-const ROWS_BETWEEN_REPORTS = 500;
 
 // An import serves, signs and sends nothing, so it doesn't ask for these.
 const UNUSED_SETTINGS = {
@@ -18,7 +17,7 @@ const UNUSED_SETTINGS = {
 };
 
 const reportProgress = (done: number, total: number): void => {
-  if (done % ROWS_BETWEEN_REPORTS === 0) {
+  if (done > 0) {
     console.log(`${done} of ${total} rows…`);
   }
 };

@@ -1,5 +1,5 @@
 import { KNOTS_FOR } from '@knotyard/contract/knots';
-import { insertKnotEntry } from '../db/queries/knots';
+import { insertKnotEntries } from '../db/queries/knots';
 import type { Context } from './context';
 
 interface Earning {
@@ -14,10 +14,11 @@ interface Earning {
  */
 export const awardKnots = async (
   { db }: Context,
-  earning: Earning,
+  ...earnings: Earning[]
 ): Promise<void> => {
-  await db.query(insertKnotEntry, {
+  const entries = earnings.map(earning => ({
     ...earning,
     amount: KNOTS_FOR[earning.cause],
-  });
+  }));
+  await db.query(insertKnotEntries, { entries: JSON.stringify(entries) });
 };

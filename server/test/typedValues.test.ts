@@ -16,6 +16,7 @@ describe('money', () => {
     ['₹12,00,000', 'INR', 120_000_000],
     ['¥7,000,000', 'JPY', 7_000_000],
     ['1.250', 'KWD', 1_250],
+    ['1.5E+05', 'USD', 15_000_000],
     ['0', 'USD', 0],
   ])('reads %s in %s', (typed, currency, minorUnits) => {
     expect(readMoney(typed, currency)).toBe(minorUnits);
@@ -29,7 +30,6 @@ describe('money', () => {
     ['0.005', 'more decimals'],
     ['80-100k', 'isn’t an amount'],
     ['1,20,0', 'isn’t an amount'],
-    ['1e9', 'isn’t an amount'],
     ['competitive', 'isn’t an amount'],
     ['9999999b', 'too large'],
   ])('refuses %s', (typed, cause) => {

@@ -29,7 +29,7 @@ export const idColumn = (): ModelAttributeColumnOptions => ({
 export const moneyColumn = (name: string): ModelAttributeColumnOptions => ({
   type: DataTypes.BIGINT,
   get(): number | null {
-    const stored: string | null = this.getDataValue(name);
+    const stored: string | null = this.getDataValue(name) ?? null;
     return stored === null ? null : Number(stored);
   },
 });

@@ -1,3 +1,4 @@
+import type { Database } from '../database';
 import { statement } from '../statement';
 
 export const lockImports = statement<object, object>(
@@ -11,3 +12,26 @@ export const productsKnownAs = statement<
   select id, website_key = $websiteKey as "hasThatWebsite" from products
   where lower(name) = lower($name) or website_key = $websiteKey
   order by "hasThatWebsite" desc limit 2`);
+
+const setSavepoint = statement<object>('savepoint batch');
+const undoToSavepoint = statement<object>('rollback to savepoint batch');
+const releaseSavepoint = statement<object>('release savepoint batch');
+
+/** Work that fails is undone, and the open transaction lives on. */
+export const withSavepoint = async (
+  db: Database,
+  work: () => Promise<void>,
+): Promise<void> => {
+  await db.query(setSavepoint, {});
+  try {
+    await work();
+  } catch (error) {
+    await db.query(undoToSavepoint, {});
+    throw error;
+  } finally {
+    await db.query(releaseSavepoint, {});
+  }
+};
+
+/** Without it, queries are planned for the tables as they were before. */
+export const refreshStatistics = statement<object>('analyze');

@@ -1,11 +1,7 @@
 import { statement, TODAY } from '../statement';
 
-export const insertKnotEntry = statement<{
-  userId: string;
-  cause: string;
-  causeId: string;
-  amount: number;
-}>(`
+export const insertKnotEntries = statement<{ entries: string }>(`
   insert into knot_entries (cause_type, cause_id, user_id, amount, earned_on)
-  values ($cause, $causeId, $userId, $amount, ${TODAY})
+  select entry.*, ${TODAY} from json_to_recordset($entries)
+    entry (cause text, "causeId" bigint, "userId" bigint, amount integer)
   on conflict do nothing`);

@@ -21,9 +21,9 @@ const doneItems = Object.entries(IS_DONE).map(
   ([item, isDone]) => `case when ${isDone} then '${item}' end`,
 );
 
-export const recountCompleteness = statement<{ productId: string }>(`
+export const recountCompleteness = statement<{ productIds: string[] }>(`
   update products set completed_items = array_remove(array[${doneItems}], null)
-  where id = $productId`);
+  where id = any ($productIds::bigint[])`);
 
 export const addMissingTools = statement<{
   names: string[];

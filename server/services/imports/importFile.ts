@@ -1,4 +1,8 @@
-import { lockImports } from '../../db/queries/imports';
+import {
+  lockImports,
+  refreshStatistics,
+  withSavepoint,
+} from '../../db/queries/imports';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import { refreshStackFigures } from '../stacks/refresh';
@@ -10,6 +14,8 @@ import { toolPrices } from './kinds/toolPrices';
 import { tools } from './kinds/tools';
 import { type Fault, type ReadRow, readRows } from './readRows';
 import { readTable } from './table';
+
+const BATCH_SIZE = 500;
 
 export const IMPORT_KINDS = new Map<string, ImportKind>(
   Object.entries({
@@ -35,28 +41,45 @@ const refuseFile = (faults: Fault[]): Refusal => {
   return new Refusal('invalid', [...lines, 'Nothing was imported.'].join('\n'));
 };
 
-const saveRow = async (
+const faultsOf = (
+  { columns }: ImportKind,
+  row: number,
+  { message, details }: Refusal,
+): Fault[] =>
+  Object.entries(details.faults ?? { '': message }).map(([path, fault]) => ({
+    row,
+    column: Object.keys(columns).find(
+      heading => (columns[heading]?.field ?? heading) === path.split('.')[0],
+    ),
+    message: fault,
+  }));
+
+/** A refused batch is undone and halved, until the rows at fault stand alone. */
+const saveBatch = async (
   context: Context,
   kind: ImportKind,
-  { number, values }: ReadRow,
+  rows: ReadRow[],
 ): Promise<Fault[]> => {
   try {
-    await kind.save(context, values);
+    await withSavepoint(context.db, () =>
+      kind.save(
+        context,
+        rows.map(({ values }) => values),
+      ),
+    );
     return [];
   } catch (error) {
     if (!(error instanceof Refusal)) {
       throw error;
     }
-    const columns = Object.entries(kind.columns);
-    return Object.entries(error.details.faults ?? { '': error.message }).map(
-      ([path, message]) => ({
-        row: number,
-        column: columns.find(
-          ([heading, { field = heading }]) => path.split('.')[0] === field,
-        )?.[0],
-        message,
-      }),
-    );
+    if (rows.length === 1) {
+      return rows.flatMap(({ number }) => faultsOf(kind, number, error));
+    }
+    const half = Math.ceil(rows.length / 2);
+    return [
+      ...(await saveBatch(context, kind, rows.slice(0, half))),
+      ...(await saveBatch(context, kind, rows.slice(half))),
+    ];
   }
 };
 
@@ -76,19 +99,19 @@ export const importFile = async (
 
   await context.db.transaction(async () => {
     await context.db.query(lockImports, {});
-    for (const [index, row] of rows.entries()) {
-      const rowFaults = await saveRow(context, kind, row).catch(error => {
-        // A fault that a constraint found has ended the transaction.
-        throw faults.length > 0 ? refuseFile(faults) : error;
-      });
-      faults.push(...rowFaults);
-      onProgress?.(index + 1, rows.length);
+    for (let done = 0; done < rows.length; done += BATCH_SIZE) {
+      onProgress?.(done, rows.length);
+      const batch = rows.slice(done, done + BATCH_SIZE);
+      faults.push(...(await saveBatch(context, kind, batch)));
     }
     if (faults.length > 0) {
       throw refuseFile(faults);
     }
     await kind.finish?.(context);
   });
+  if (rows.length > BATCH_SIZE) {
+    await context.db.query(refreshStatistics, {});
+  }
   await refreshStackFigures(context);
   return { rowCount: rows.length, ignoredHeadings: table.ignoredHeadings };
 };

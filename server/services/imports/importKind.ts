@@ -35,7 +35,18 @@ export interface ImportKind<Row = Record<string, unknown>> {
   columns: { [Heading in keyof Row]: Column<Row[Heading]> };
   /** What a row is known again by. */
   keyOf(row: Row): string;
-  save(context: Context, row: Row): Promise<unknown>;
+  /** Saves a batch, in which no two rows have the same key. */
+  save(context: Context, rows: Row[]): Promise<void>;
   /** Runs once, after the last row and in the same transaction. */
   finish?(context: Context): Promise<void>;
 }
+
+export const rowByRow =
+  <Row>(
+    save: (context: Context, row: Row) => Promise<unknown>,
+  ): ImportKind<Row>['save'] =>
+  async (context, rows) => {
+    for (const row of rows) {
+      await save(context, row);
+    }
+  };

@@ -4,31 +4,37 @@ import type { Context } from '../context';
 import { awardKnots } from '../knots';
 import { notify } from '../notifications/notify';
 
-export const rewardLaunch = (
+export const rewardLaunches = (
   context: Context,
-  { id, ownerId }: DueLaunch,
+  launches: DueLaunch[],
 ): Promise<void> =>
-  awardKnots(context, { userId: ownerId, cause: 'launch', causeId: id });
+  awardKnots(
+    context,
+    ...launches.map(({ id, ownerId }) => ({
+      userId: ownerId,
+      cause: 'launch' as const,
+      causeId: id,
+    })),
+  );
 
-export const announceLaunch = async (
+export const notifyLaunchLive = (
   context: Context,
   launch: DueLaunch,
-): Promise<void> => {
-  await rewardLaunch(context, launch);
-  await notify(context, {
+): Promise<void> =>
+  notify(context, {
     userId: launch.ownerId,
     kind: 'launch_live',
     title: `${launch.productName} is live`,
     detail: 'It’s on the launch board, and people can upvote it.',
     targetRef: sharedPaths.product(launch.productId),
   });
-};
 
 const announceNext = (context: Context): Promise<boolean> =>
   context.db.transaction(async () => {
     const [launch] = await context.db.query(claimDueLaunch, {});
     if (launch) {
-      await announceLaunch(context, launch);
+      await rewardLaunches(context, [launch]);
+      await notifyLaunchLive(context, launch);
     }
     return Boolean(launch);
   });

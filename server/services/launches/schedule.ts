@@ -1,61 +1,101 @@
 import { dayOf, shiftDay } from '@knotyard/contract/calendar';
 import { day } from '@knotyard/contract/fields';
-import { Op } from 'sequelize';
 import { z } from 'zod';
 import type { LaunchRow } from '../../db/models/launch';
 import type { ProductRow } from '../../db/models/product';
 import type { Context } from '../context';
 import { queueJob } from '../jobQueue';
 import { changeListing, type ListingRef } from '../listings/ownership';
-import { parseInput, Refusal, refuseField } from '../refusal';
-import { announceLaunch, rewardLaunch } from './announce';
+import { found, parseInput, Refusal, refuseField } from '../refusal';
+import { notifyLaunchLive, rewardLaunches } from './announce';
 
 export const DAYS_BETWEEN_LAUNCHES = 30;
 
 const launchInput = z.object({ launchDate: day });
 
-/**
- * Adds a launch on any day; safe to repeat. After adding past ones, as an
- * import does, call `closeEndedBoards` to give them their ranks.
- */
-export const addLaunch = async (
-  context: Context,
-  { id: productId, name: productName, ownerId, verifiedMrr }: ProductRow,
-  launchDate: string,
-): Promise<LaunchRow> => {
-  const { Launch } = context.db.models;
-  const nearby = await Launch.findOne({
-    where: {
-      productId,
-      launchDate: {
-        [Op.gt]: shiftDay(launchDate, -DAYS_BETWEEN_LAUNCHES),
-        [Op.lt]: shiftDay(launchDate, DAYS_BETWEEN_LAUNCHES),
-      },
-    },
-  });
-  if (nearby?.launchDate === launchDate) {
-    return nearby;
-  }
-  if (nearby) {
+interface LaunchPlan {
+  product: ProductRow;
+  launchDate: string;
+}
+
+const isNewAmong = (
+  launches: LaunchRow[],
+  { product, launchDate }: LaunchPlan,
+): boolean => {
+  const nearby = launches.find(
+    launch =>
+      launch.productId === product.id &&
+      launch.launchDate > shiftDay(launchDate, -DAYS_BETWEEN_LAUNCHES) &&
+      launch.launchDate < shiftDay(launchDate, DAYS_BETWEEN_LAUNCHES),
+  );
+  if (nearby && nearby.launchDate !== launchDate) {
     throw refuseField(
       'launchDate',
       `Launches are at least ${DAYS_BETWEEN_LAUNCHES} days apart, and there is one on ${nearby.launchDate}.`,
       'conflict',
     );
   }
+  return !nearby;
+};
 
+/**
+ * Adds a launch for each product, on any day; safe to repeat. After adding past
+ * ones, as an import does, call `closeEndedBoards` to give them their ranks.
+ */
+export const addLaunches = async (
+  context: Context,
+  plans: LaunchPlan[],
+): Promise<void> => {
+  const { Launch } = context.db.models;
   const today = dayOf(context.clock());
-  const announced = launchDate <= today;
-  const launch = await Launch.create({ productId, launchDate, announced });
-  if (announced) {
-    const goLive = launchDate === today ? announceLaunch : rewardLaunch;
-    await goLive(context, { id: launch.id, productId, productName, ownerId });
+  const products = new Map(plans.map(({ product }) => [product.id, product]));
+  const known = await Launch.findAll({
+    where: { productId: [...products.keys()] },
+    raw: true,
+  });
+  const rows = await Launch.bulkCreate(
+    plans
+      .filter(plan => isNewAmong(known, plan))
+      .map(({ product, launchDate }) => ({
+        productId: product.id,
+        launchDate,
+        announced: launchDate <= today,
+      })),
+  );
+  const added = rows.map(row => {
+    const { name, ownerId, verifiedMrr } = found(
+      products.get(row.productId),
+      'product',
+    );
+    return { ...row.get(), productName: name, ownerId, verifiedMrr };
+  });
+
+  await rewardLaunches(
+    context,
+    added.filter(({ announced }) => announced),
+  );
+  for (const launch of added) {
+    const { productId } = launch;
+    if (launch.launchDate === today) {
+      await notifyLaunchLive(context, launch);
+    }
+    if (launch.verifiedMrr !== null) {
+      // The refresh works out the launch's `mrrAtLaunch`.
+      await queueJob(context, 'refreshRevenue', { productId }, productId);
+    }
   }
-  if (verifiedMrr !== null) {
-    // The refresh works out the launch's `mrrAtLaunch`.
-    await queueJob(context, 'refreshRevenue', { productId }, productId);
-  }
-  return launch;
+};
+
+export const addLaunch = async (
+  context: Context,
+  product: ProductRow,
+  launchDate: string,
+): Promise<LaunchRow> => {
+  await addLaunches(context, [{ product, launchDate }]);
+  return context.db.models.Launch.findOne({
+    where: { productId: product.id, launchDate },
+    rejectOnEmpty: true,
+  });
 };
 
 export const scheduleLaunch = (

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 /** Call it after changing anything that the checklist looks at. */
 export const refreshCompleteness = async (
   { db }: Context,
-  productId: string,
+  ...productIds: string[]
 ): Promise<void> => {
-  await db.query(recountCompleteness, { productId });
+  await db.query(recountCompleteness, { productIds });
 };

@@ -7,7 +7,7 @@ import type { ProductRow } from '../../db/models/product';
 import type { Context } from '../context';
 import { closeEndedBoards } from '../launches/board';
 import { storePicture } from '../pictures';
-import { parseInput, refuseField } from '../refusal';
+import { found, parseInput, refuseField } from '../refusal';
 import { webAddress, websiteKeyOf } from '../webAddress';
 import { refreshCompleteness } from './completeness';
 import { changeListing, type ListingRef } from './ownership';
@@ -33,16 +33,25 @@ export type ListingInput = z.input<typeof listingInput>;
 
 const listingChanges = listingInput.partial();
 
-const save = async (
-  context: Context,
-  product: ProductRow,
-  { logo, ...fields }: z.output<typeof listingChanges>,
-): Promise<ProductRow> => {
+type ListingChanges = z.output<typeof listingChanges>;
+
+const blankListing = ({ db, clock }: Context, ownerId: string): ProductRow =>
+  db.models.Product.build().set({ ownerId, tagline: '', createdAt: clock() });
+
+const setFields = (product: ProductRow, fields: ListingChanges): void => {
   const given = Object.entries(fields).filter(
     ([, value]) => value !== undefined,
   );
   product.set(Object.fromEntries(given));
   product.websiteKey = websiteKeyOf(product.websiteUrl);
+};
+
+const save = async (
+  context: Context,
+  product: ProductRow,
+  { logo, ...fields }: ListingChanges,
+): Promise<ProductRow> => {
+  setFields(product, fields);
   if (logo !== undefined) {
     product.logoId = logo && (await storePicture(context, 'logo', logo));
   }
@@ -59,8 +68,7 @@ export const createListing = (
   input: ListingInput,
 ): Promise<ProductRow> =>
   context.db.transaction(async () => {
-    const blank = context.db.models.Product.build();
-    blank.set({ ownerId, createdAt: context.clock() });
+    const blank = blankListing(context, ownerId);
     const product = await save(context, blank, parseInput(listingInput, input));
     await refreshCompleteness(context, product.id);
     return product;
@@ -75,6 +83,43 @@ export const updateListing = (
   changeListing(context, listing, product =>
     save(context, product, parseInput(listingChanges, changes)),
   );
+
+/**
+ * The operator's way to add listings, or update those of the same website.
+ * Gives a way to look each up by its address.
+ */
+export const saveListings = async (
+  context: Context,
+  inputs: (ListingInput & { ownerId: string })[],
+): Promise<(websiteUrl: string) => ProductRow> => {
+  const { Product } = context.db.models;
+  const listings = inputs.map(({ ownerId, ...input }) => {
+    const fields = parseInput(listingInput, input);
+    return { ownerId, fields, key: websiteKeyOf(fields.websiteUrl) };
+  });
+  const known = await Product.findAll({
+    where: { websiteKey: listings.map(({ key }) => key) },
+  });
+  const products = new Map(known.map(product => [product.websiteKey, product]));
+
+  const additions = [];
+  for (const { ownerId, fields, key } of listings) {
+    const product = products.get(key) ?? blankListing(context, ownerId);
+    if (product.ownerId !== ownerId) {
+      throw refuseField('ownerId', 'Someone else has listed this website.');
+    }
+    setFields(product, fields);
+    if (product.isNewRecord) {
+      additions.push(product.get());
+    } else {
+      await product.save();
+    }
+  }
+  for (const product of await Product.bulkCreate(additions)) {
+    products.set(product.websiteKey, product);
+  }
+  return websiteUrl => found(products.get(websiteKeyOf(websiteUrl)), 'product');
+};
 
 export const deleteListing = (
   context: Context,

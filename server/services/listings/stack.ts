@@ -57,52 +57,66 @@ const checkMonths = (usages: Usage[], thisMonth: string): void =>
     }
   });
 
-/** Checks a stack and finds its tools, adding those that are new. */
-const resolveStack = async (
+interface Stack {
+  productId: string;
+  stack: UsageInput[];
+}
+
+/** Checks stacks and finds their tools, adding those that are new. */
+const resolveStacks = async (
   { db, clock }: Context,
-  productId: string,
-  input: UsageInput[],
+  inputs: Stack[],
 ): Promise<Usage[]> => {
-  const { stack } = parseInput(stackInput, { stack: input });
-  const names = stack.map(({ name }) => name);
+  const stacks = inputs.map(input => ({
+    ...input,
+    ...parseInput(stackInput, input),
+  }));
+  const names = [
+    ...new Set(stacks.flatMap(({ stack }) => stack.map(({ name }) => name))),
+  ];
   await db.query(addMissingTools, { names, category: UNSORTED_CATEGORY });
   const tools = await db.query(toolsNamed, { names });
   const toolIds = new Map(tools.map(({ wanted, id }) => [wanted, id]));
-  const usages = stack.map(usage => ({
-    ...usage,
-    productId,
-    toolId: found(toolIds.get(usage.name), 'tool'),
-  }));
-  checkMonths(usages, monthOf(clock()));
-  return usages;
+
+  return stacks.flatMap(({ productId, stack }) => {
+    const usages = stack.map(usage => ({
+      ...usage,
+      productId,
+      toolId: found(toolIds.get(usage.name), 'tool'),
+    }));
+    checkMonths(usages, monthOf(clock()));
+    return usages;
+  });
 };
 
 /** Replaces a product's stack, past and present. */
 export const setStack = (
   context: Context,
   listing: ListingRef,
-  input: UsageInput[],
+  stack: UsageInput[],
 ): Promise<void> =>
   changeListing(context, listing, async ({ id: productId }) => {
     const { ToolUsage } = context.db.models;
-    const usages = await resolveStack(context, productId, input);
+    const usages = await resolveStacks(context, [{ productId, stack }]);
     await ToolUsage.destroy({ where: { productId } });
     await ToolUsage.bulkCreate(usages);
   });
 
-/** For an import: adds the tools that the product has never listed. */
-export const addToStack = async (
+const pairOf = ({ productId, toolId }: Omit<Usage, 'name'>): string =>
+  `${productId} ${toolId}`;
+
+/** For an import: adds the tools that each product has never listed. */
+export const addToStacks = async (
   context: Context,
-  productId: string,
-  input: UsageInput[],
+  stacks: Stack[],
 ): Promise<void> => {
   const { ToolUsage } = context.db.models;
-  const usages = await resolveStack(context, productId, input);
-  const listed = await ToolUsage.findAll({ where: { productId } });
+  const productIds = stacks.map(({ productId }) => productId);
+  const usages = await resolveStacks(context, stacks);
+  const listed = await ToolUsage.findAll({ where: { productId: productIds } });
+  const listedPairs = new Set(listed.map(pairOf));
   await ToolUsage.bulkCreate(
-    usages.filter(
-      usage => !listed.some(({ toolId }) => toolId === usage.toolId),
-    ),
+    usages.filter(usage => !listedPairs.has(pairOf(usage))),
   );
-  await refreshCompleteness(context, productId);
+  await refreshCompleteness(context, ...productIds);
 };

@@ -1,26 +1,39 @@
 import Big from 'big.js';
+import { LRUCache } from 'lru-cache';
 import { minorUnitDigits } from '../currency';
 import { Refusal } from '../refusal';
 
 const MOST_MINOR_UNITS = 1e14;
 
-const MULTIPLIERS: Record<string, number> = { k: 1e3, m: 1e6, mm: 1e6, b: 1e9 };
+const EXPONENTS: Record<string, string> = {
+  k: 'e3',
+  m: 'e6',
+  mm: 'e6',
+  b: 'e9',
+};
 
 const AMOUNT =
-  /^(?<before>[^\d.,]*)(?<figure>[\d.,]+)(?:(?<suffix>k|mm?|b)(?![a-z]))?(?<after>\D*)$/;
+  /^(?<before>[^\d.,]*)(?<figure>[\d.,]+)(?:(?<suffix>k|mm?|b|e[+-]?\d\d?)(?![a-z]))?(?<after>\D*)$/;
 
 // Groups of two are India's: 12,00,000.
 const WITH_DECIMAL_POINT = /^(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d+)?$/;
 const WITH_DECIMAL_COMMA = /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?$/;
 
-const signsOf = (currency: string): string[] =>
-  (['code', 'symbol', 'narrowSymbol'] as const).map(currencyDisplay =>
-    // Canadian English tells the dollars apart: US$, A$.
-    (0)
-      .toLocaleString('en-CA', { style: 'currency', currency, currencyDisplay })
-      .replace(/[\d\s.]/g, '')
-      .toLowerCase(),
-  );
+const currencySigns = new LRUCache<string, string[]>({
+  max: 200,
+  memoMethod: currency =>
+    (['code', 'symbol', 'narrowSymbol'] as const).map(currencyDisplay =>
+      // Canadian English tells the dollars apart: US$, A$.
+      (0)
+        .toLocaleString('en-CA', {
+          style: 'currency',
+          currency,
+          currencyDisplay,
+        })
+        .replace(/[\d\s.]/g, '')
+        .toLowerCase(),
+    ),
+});
 
 /** Each number that a figure could mean; the decimal point's reading first. */
 const readingsOf = (figure: string): string[] => [
@@ -55,7 +68,7 @@ export const readMoney = (typed: string, currency = 'USD'): number => {
     throw refuse('isn’t an amount. Write it like 1,200.50 or 80k.');
   }
   const signs = [before.trim(), after.trim()].filter(Boolean);
-  if (signs.some(sign => !signsOf(currency).includes(sign))) {
+  if (signs.some(sign => !currencySigns.memo(currency).includes(sign))) {
     throw refuse(`must be a plain amount in ${currency}.`);
   }
 
@@ -68,9 +81,9 @@ export const readMoney = (typed: string, currency = 'USD'): number => {
     );
   }
 
-  const minorUnits = Big(reading)
-    .times(MULTIPLIERS[suffix] ?? 1)
-    .times(10 ** digits);
+  const minorUnits = Big(reading + (EXPONENTS[suffix] ?? suffix)).times(
+    10 ** digits,
+  );
   if (!minorUnits.eq(minorUnits.round())) {
     throw refuse(`has more decimals than ${currency} does.`);
   }

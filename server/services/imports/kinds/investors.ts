@@ -9,7 +9,13 @@ import {
   readText,
 } from '../cells';
 import { findProductId } from '../findProduct';
-import { type ImportKind, optional, required, type RowOf } from '../importKind';
+import {
+  type ImportKind,
+  optional,
+  required,
+  rowByRow,
+  type RowOf,
+} from '../importKind';
 
 const columns = {
   name: required(readText),
@@ -39,7 +45,7 @@ const findPortfolio = async (
 export const investors: ImportKind<RowOf<typeof columns>> = {
   columns,
   keyOf: row => row.name,
-  save: async (context, row) =>
+  save: rowByRow(async (context, row) =>
     saveInvestor(context, {
       ...row,
       checkMinCents: row['check min'],
@@ -47,4 +53,5 @@ export const investors: ImportKind<RowOf<typeof columns>> = {
       userId: row.email && (await findOrCreateUser(context, row.email)).id,
       portfolio: row.portfolio && (await findPortfolio(context, row.portfolio)),
     }),
+  ),
 };

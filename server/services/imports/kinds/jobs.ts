@@ -8,6 +8,7 @@ import {
   type ImportKind,
   optional,
   required,
+  rowByRow,
   type RowOf,
   type Surroundings,
 } from '../importKind';
@@ -41,11 +42,12 @@ const columns = {
 export const jobs: ImportKind<RowOf<typeof columns>> = {
   columns,
   keyOf: row => `${row.title} at ${row['apply url']}`,
-  save: async (context, row) =>
+  save: rowByRow(async (context, row) =>
     saveJob(context, await findProductId(context, 'company', row.company), {
       ...row,
       payMinCents: row['pay min'],
       payMaxCents: row['pay max'],
       applyUrl: row['apply url'],
     }),
+  ),
 };

@@ -1,11 +1,10 @@
 import { monthOf } from '@knotyard/contract/calendar';
-import type { ProductRow } from '../../../db/models/product';
-import { findOrCreateUser } from '../../accounts/users';
+import { findOrCreateUsers } from '../../accounts/users';
 import type { Context } from '../../context';
 import { closeEndedBoards } from '../../launches/board';
-import { addLaunch } from '../../launches/schedule';
-import { createListing, updateListing } from '../../listings/listings';
-import { addToStack } from '../../listings/stack';
+import { addLaunches } from '../../launches/schedule';
+import { saveListings } from '../../listings/listings';
+import { addToStacks, type UsageInput } from '../../listings/stack';
 import { refuseField } from '../../refusal';
 import { linkBillingAccount } from '../../revenue/accounts';
 import { websiteKeyOf } from '../../webAddress';
@@ -22,7 +21,7 @@ import { type ImportKind, optional, required, type RowOf } from '../importKind';
 const columns = {
   name: required(readText),
   website: required(readWebAddress, 'websiteUrl'),
-  'owner email': required(readEmail),
+  'owner email': required(readEmail, 'ownerId'),
   tagline: optional(readText),
   'launch date': optional(readDate, 'launchDate'),
   stack: optional(readNames),
@@ -31,32 +30,6 @@ const columns = {
   'billing account': optional(readText, 'account'),
 };
 type Row = RowOf<typeof columns>;
-
-const saveListing = async (context: Context, row: Row): Promise<ProductRow> => {
-  const owner = await findOrCreateUser(context, row['owner email']);
-  const fields = {
-    name: row.name,
-    tagline: row.tagline,
-    statedCloudCost: row['cloud cost'],
-  };
-  const known = await context.db.models.Product.findOne({
-    where: { websiteKey: websiteKeyOf(row.website) },
-  });
-  if (!known) {
-    return createListing(context, owner.id, {
-      ...fields,
-      websiteUrl: row.website,
-    });
-  }
-  if (known.ownerId !== owner.id) {
-    throw refuseField('owner email', 'Someone else has listed this website.');
-  }
-  return updateListing(
-    context,
-    { productId: known.id, userId: owner.id },
-    fields,
-  );
-};
 
 const saveBilling = async (
   context: Context,
@@ -80,29 +53,47 @@ const saveBilling = async (
   }
 };
 
+// Dating them all this month would make every tool a riser in its report.
+const stackOf = (row: Row, thisMonth: string): UsageInput[] => {
+  const launchMonth = row['launch date']?.slice(0, 7) ?? thisMonth;
+  const since = launchMonth < thisMonth ? launchMonth : thisMonth;
+  return (row.stack ?? []).map(name => ({ name, since }));
+};
+
 export const products: ImportKind<Row> = {
   columns,
   keyOf: row => websiteKeyOf(row.website),
-  save: async (context, row) => {
-    const { 'launch date': launchDate, stack } = row;
-    const product = await saveListing(context, row);
-    if (launchDate) {
-      await addLaunch(context, product, launchDate);
+  save: async (context, rows) => {
+    const userAt = await findOrCreateUsers(
+      context,
+      rows.map(row => row['owner email']),
+    );
+    const productAt = await saveListings(
+      context,
+      rows.map(row => ({
+        ownerId: userAt(row['owner email']).id,
+        name: row.name,
+        websiteUrl: row.website,
+        tagline: row.tagline,
+        statedCloudCost: row['cloud cost'],
+      })),
+    );
+    await addLaunches(
+      context,
+      rows.flatMap(({ website, 'launch date': launchDate }) =>
+        launchDate ? { product: productAt(website), launchDate } : [],
+      ),
+    );
+    await addToStacks(
+      context,
+      rows.map(row => ({
+        productId: productAt(row.website).id,
+        stack: stackOf(row, monthOf(context.clock())),
+      })),
+    );
+    for (const row of rows) {
+      await saveBilling(context, productAt(row.website).id, row);
     }
-    if (stack) {
-      // Dating them all this month would make every tool a riser in its report.
-      const thisMonth = monthOf(context.clock());
-      const since =
-        launchDate && launchDate < thisMonth
-          ? launchDate.slice(0, 7)
-          : thisMonth;
-      await addToStack(
-        context,
-        product.id,
-        stack.map(name => ({ name, since })),
-      );
-    }
-    await saveBilling(context, product.id, row);
   },
   finish: closeEndedBoards,
 };

@@ -1,6 +1,12 @@
 import { savePriceChange } from '../../stacks/catalog';
 import { readDate, readDollars, readText } from '../cells';
-import { type ImportKind, optional, required, type RowOf } from '../importKind';
+import {
+  type ImportKind,
+  optional,
+  required,
+  rowByRow,
+  type RowOf,
+} from '../importKind';
 
 const columns = {
   tool: required(readText),
@@ -13,10 +19,11 @@ const columns = {
 export const toolPrices: ImportKind<RowOf<typeof columns>> = {
   columns,
   keyOf: row => `${row.tool} on ${row.date}`,
-  save: (context, row) =>
+  save: rowByRow((context, row) =>
     savePriceChange(context, {
       ...row,
       oldPrice: row['old price'],
       newPrice: row['new price'],
     }),
+  ),
 };
