@@ -17,6 +17,7 @@ const light = {
   linkTint: '#F0EFFC',
   noticeTint: '#FFF7E6',
   focus: '#0E9F6E',
+  washEnd: '#E9F8FC',
 };
 
 export type Palette = typeof light;
@@ -38,6 +39,7 @@ const dark: Palette = {
   linkTint: '#332F5C',
   noticeTint: '#3D3423',
   focus: '#53EFAE',
+  washEnd: '#172A33',
 };
 
 export const palettes = { light, dark };
@@ -55,6 +57,8 @@ export const brand = {
   ownMessage: '#C6C2FF',
   dateTileText: '#A0F5A0',
   chartLine: '#7C73E6',
+  chartFill: ['#7C73E64D', '#7C73E600'],
+  progress: '#10BC74',
   timelineDot: '#9D97E9',
   scrim: '#00000080',
   cardShadow: '0 2px 8px #0000001A',
@@ -64,6 +68,7 @@ export const typeScale = {
   figure: { size: 36, line: 42, weight: 700 },
   title: { size: 28, line: 34, weight: 700 },
   section: { size: 20, line: 26, weight: 700 },
+  heading: { size: 18, line: 24, weight: 600 },
   rowTitle: { size: 16, line: 22, weight: 600 },
   reading: { size: 16, line: 24, weight: 400 },
   body: { size: 14, line: 20, weight: 400 },

@@ -1,0 +1,38 @@
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@knotyard/contract/tokens';
+import { Button } from './Button';
+import { Card } from './Card';
+import { GradientDisc } from './GradientDisc';
+import type { IconName } from './Icon';
+import { Text } from './Text';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  body: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export const EmptyState: React.FC<EmptyStateProps> = ({
+  icon,
+  title,
+  body,
+  action,
+}) => (
+  <Card style={styles.card}>
+    <GradientDisc icon={icon} />
+    <Text centered role="heading" aria-level={2} variant="section">
+      {title}
+    </Text>
+    <Text centered tone="muted">
+      {body}
+    </Text>
+    {action && <Button {...action} style={styles.action} />}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', padding: space.gutter },
+  action: { alignSelf: 'stretch', marginTop: space.xxs },
+});

@@ -1,0 +1,125 @@
+import React, { useCallback } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { space } from '@knotyard/contract/tokens';
+import { layout } from '../../styles/layout';
+import { usePalette } from '../../styles/theme';
+import type { ListRead } from '../../types/reads';
+import { EmptyState, type EmptyStateProps } from '../EmptyState';
+import { PinnedControls } from '../PinnedControls';
+import { ReadFallback } from '../ReadFallback';
+import { RetryRow } from '../RetryRow';
+import { type ListShape, Skeleton } from '../Skeleton';
+import { useReadScroller } from '../useReadScroller';
+import { CardSlice } from './CardSlice';
+
+interface ItemListProps<Item> {
+  read: ListRead<Item>;
+  keyOf: (item: Item) => string;
+  /** Rows are recycled, so they keep no state. */
+  renderItem: (item: Item, index: number) => React.ReactElement;
+  empty: EmptyStateProps;
+  /** `rows` share one card; with `cards`, each item draws its own. */
+  shape?: ListShape;
+  /** Tabs and filters, which stay put above the list. */
+  controls?: React.ReactNode;
+  /** Above the items in every state; it scrolls with them. */
+  header?: React.ReactNode;
+  /** When this changes, as with a new filter, the list starts from its top. */
+  resetKey?: string;
+  /** For a feed that grows at the top: what is being read stays where it is. */
+  holdsPlace?: boolean;
+}
+
+const Block: React.FC<React.PropsWithChildren> = ({ children }) =>
+  children ? <View style={styles.block}>{children}</View> : null;
+
+/** Every list: loading, empty, failed, offline, pull to refresh and paging. */
+export const ItemList = <Item,>({
+  read,
+  keyOf,
+  renderItem,
+  empty,
+  shape = 'rows',
+  controls,
+  header,
+  resetKey,
+  holdsPlace,
+}: ItemListProps<Item>): React.ReactElement => {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const { refreshControl, staleNotice, paddingBottom } = useReadScroller(read);
+  const { data: items, loadMore, moreError, isLoadingMore } = read;
+  const lastIndex = (items?.length ?? 0) - 1;
+
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) =>
+      shape === 'rows' ? (
+        <CardSlice isFirst={index === 0} isLast={index === lastIndex}>
+          {renderItem(item, index)}
+        </CardSlice>
+      ) : (
+        <Block>{renderItem(item, index)}</Block>
+      ),
+    [lastIndex, renderItem, shape],
+  );
+
+  return (
+    <View style={layout.fill}>
+      <PinnedControls read={read}>{controls}</PinnedControls>
+      <FlashList
+        key={resetKey}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={renderCell}
+        refreshControl={refreshControl}
+        onEndReached={moreError ? undefined : loadMore}
+        onEndReachedThreshold={0.5}
+        maintainVisibleContentPosition={{
+          disabled: !holdsPlace,
+          autoscrollToTopThreshold: space.xl,
+        }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          <>
+            {header && <View style={layout.gutter}>{header}</View>}
+            <Block>{staleNotice}</Block>
+          </>
+        }
+        ListEmptyComponent={
+          <Block>
+            {items && !read.hasMore ? (
+              <EmptyState {...empty} />
+            ) : (
+              <ReadFallback read={read} skeleton={<Skeleton shape={shape} />} />
+            )}
+          </Block>
+        }
+        ListFooterComponent={
+          <Block>
+            {isLoadingMore ? (
+              <ActivityIndicator
+                aria-label={t('common.loading')}
+                color={colors.muted}
+              />
+            ) : (
+              moreError &&
+              loadMore && <RetryRow error={moreError} onRetry={loadMore} />
+            )}
+          </Block>
+        }
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  block: {
+    paddingTop: space.xs,
+    paddingBottom: space.xxs,
+    paddingHorizontal: space.gutter,
+  },
+});

@@ -1,0 +1,34 @@
+import React, { memo, useMemo } from 'react';
+import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import { createRules } from './rules';
+import { useStyles } from './styles';
+
+const parser = new MarkdownIt({ linkify: true });
+// Any other address stays the text that was typed.
+parser.validateLink = url => /^https?:\/\//i.test(url);
+
+interface MarkdownReaderProps {
+  markdown: string;
+  /** Keep it stable: a new function parses the text again. */
+  onOpenLink: (url: string) => void;
+}
+
+/** Safe for anyone's text: it renders no HTML and fetches nothing. */
+export const MarkdownReader: React.FC<MarkdownReaderProps> = memo(
+  ({ markdown, onOpenLink }) => {
+    const styles = useStyles();
+    const rules = useMemo(
+      () => createRules(styles, onOpenLink),
+      [styles, onOpenLink],
+    );
+    return (
+      <Markdown
+        markdownit={parser}
+        rules={rules}
+        style={styles}
+        mergeStyle={false}>
+        {markdown}
+      </Markdown>
+    );
+  },
+);

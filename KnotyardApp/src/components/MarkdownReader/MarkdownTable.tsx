@@ -1,0 +1,97 @@
+import React, { createContext, useContext } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import type { ASTNode } from 'react-native-markdown-display';
+import { radius, space } from '@knotyard/contract/tokens';
+import { themedStyles } from '../../styles/theme';
+
+// Flexbox can't size a column by all its rows, so its longest text does.
+const LETTER_WIDTH = { th: 7, td: 8.5 };
+const WIDEST_TEXT = 190;
+
+const ALIGNMENTS: Record<string, 'center' | 'flex-end'> = {
+  'text-align:center': 'center',
+  'text-align:right': 'flex-end',
+};
+
+const lengthOf = (node: ASTNode): number =>
+  node.children.reduce(
+    (sum, child) => sum + lengthOf(child),
+    node.content?.length ?? 0,
+  );
+
+const measureColumns = (table: ASTNode): number[] => {
+  const widths: number[] = [];
+  const cells = table.children
+    .flatMap(part => part.children)
+    .flatMap(row => row.children);
+  for (const cell of cells) {
+    const width =
+      lengthOf(cell) * LETTER_WIDTH[cell.type === 'th' ? 'th' : 'td'];
+    widths[cell.index] = Math.max(
+      widths[cell.index] ?? space.lg,
+      Math.min(width, WIDEST_TEXT),
+    );
+  }
+  return widths;
+};
+
+const ColumnWidths = createContext<number[]>([]);
+
+interface TablePartProps {
+  node: ASTNode;
+  children: React.ReactNode;
+}
+
+export const MarkdownTable: React.FC<TablePartProps> = ({ node, children }) => {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      alwaysBounceHorizontal={false}
+      style={styles.frame}
+      contentContainerStyle={styles.stretch}>
+      <View role="table" style={styles.stretch}>
+        <ColumnWidths value={measureColumns(node)}>{children}</ColumnWidths>
+      </View>
+    </ScrollView>
+  );
+};
+
+export const TableCell: React.FC<TablePartProps> = ({ node, children }) => {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const textWidth = useContext(ColumnWidths)[node.index] ?? 0;
+  const isHeader = node.type === 'th';
+  return (
+    <View
+      role={isHeader ? 'columnheader' : 'cell'}
+      style={[
+        styles.cell,
+        !isHeader && styles.ruled,
+        {
+          width: textWidth * fontScale + 2 * space.sm,
+          alignItems: ALIGNMENTS[node.attributes.style],
+        },
+      ]}>
+      {children}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  frame: {
+    flexGrow: 0,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.button,
+    backgroundColor: colors.card,
+  },
+  stretch: { flexGrow: 1 },
+  cell: {
+    flexGrow: 1,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs + 2,
+  },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.hairline },
+}));

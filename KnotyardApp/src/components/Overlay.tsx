@@ -1,0 +1,47 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { brand } from '@knotyard/contract/tokens';
+import { AppTheme } from '../styles/AppTheme';
+import { ToastOutlet } from './Toast/ToastOutlet';
+
+interface OverlayProps {
+  label: string;
+  /** Called by a tap outside, Android's Back and the Escape key. */
+  onClose: () => void;
+  children: React.ReactNode;
+}
+
+/** A dimmed window above the app, for as long as it is mounted. */
+export const Overlay: React.FC<OverlayProps> = ({
+  label,
+  onClose,
+  children,
+}) => {
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}>
+      {/* Its opener may stand on a masthead, whose palette it mustn't inherit. */}
+      <AppTheme>
+        <GestureHandlerRootView>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={() => onClose()}
+            style={[StyleSheet.absoluteFill, styles.scrim]}
+          />
+          {children}
+          <ToastOutlet edge="top" />
+        </GestureHandlerRootView>
+      </AppTheme>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({ scrim: { backgroundColor: brand.scrim } });

@@ -1,0 +1,28 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '@knotyard/contract/tokens';
+import { layout } from '../styles/layout';
+import { describeError } from '../utils/describeError';
+import { Card } from './Card';
+import { Chip } from './Chip';
+import { Text } from './Text';
+
+interface RetryRowProps {
+  error: Error;
+  onRetry: () => void;
+}
+
+export const RetryRow: React.FC<RetryRowProps> = ({ error, onRetry }) => {
+  const { t } = useTranslation();
+  return (
+    <Card style={[layout.row, styles.card]}>
+      <Text role="alert" style={layout.fill}>
+        {describeError(error)}
+      </Text>
+      <Chip filled label={t('common.tryAgain')} onPress={onRetry} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.xs + 2 } });

@@ -1,0 +1,110 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, size, space } from '@knotyard/contract/tokens';
+import { layout } from '../styles/layout';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ARROWS = {
+  screen: 'chevron-right',
+  website: 'arrow-up-right-from-square',
+} as const;
+
+export interface RowProps {
+  title: string;
+  /** Beside the title. */
+  badge?: React.ReactNode;
+  subtitle?: string;
+  /** Under the subtitle. */
+  children?: React.ReactNode;
+  rank?: number;
+  leading?: React.ReactNode;
+  trailing?: React.ReactNode;
+  /** An arrow that says where a press leads. */
+  leadsTo?: keyof typeof ARROWS;
+  /** A control of its own, kept outside the row's pressable part. */
+  action?: React.ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export const Row: React.FC<RowProps> = ({
+  title,
+  badge,
+  subtitle,
+  children,
+  rank,
+  leading,
+  trailing,
+  leadsTo,
+  action,
+  onPress,
+  disabled,
+}) => {
+  const style = [styles.body, Boolean(action) && styles.beforeAction];
+  const content = (
+    <>
+      {rank !== undefined && (
+        <Text variant="label" tone="muted" style={styles.rank}>
+          {rank}
+        </Text>
+      )}
+      {leading}
+      <View style={styles.words}>
+        <View style={styles.titleLine}>
+          <Text variant="rowTitle" numberOfLines={2} style={layout.shrink}>
+            {title}
+          </Text>
+          {badge}
+        </View>
+        {subtitle ? (
+          <Text tone="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {leadsTo && <Icon name={ARROWS[leadsTo]} size={14} tone="muted" />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable disabled={disabled} onPress={onPress} style={style}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={style}>{content}</View>
+      )}
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.button,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+  },
+  beforeAction: { paddingRight: space.xs },
+  rank: { minWidth: 18, marginRight: -6 },
+  words: { flex: 1, gap: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  trailing: { alignItems: 'flex-end', maxWidth: '45%' },
+  action: { paddingRight: space.md, paddingVertical: space.xs },
+});

@@ -1,0 +1,38 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../styles/layout';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+
+interface StatCardProps {
+  icon: IconName;
+  label: string;
+  value: string;
+  /** In the upper right corner, such as a `Pill`. */
+  note?: React.ReactNode;
+}
+
+/** Two sit side by side in `layout.grid`. */
+export const StatCard: React.FC<StatCardProps> = ({
+  icon,
+  label,
+  value,
+  note,
+}) => (
+  <Card style={styles.card}>
+    <View style={layout.spread}>
+      <IconDisc icon={icon} size={28} />
+      {note}
+    </View>
+    <View accessible>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <Text variant="section">{value}</Text>
+    </View>
+  </Card>
+);
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, flexBasis: '40%' } });

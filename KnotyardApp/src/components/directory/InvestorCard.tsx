@@ -1,0 +1,93 @@
+import React from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Investor } from '@knotyard/contract/api/directory';
+import { space } from '@knotyard/contract/tokens';
+import { formatMoneyRange } from '../../utils/formatMoneyRange';
+import { Card } from '../Card';
+import { Chip } from '../Chip';
+import { Logo } from '../Logo';
+import { Row } from '../Row';
+import { Text } from '../Text';
+import { MoneyRange } from './MoneyRange';
+
+const HOLDINGS_AT_FIRST = 5;
+
+interface InvestorCardProps {
+  investor: Investor;
+  onOpenPerson: (userId: string) => void;
+  onOpenProduct: (id: string) => void;
+}
+
+export const InvestorCard: React.FC<InvestorCardProps> = ({
+  investor,
+  onOpenPerson,
+  onOpenProduct,
+}) => {
+  const { t } = useTranslation();
+  const { userId, name, type, portfolioProducts } = investor;
+  const [isExpanded, setIsExpanded] = useRecyclingState(false, [investor.id]);
+  const holdings = isExpanded
+    ? portfolioProducts
+    : portfolioProducts.slice(0, HOLDINGS_AT_FIRST);
+  const rest = portfolioProducts.length - holdings.length;
+
+  return (
+    <Card flush>
+      <Row
+        title={name}
+        subtitle={t(`directory.investors.type.${type}`)}
+        leading={<Logo round name={name} url={investor.avatarUrl} />}
+        {...(userId && {
+          leadsTo: 'screen',
+          onPress: () => onOpenPerson(userId),
+        })}
+      />
+      <View style={styles.body}>
+        <MoneyRange
+          range={formatMoneyRange(
+            investor.checkMinCents,
+            investor.checkMaxCents,
+          )}
+          unit={t('directory.investors.perCheck')}
+        />
+        {holdings.length > 0 && (
+          <View style={styles.portfolio}>
+            <Text variant="caption" tone="muted">
+              {t('directory.investors.portfolio')}
+            </Text>
+            {holdings.map(product => (
+              <Chip
+                key={product.id}
+                label={product.name}
+                onPress={() => onOpenProduct(product.id)}
+              />
+            ))}
+            {rest > 0 && (
+              <Chip
+                icon="plus"
+                label={t('directory.investors.moreHoldings', { total: rest })}
+                onPress={() => setIsExpanded(true)}
+              />
+            )}
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  body: {
+    gap: space.xxs,
+    paddingHorizontal: space.md,
+    paddingBottom: space.sm,
+  },
+  portfolio: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs,
+  },
+});

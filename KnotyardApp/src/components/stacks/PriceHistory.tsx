@@ -1,0 +1,77 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { FollowedPriceChange } from '@knotyard/contract/api/tools';
+import { space } from '@knotyard/contract/tokens';
+import { layout } from '../../styles/layout';
+import { Card } from '../Card';
+import { Chip } from '../Chip';
+import { Definition } from '../Definition';
+import { RowGroup } from '../RowGroup';
+import { Section } from '../Section';
+import { Text } from '../Text';
+import { PricePill } from './PricePill';
+import {
+  describeDate,
+  describeLeavers,
+  describePrices,
+  isUpcoming,
+} from './priceWords';
+
+interface PriceHistoryProps {
+  changes: FollowedPriceChange[];
+  onOpenTool: (id: string) => void;
+}
+
+export const PriceHistory: React.FC<PriceHistoryProps> = ({
+  changes,
+  onOpenTool,
+}) => {
+  const { t } = useTranslation();
+  const title = t('stacks.prices.title');
+
+  return (
+    <Section
+      title={title}
+      action={
+        <Definition title={title} body={t('stacks.prices.definition')} />
+      }>
+      {changes.length === 0 ? (
+        <Card>
+          <Text tone="muted">{t('stacks.prices.none')}</Text>
+        </Card>
+      ) : (
+        <RowGroup>
+          {changes.map(change => (
+            <View key={change.id} style={styles.change}>
+              <View style={layout.spread}>
+                <Text variant="rowTitle">{describePrices(change)}</Text>
+                <PricePill change={change} />
+              </View>
+              <Text tone="muted">
+                {[describeDate(change), change.note]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </Text>
+              {!isUpcoming(change) && <Text>{describeLeavers(change)}</Text>}
+              <View style={styles.chips}>
+                {change.leftFor.map(({ id, name, count }) => (
+                  <Chip
+                    key={id}
+                    label={t('stacks.prices.leftFor', { name, total: count })}
+                    onPress={() => onOpenTool(id)}
+                  />
+                ))}
+              </View>
+            </View>
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  change: { gap: 2, paddingHorizontal: space.md, paddingVertical: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+});

@@ -1,0 +1,49 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StackPriceChange } from '@knotyard/contract/api/tools';
+import { Card } from '../Card';
+import { Logo } from '../Logo';
+import { Row } from '../Row';
+import { RowGroup } from '../RowGroup';
+import { Section } from '../Section';
+import { Text } from '../Text';
+import { PricePill } from './PricePill';
+import { describeDate, describePrices } from './priceWords';
+
+interface StackPriceChangesProps {
+  changes: StackPriceChange[];
+  onOpenTool: (id: string) => void;
+}
+
+export const StackPriceChanges: React.FC<StackPriceChangesProps> = ({
+  changes,
+  onOpenTool,
+}) => {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('stacks.ownPrices.title')}>
+      {changes.length === 0 ? (
+        <Card>
+          <Text tone="muted">{t('stacks.ownPrices.none')}</Text>
+        </Card>
+      ) : (
+        <RowGroup>
+          {changes.map(change => (
+            <Row
+              key={change.id}
+              title={change.toolName}
+              badge={<PricePill change={change} />}
+              subtitle={t('stacks.ownPrices.line', {
+                prices: describePrices(change),
+                day: describeDate(change),
+              })}
+              leading={<Logo name={change.toolName} />}
+              leadsTo="screen"
+              onPress={() => onOpenTool(change.toolId)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+};

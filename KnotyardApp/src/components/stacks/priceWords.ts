@@ -1,0 +1,36 @@
+import { t } from 'i18next';
+import {
+  AFTERMATH_MONTHS,
+  type FollowedPriceChange,
+  type PriceChange,
+} from '@knotyard/contract/api/tools';
+import { dayOf, monthOf, shiftMonth } from '@knotyard/contract/calendar';
+import { formatDay, formatMonth } from '../../utils/formatDate';
+import { formatMoney } from '../../utils/formatNumber';
+
+const describePrice = (cents: number): string =>
+  cents === 0 ? t('stacks.prices.free') : formatMoney(cents);
+
+export const describePrices = ({ oldPrice, newPrice }: PriceChange): string =>
+  t('stacks.prices.change', {
+    from: describePrice(oldPrice),
+    to: describePrice(newPrice),
+  });
+
+export const isUpcoming = ({ date }: PriceChange): boolean =>
+  date > dayOf(new Date());
+
+export const describeDate = (change: PriceChange): string => {
+  const day = formatDay(change.date);
+  return isUpcoming(change) ? t('stacks.prices.upcoming', { day }) : day;
+};
+
+export const describeLeavers = ({
+  date,
+  leftCount: count,
+}: FollowedPriceChange): string => {
+  const lastMonth = shiftMonth(date, AFTERMATH_MONTHS);
+  return lastMonth < monthOf(new Date())
+    ? t('stacks.prices.leftBy', { count, month: formatMonth(lastMonth) })
+    : t('stacks.prices.leftSince', { count });
+};

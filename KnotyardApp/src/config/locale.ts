@@ -1,0 +1,2 @@
+/** The language of the strings, and so of the figures set among them. */
+export const LOCALE = 'en';

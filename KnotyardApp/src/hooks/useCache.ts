@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
+import type {
+  AnswerOf,
+  EndpointName,
+  InputOf,
+} from '@knotyard/contract/endpoints';
+import { readKey } from '../services/readKeys';
+import type { PagedName } from './usePagedRead';
+import { useViewerId } from './useSession';
+
+/** Each method reaches every cached read whose input includes `input`. */
+export interface ReadCache {
+  /** Changes what `useRead` holds. */
+  update<Name extends EndpointName>(
+    name: Name,
+    input: Partial<InputOf<Name>>,
+    change: (answer: AnswerOf<Name>) => AnswerOf<Name>,
+  ): void;
+  /** Changes each page that `usePagedRead` holds. */
+  updatePages<Name extends PagedName>(
+    name: Name,
+    input: Partial<InputOf<Name>>,
+    change: (page: AnswerOf<Name>, index: number) => AnswerOf<Name>,
+  ): void;
+  /** Fetches again past every cache: now if it is shown, or else when it is. */
+  refresh<Name extends EndpointName>(
+    name: Name,
+    input?: Partial<InputOf<Name>>,
+  ): Promise<void>;
+  /** Like `refresh`, but the old answer goes at once. */
+  forget<Name extends EndpointName>(
+    name: Name,
+    input?: Partial<InputOf<Name>>,
+  ): Promise<void>;
+}
+
+export const useCache = (): ReadCache => {
+  const queryClient = useQueryClient();
+  const viewerId = useViewerId();
+
+  return useMemo<ReadCache>(
+    () => ({
+      update: (name, input, change) => {
+        queryClient.setQueriesData<ReturnType<typeof change>>(
+          { queryKey: readKey(name, input, 'answer', viewerId) },
+          answer => (answer === undefined ? undefined : change(answer)),
+        );
+      },
+      updatePages: (name, input, change) => {
+        queryClient.setQueriesData<InfiniteData<ReturnType<typeof change>>>(
+          { queryKey: readKey(name, input, 'pages', viewerId) },
+          list => list && { ...list, pages: list.pages.map(change) },
+        );
+      },
+      refresh: (name, input = {}) =>
+        queryClient.invalidateQueries({ queryKey: [name, input] }),
+      forget: (name, input = {}) =>
+        queryClient.resetQueries({ queryKey: [name, input] }),
+    }),
+    [queryClient, viewerId],
+  );
+};

@@ -1,0 +1,1 @@
+export const useInboxBadge = (): number => 0;

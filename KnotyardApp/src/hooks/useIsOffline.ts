@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+
+export const useIsOffline = (): boolean =>
+  useSyncExternalStore(
+    onlineManager.subscribe,
+    () => !onlineManager.isOnline(),
+  );

@@ -1,0 +1,5 @@
+import { useDispatch, useSelector } from 'react-redux';
+import type { StoreDispatch, StoreState } from '../store/store';
+
+export const useStoreDispatch = useDispatch.withTypes<StoreDispatch>();
+export const useStoreSelector = useSelector.withTypes<StoreState>();

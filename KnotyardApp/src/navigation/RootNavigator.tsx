@@ -1,0 +1,25 @@
+import React from 'react';
+import { NavigationContainer } from '@react-navigation/native';
+import { Portal } from 'react-native-paper';
+import { SignInSheet } from '../screens/me/SignInSheet';
+import { LiveUpdates } from '../screens/notifications/LiveUpdates';
+import { navigationThemes } from '../styles/libraryThemes';
+import { useScheme } from '../styles/theme';
+import { linking } from './linking';
+import { StackNavigator } from './StackNavigator';
+import { Toasts } from './Toasts';
+
+export const RootNavigator: React.FC = () => (
+  <NavigationContainer
+    linking={linking}
+    theme={navigationThemes[useScheme()]}
+    documentTitle={{ enabled: false }}>
+    <Toasts>
+      <Portal.Host>
+        <StackNavigator />
+      </Portal.Host>
+      <SignInSheet />
+      <LiveUpdates />
+    </Toasts>
+  </NavigationContainer>
+);

@@ -1,0 +1,54 @@
+import React from 'react';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ArticleScreen } from '../screens/community/ArticleScreen';
+import { FounderScreen } from '../screens/community/FounderScreen';
+import { ThreadScreen } from '../screens/community/ThreadScreen';
+import { DirectoryScreen } from '../screens/discover/DirectoryScreen';
+import { ProductScreen } from '../screens/discover/ProductScreen';
+import { StackReportScreen } from '../screens/discover/StackReportScreen';
+import { StackReportsScreen } from '../screens/discover/StackReportsScreen';
+import { ToolScreen } from '../screens/discover/ToolScreen';
+import { ToolProductsScreen } from '../screens/discover/ToolProductsScreen';
+import { ToolsScreen } from '../screens/discover/ToolsScreen';
+import { ConversationScreen } from '../screens/inbox/ConversationScreen';
+import { BlockedUsersScreen } from '../screens/me/BlockedUsersScreen';
+import { ListingDashboardScreen } from '../screens/me/ListingDashboardScreen';
+import { MyListingsScreen } from '../screens/me/MyListingsScreen';
+import { NotificationCentreScreen } from '../screens/notifications/NotificationCentreScreen';
+import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
+import { SearchGroupScreen } from '../screens/search/SearchGroupScreen';
+import type { StackParams } from '../types/routes';
+import { ScreenBoundary } from './ScreenBoundary';
+import { TabNavigator } from './TabNavigator';
+
+const { Navigator, Screen } = createNativeStackNavigator<StackParams>();
+
+const guard = ({ children }: React.PropsWithChildren): React.ReactElement => (
+  <ScreenBoundary back>{children}</ScreenBoundary>
+);
+
+export const StackNavigator: React.FC = () => (
+  <Navigator screenLayout={guard} screenOptions={{ headerShown: false }}>
+    <Screen name="Tabs" component={TabNavigator} />
+    <Screen name="Product" component={ProductScreen} />
+    <Screen name="Tools" component={ToolsScreen} />
+    <Screen name="Tool" component={ToolScreen} />
+    <Screen name="ToolProducts" component={ToolProductsScreen} />
+    <Screen name="StackReports" component={StackReportsScreen} />
+    <Screen name="StackReport" component={StackReportScreen} />
+    <Screen name="Directory" component={DirectoryScreen} />
+    <Screen name="Article" component={ArticleScreen} />
+    <Screen name="Thread" component={ThreadScreen} />
+    <Screen name="Founder" component={FounderScreen} />
+    <Screen name="SearchGroup" component={SearchGroupScreen} />
+    <Screen name="Conversation" component={ConversationScreen} />
+    <Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Screen name="MyListings" component={MyListingsScreen} />
+    <Screen name="ListingDashboard" component={ListingDashboardScreen} />
+    <Screen name="NotificationCentre" component={NotificationCentreScreen} />
+    <Screen
+      name="NotificationSettings"
+      component={NotificationSettingsScreen}
+    />
+  </Navigator>
+);

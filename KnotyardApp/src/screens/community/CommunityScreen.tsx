@@ -1,0 +1,8 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { Masthead } from '../../components/Masthead';
+
+export const CommunityScreen: React.FC = () => {
+  const { t } = useTranslation();
+  return <Masthead title={t('tabs.Community')} />;
+};
