@@ -131,8 +131,8 @@ const play = async (people, steps) => {
     try {
       await actions[action % actions.length](people[who], some);
     } catch (error) {
-      // An earlier step may have removed or hidden the record.
-      if (!['not_found', 'forbidden'].includes(error.code)) {
+      // The record may be removed, hidden, or the voter's own launch.
+      if (!['not_found', 'forbidden', 'own_launch'].includes(error.code)) {
         throw error;
       }
     }
