@@ -5,6 +5,7 @@ import { discoverAnswers } from './fixtures/discover';
 import { inboxAnswers } from './fixtures/inbox';
 import { searchAnswers } from './fixtures/search';
 import { stackAnswers } from './fixtures/stacks';
+import { createLiveEmitter } from './liveEmitter';
 import { type Answers, createMemoryApi } from './memoryApi';
 
 export const SERVER_URL = 'https://knotyard.example';
@@ -76,6 +77,7 @@ export const createPhone = (answers: Answers = {}) => ({
     ...stackAnswers,
     ...answers,
   }),
+  liveEvents: createLiveEmitter(),
   storage: createStorage(),
   vault: createVault(),
   network: createNetwork(),

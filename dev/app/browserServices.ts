@@ -1,4 +1,5 @@
 import { createHttpApi } from '@knotyard/app/src/services/httpApi';
+import { createLiveSocket } from '@knotyard/app/src/services/liveSocket';
 import type {
   KeyValueStorage,
   Network,
@@ -34,6 +35,7 @@ const network: Network = {
 export const createBrowserServices = (serverUrl: string): Services => ({
   serverUrl,
   api: createHttpApi(serverUrl),
+  liveEvents: createLiveSocket(serverUrl),
   vault,
   storage,
   network,

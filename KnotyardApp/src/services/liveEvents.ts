@@ -1,18 +1,15 @@
-import type { LiveData, LiveEventName } from '@knotyard/contract/api/live';
+import type { LiveFrame } from '@knotyard/contract/api/live';
 
-export type LiveEvent = {
-  [Name in LiveEventName]: { event: Name; data: LiveData<Name> };
-}[LiveEventName];
-
-export interface LiveListener {
+export interface LiveConnection {
   /** Null when signed out, which leaves just the public events. */
   getTicket(): Promise<string | null>;
-  onEvent(event: LiveEvent): void;
   /** Events may have been missed. */
   onReconnect(): void;
 }
 
+/** Each method returns the function that undoes it. */
 export interface LiveEvents {
-  /** Stays connected until the function that it returns is called. */
-  connect(listener: LiveListener): () => void;
+  connect(connection: LiveConnection): () => void;
+  /** A newer server may send events that this app doesn't know. */
+  subscribe(handler: (frame: LiveFrame) => void): () => void;
 }

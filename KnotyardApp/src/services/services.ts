@@ -40,7 +40,7 @@ export interface Services {
   browser: Browser;
   storage: KeyValueStorage;
   network: Network;
-  liveEvents?: LiveEvents;
+  liveEvents: LiveEvents;
   push?: PushGateway;
   share(link: { title: string; url: string }): Promise<void>;
 }

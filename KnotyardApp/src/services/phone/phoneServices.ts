@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform, Share } from 'react-native';
 import { readServerUrl } from '../../config/serverUrl';
 import { createHttpApi } from '../httpApi';
+import { createLiveSocket } from '../liveSocket';
 import type { Services } from '../services';
 import { inAppBrowser } from './inAppBrowser';
 import { keychainVault } from './keychainVault';
@@ -12,6 +13,7 @@ export const createPhoneServices = (
 ): Services => ({
   serverUrl,
   api: createHttpApi(serverUrl),
+  liveEvents: createLiveSocket(serverUrl),
   vault: keychainVault,
   browser: inAppBrowser,
   storage: AsyncStorage,
