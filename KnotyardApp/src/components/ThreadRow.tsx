@@ -1,0 +1,24 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Thread } from '@knotyard/contract/api/threads';
+import { Row } from './Row';
+
+interface ThreadRowProps {
+  thread: Thread;
+  onPress: (thread: Thread) => void;
+}
+
+export const ThreadRow: React.FC<ThreadRowProps> = ({ thread, onPress }) => {
+  const { t } = useTranslation();
+  return (
+    <Row
+      title={thread.title}
+      subtitle={t('community.pair', {
+        first: t(`community.threads.kind.${thread.kind}`),
+        second: t('community.replies.count', { count: thread.replyCount }),
+      })}
+      leadsTo="screen"
+      onPress={() => onPress(thread)}
+    />
+  );
+};
