@@ -19,6 +19,8 @@ export interface BillingSource {
   send: Sender;
   /** Resolves once every backfill that the connect page began is delivered. */
   settled(): Promise<unknown>;
+  /** Sends the daily sync now. */
+  syncAll(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -106,6 +108,7 @@ export const startBillingSource = async ({
     settings,
     send,
     settled,
+    syncAll,
     close: async () => {
       clearInterval(dailySync);
       await stopListening(httpServer);

@@ -6,7 +6,7 @@ import { unlinkBillingAccount } from './accounts';
 import { lapseAfter } from './refresh';
 import { findSource } from './sources';
 
-export interface Connection extends Omit<ConnectionRow, 'counting'> {
+export interface Connection extends ConnectionRow {
   sourceName: string;
   /** Waiting for its history, in the figures, or unheard for too long. */
   state: 'waiting' | 'counting' | 'silent';

@@ -1,4 +1,5 @@
 import { updateListing } from '../../services/listings/listings';
+import { queueDueRefreshes } from '../../services/revenue/schedule';
 import { asOwner } from '../support/builders';
 import {
   costOf,
@@ -230,6 +231,25 @@ describe('when only time passes', () => {
     await pass('2026-03-21T12:00:00Z');
 
     expect(await page()).toMatchObject(UNVERIFIED);
+  });
+
+  it('the refreshes that fall due give way to other jobs', async () => {
+    await scene.link(await server.product(scene.ada, 'Rockpool'), 'second');
+    await deliver(
+      subscribed('a', NOON, 100_000),
+      subscribed('a', NOW, 100_000, { account: 'second' }),
+      synced(NOW),
+    );
+    server.clock.set(NOON);
+    await queueDueRefreshes(server.context);
+    await deliver(synced(NOON, 'second'));
+
+    expect(
+      await server.sql('select title from notifications order by id'),
+    ).toEqual([
+      { title: 'Rockpool passed $1K MRR' },
+      { title: 'Tidepool passed $1K MRR' },
+    ]);
   });
 
   it('a launch keeps the MRR that its day began with', async () => {
