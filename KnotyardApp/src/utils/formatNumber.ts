@@ -61,6 +61,10 @@ export const formatMoney = (minorUnits: number, currency = 'USD'): string => {
   }).format(amount);
 };
 
+/** $12,400 from US cents, which show only on a small amount: $21.60. */
+export const formatRoundMoney = (cents: number): string =>
+  formatMoney(cents < 100_00 ? cents : Math.round(cents / 100) * 100);
+
 /** $12.4K, $860 or $4.50, from minor units. */
 export const formatCompactMoney = (
   minorUnits: number,

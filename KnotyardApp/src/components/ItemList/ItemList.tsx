@@ -1,18 +1,16 @@
-import React, { useCallback } from 'react';
+import React, { useCallback, useMemo } from 'react';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
 import { layout } from '../../styles/layout';
-import { usePalette } from '../../styles/theme';
 import type { ListRead } from '../../types/reads';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { PinnedControls } from '../PinnedControls';
 import { ReadFallback } from '../ReadFallback';
-import { RetryRow } from '../RetryRow';
 import { type ListShape, Skeleton } from '../Skeleton';
 import { useReadScroller } from '../useReadScroller';
 import { CardSlice } from './CardSlice';
+import { ListEnd } from './ListEnd';
 
 interface ItemListProps<Item> {
   read: ListRead<Item>;
@@ -26,6 +24,8 @@ interface ItemListProps<Item> {
   controls?: React.ReactNode;
   /** Above the items in every state; it scrolls with them. */
   header?: React.ReactNode;
+  /** After the last item of the last page. */
+  footer?: React.ReactNode;
   /** When this changes, as with a new filter, the list starts from its top. */
   resetKey?: string;
   /** For a feed that grows at the top: what is being read stays where it is. */
@@ -44,13 +44,17 @@ export const ItemList = <Item,>({
   shape = 'rows',
   controls,
   header,
+  footer,
   resetKey,
   holdsPlace,
 }: ItemListProps<Item>): React.ReactElement => {
-  const { t } = useTranslation();
-  const colors = usePalette();
   const { refreshControl, staleNotice, paddingBottom } = useReadScroller(read);
-  const { data: items, loadMore, moreError, isLoadingMore } = read;
+  const { data, loadMore, moreError } = read;
+  // A row that moved down between two pages is in both.
+  const items = useMemo(
+    () => data && [...new Map(data.map(item => [keyOf(item), item])).values()],
+    [data, keyOf],
+  );
   const lastIndex = (items?.length ?? 0) - 1;
 
   const renderCell = useCallback<ListRenderItem<Item>>(
@@ -99,17 +103,11 @@ export const ItemList = <Item,>({
           </Block>
         }
         ListFooterComponent={
-          <Block>
-            {isLoadingMore ? (
-              <ActivityIndicator
-                aria-label={t('common.loading')}
-                color={colors.muted}
-              />
-            ) : (
-              moreError &&
-              loadMore && <RetryRow error={moreError} onRetry={loadMore} />
-            )}
-          </Block>
+          lastIndex >= 0 ? (
+            <Block>
+              <ListEnd read={read}>{footer}</ListEnd>
+            </Block>
+          ) : null
         }
       />
     </View>

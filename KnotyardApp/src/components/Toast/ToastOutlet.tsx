@@ -1,4 +1,5 @@
 import React, { useContext, useEffect, useId } from 'react';
+import { Keyboard } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@knotyard/contract/tokens';
@@ -7,7 +8,6 @@ import { themedStyles } from '../../styles/theme';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 import { ToastContext } from './ToastHost';
-import { Keyboard } from 'react-native';
 
 interface ToastOutletProps {
   edge: 'top' | 'bottom';

@@ -1,1 +1,30 @@
-export const product = {} as const;
+export const product = {
+  byline: 'by @{{handle}}',
+  bylineLive: 'by @{{handle}} · #{{rank}} today',
+  visit: 'Visit website',
+  edit: 'Edit on website',
+  message: 'Message the founder',
+  signInToMessage: 'Sign in to message the founder',
+  revenue: 'Monthly recurring revenue',
+  revenueDefinition:
+    '$t(discover.metrics.mrr.body)\n\nGrowth sets it against the end of the month three months ago. The chart shows each month’s last figure, with a ring where there was a launch, a milestone or a stack change.',
+  verified: 'Verified',
+  verifiedBy: 'Verified by {{sources}}',
+  source: '{{name}}, {{ago}}',
+  unverifiedTitle: 'No verified revenue',
+  unverifiedBody:
+    'Knotyard shows revenue only when it comes from a billing source.',
+  connectRevenue: 'Connect a revenue source',
+  chart: 'MRR by month',
+  reading: '{{month}} · {{amount}}',
+  cloudCost: 'Cloud cost a month',
+  stack: 'Built with',
+  pricing: 'Pricing',
+  intervals: { month: 'a month', year: 'a year', once: 'once' },
+  timeline: 'Founder’s timeline',
+  showAll: 'Show all {{count}}',
+  launches: 'Launches',
+  rankLive: '#{{rank}} today',
+  rankEnded: '#{{rank}} of the day',
+  launchOf: '{{name}}’s launch of {{day}}',
+} as const;

@@ -1,7 +1,55 @@
 import React from 'react';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { DetailPage } from '../../components/DetailPage';
+import { Shimmer } from '../../components/Shimmer';
+import { Skeleton } from '../../components/Skeleton';
+import { useRecordView } from '../../hooks/useListings';
+import { useProduct } from '../../hooks/useProducts';
 import type { ScreenProps } from '../../types/routes';
+import { CostCards } from './product/CostCards';
+import { FounderTimeline } from './product/FounderTimeline';
+import { LaunchHistory } from './product/LaunchHistory';
+import { Pricing } from './product/Pricing';
+import { MessageFounder, ProductActions } from './product/ProductActions';
+import { ProductBar } from './product/ProductBar';
+import { ProductHero } from './product/ProductHero';
+import { RevenueCard } from './product/RevenueCard';
+import { StackChips } from './product/StackChips';
 
-export const ProductScreen: React.FC<ScreenProps<'Product'>> = ({ route }) => (
-  <ScreenHeader back title={route.name} />
+const skeleton = (
+  <Skeleton>
+    <Shimmer height={52} />
+    <Shimmer height={300} />
+    <Shimmer width="40%" height={24} />
+    <Shimmer height={34} />
+  </Skeleton>
 );
+
+export const ProductScreen: React.FC<ScreenProps<'Product'>> = ({ route }) => {
+  const { id } = route.params;
+  const { summary, ...read } = useProduct(id);
+  useRecordView(id);
+
+  return (
+    <>
+      <ProductBar product={summary} />
+      <DetailPage
+        key={id}
+        read={read}
+        hero={<ProductHero summary={summary} product={read.data} />}
+        skeleton={skeleton}>
+        {product => (
+          <>
+            <ProductActions product={product} />
+            <RevenueCard product={product} />
+            <CostCards product={product} />
+            <StackChips stack={product.stack} />
+            <Pricing tiers={product.pricing} />
+            <FounderTimeline events={product.timeline} />
+            <LaunchHistory product={product} />
+            <MessageFounder product={product} />
+          </>
+        )}
+      </DetailPage>
+    </>
+  );
+};

@@ -1,0 +1,44 @@
+import React from 'react';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isTomorrow } from 'date-fns/isTomorrow';
+import { useTranslation } from 'react-i18next';
+import { shiftDay, startOf } from '@knotyard/contract/calendar';
+import { Text } from '../../../components/Text';
+import { useMinute } from '../../../hooks/useClock';
+import { formatTime } from '../../../utils/formatDate';
+
+interface ClosingTimeProps {
+  day: string;
+  countsDown: boolean;
+}
+
+/** When a UTC day's ranking closes, by the viewer's own clock. */
+export const ClosingTime: React.FC<ClosingTimeProps> = ({
+  day,
+  countsDown,
+}) => {
+  const { t } = useTranslation();
+  const closesAt = startOf(shiftDay(day, 1));
+  const minutesLeft = differenceInMinutes(closesAt, useMinute());
+  const hours = Math.floor(minutesLeft / 60);
+  const minutes = minutesLeft % 60;
+
+  const left = [
+    hours > 0 && t('discover.board.hours', { count: hours }),
+    minutes > 0 && t('discover.board.minutes', { count: minutes }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+  const at = t(
+    isTomorrow(closesAt) ? 'discover.board.tomorrowAt' : 'discover.board.at',
+    { time: formatTime(closesAt) },
+  );
+
+  return (
+    <Text maxFontSizeMultiplier={1.5}>
+      {countsDown
+        ? t('discover.board.closesIn', { left, at })
+        : t('discover.board.closes', { at })}
+    </Text>
+  );
+};

@@ -1,0 +1,58 @@
+import React, { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BoardEntry } from '@knotyard/contract/api/launches';
+import { MrrBadge } from '../../../components/MrrBadge';
+import { ProductRow } from '../../../components/ProductRow';
+import { Text } from '../../../components/Text';
+import { useOpenProduct } from '../../../hooks/useProducts';
+import { formatCompactMoney } from '../../../utils/formatNumber';
+import { Upvote } from '../../shared/Upvote';
+
+interface LaunchRowProps {
+  entry: BoardEntry;
+}
+
+export const LaunchRow: React.FC<LaunchRowProps> = memo(({ entry }) => (
+  <ProductRow
+    rank={entry.rank}
+    product={entry.product}
+    badge={<MrrBadge cents={entry.product.verifiedMrr} />}
+    trailing={null}
+    action={
+      <Upvote
+        targetType="launch"
+        target={entry}
+        name={entry.product.name}
+        ownerId={entry.product.ownerId}
+      />
+    }
+    onPress={useOpenProduct()}
+  />
+));
+
+export const ThenAndNowRow: React.FC<LaunchRowProps> = memo(
+  ({ entry: { product, rank, mrrAtLaunch } }) => {
+    const { t } = useTranslation();
+    const then = product.revenueVerified
+      ? t('discover.board.mrrThen', {
+          amount: formatCompactMoney(mrrAtLaunch ?? 0),
+        })
+      : t('discover.board.unverified');
+
+    return (
+      <ProductRow
+        product={product}
+        subtitle={t('discover.board.launchRank', { rank })}
+        trailing={
+          <>
+            <MrrBadge named cents={product.verifiedMrr} />
+            <Text variant="caption" tone="muted">
+              {then}
+            </Text>
+          </>
+        }
+        onPress={useOpenProduct()}
+      />
+    );
+  },
+);

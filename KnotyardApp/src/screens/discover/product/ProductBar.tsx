@@ -1,0 +1,60 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ProductSummary } from '@knotyard/contract/api/products';
+import { palettes } from '@knotyard/contract/tokens';
+import { sharedPaths, websitePaths } from '@knotyard/contract/website';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useViewerId } from '../../../hooks/useSession';
+import { useWebsite } from '../../../hooks/useWebsite';
+import { PaletteContext, useScheme } from '../../../styles/theme';
+import { ReportMenu } from '../../shared/ReportMenu/ReportMenu';
+
+// On the tint, buttons take the card's colour: their own would sink into it.
+const ON_TINT = {
+  light: { ...palettes.light, well: palettes.light.card },
+  dark: { ...palettes.dark, well: palettes.dark.card },
+};
+
+interface ProductBarProps {
+  product: ProductSummary | undefined;
+}
+
+export const ProductBar: React.FC<ProductBarProps> = ({ product }) => {
+  const { t } = useTranslation();
+  const colors = ON_TINT[useScheme()];
+  const viewerId = useViewerId();
+  const { openWebsite, sharePage } = useWebsite();
+
+  const actions = product && (
+    <>
+      {product.ownerId === viewerId && (
+        <Chip
+          label={t('product.edit')}
+          onPress={() => openWebsite(websitePaths.editProduct(product.id))}
+        />
+      )}
+      <IconButton
+        icon="arrow-up-from-bracket"
+        label={t('common.share')}
+        onPress={() => sharePage(product.name, sharedPaths.product(product.id))}
+      />
+      <ReportMenu
+        targetType="product"
+        targetId={product.id}
+        name={product.name}
+        ownerId={product.ownerId}
+      />
+    </>
+  );
+
+  return (
+    <View style={{ backgroundColor: colors.linkTint }}>
+      <PaletteContext value={colors}>
+        <ScreenHeader back actions={actions} />
+      </PaletteContext>
+    </View>
+  );
+};

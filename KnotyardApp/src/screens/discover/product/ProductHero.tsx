@@ -1,0 +1,89 @@
+import React from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { Product, ProductSummary } from '@knotyard/contract/api/products';
+import { radius, size, space } from '@knotyard/contract/tokens';
+import { Logo } from '../../../components/Logo';
+import { Text } from '../../../components/Text';
+import { layout } from '../../../styles/layout';
+import { themedStyles } from '../../../styles/theme';
+import { liveLaunchOf } from './liveLaunch';
+
+interface BylineProps {
+  product: Product;
+}
+
+const Byline: React.FC<BylineProps> = ({ product }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { id, handle } = product.owner;
+  const rank = liveLaunchOf(product)?.rank;
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Founder', { id })}
+      style={({ pressed }) => [styles.byline, pressed && layout.pressed]}>
+      <Text variant="tag" tone="link">
+        {rank
+          ? t('product.bylineLive', { handle, rank })
+          : t('product.byline', { handle })}
+      </Text>
+    </Pressable>
+  );
+};
+
+interface ProductHeroProps {
+  /** From the row that was tapped, until the whole product has come. */
+  summary: ProductSummary | undefined;
+  product: Product | undefined;
+}
+
+export const ProductHero: React.FC<ProductHeroProps> = ({
+  summary,
+  product,
+}) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.hero}>
+      {summary && (
+        <>
+          <Logo name={summary.name} url={summary.logoUrl} size={68} />
+          <View style={layout.fill}>
+            <Text role="heading" variant="title">
+              {summary.name}
+            </Text>
+            {summary.tagline ? <Text>{summary.tagline}</Text> : null}
+            {product ? (
+              <Byline product={product} />
+            ) : (
+              <View style={styles.byline} />
+            )}
+          </View>
+        </>
+      )}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  hero: {
+    flexDirection: 'row',
+    gap: space.sm,
+    minHeight: radius.header,
+    marginBottom: space.xs,
+    paddingTop: space.xs,
+    paddingHorizontal: space.gutter,
+    borderBottomLeftRadius: radius.header,
+    borderBottomRightRadius: radius.header,
+    backgroundColor: colors.linkTint,
+  },
+  // Its target reaches down to the hero's edge, and doubles as padding.
+  byline: {
+    minHeight: size.target,
+    paddingTop: space.xxs,
+    paddingBottom: space.gutter,
+  },
+}));
