@@ -1,0 +1,63 @@
+import React, { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '@knotyard/contract/tokens';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import type { PushMessage } from '../../services/pushGateway';
+import { themedStyles } from '../../styles/theme';
+import { KindDisc } from './KindDisc';
+
+const SHOWN_FOR_MS = 5000;
+
+interface PushBannerProps {
+  message: PushMessage;
+  onOpen: (message: PushMessage) => void;
+  onClose: () => void;
+}
+
+export const PushBanner: React.FC<PushBannerProps> = ({
+  message,
+  onOpen,
+  onClose,
+}) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+
+  useAnnouncement(message.title);
+  useEffect(() => {
+    const timer = setTimeout(onClose, SHOWN_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [message, onClose]);
+
+  return (
+    <Animated.View
+      entering={FadeInUp}
+      style={[styles.banner, { top: top + space.xs }]}>
+      <Card flush style={styles.card}>
+        <Row
+          leading={<KindDisc kind={message.kind} />}
+          title={message.title}
+          onPress={() => onOpen(message)}
+          action={
+            <IconButton
+              plain
+              icon="xmark"
+              label={t('notifications.dismiss')}
+              onPress={onClose}
+            />
+          }
+        />
+      </Card>
+    </Animated.View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  banner: { position: 'absolute', right: space.sm, left: space.sm },
+  card: { borderWidth: 1, borderColor: colors.hairline },
+}));
