@@ -1,1 +1,32 @@
-export const signIn = {} as const;
+export const signIn = {
+  title: 'Sign in to Knotyard',
+  alsoSignsUp: 'New to Knotyard? This also creates your account.',
+  offline: 'Connect to continue.',
+  email: 'Email address',
+  emailExample: 'you@example.com',
+  sendCode: 'Email me a code',
+  sendAgain: 'Send it again',
+  or: 'or',
+  withEmail: 'Continue with email',
+  withProvider: 'Continue with {{name}}',
+  consent: 'By continuing you accept our',
+  and: 'and',
+
+  codeTitle: 'Check your email',
+  codeSent: 'We sent a six-digit code to {{email}}.',
+  codeResent: 'We sent a new code to {{email}}.',
+  code: 'Code',
+  codeHint:
+    'It works for {{minutes}} minutes. Not there? Look in your spam folder.',
+  resend: 'Send a new code',
+  changeEmail: 'Change address',
+
+  nameTitle: 'Welcome to Knotyard',
+  nameIntro: 'Choose how other founders and investors see you.',
+  name: 'Name',
+  handle: 'Handle',
+  handleExample: '@yourhandle',
+  handleHint: 'Letters, digits, hyphens and underscores.',
+  saveName: 'Save and continue',
+  skipName: 'Not now',
+} as const;

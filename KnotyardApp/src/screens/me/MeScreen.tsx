@@ -1,8 +1,9 @@
 import React from 'react';
-import { useTranslation } from 'react-i18next';
-import { Masthead } from '../../components/Masthead';
+import { useViewerId } from '../../hooks/useSession';
+import { MemberPage } from './account/MemberPage';
+import { VisitorPage } from './account/VisitorPage';
 
 export const MeScreen: React.FC = () => {
-  const { t } = useTranslation();
-  return <Masthead title={t('tabs.Me')} />;
+  const viewerId = useViewerId();
+  return viewerId ? <MemberPage viewerId={viewerId} /> : <VisitorPage />;
 };

@@ -1,0 +1,61 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { websitePaths } from '@knotyard/contract/website';
+import { Chip } from '../../../components/Chip';
+import { DetailPage } from '../../../components/DetailPage';
+import { Masthead } from '../../../components/Masthead';
+import { useCache } from '../../../hooks/useCache';
+import { useViewer } from '../../../hooks/useViewer';
+import { useWebsite } from '../../../hooks/useWebsite';
+import { MyListingsSection } from '../listings/MyListingsSection';
+import { AboutSection } from './AboutSection';
+import { AccountSections } from './AccountSections';
+import { SetupReminders } from './SetupReminders';
+import { SignOutButton } from './SignOutButton';
+import { ViewerSummary } from './ViewerSummary';
+
+interface MemberPageProps {
+  viewerId: string;
+}
+
+export const MemberPage: React.FC<MemberPageProps> = ({ viewerId }) => {
+  const { t } = useTranslation();
+  const cache = useCache();
+  const viewer = useViewer();
+  const { openWebsite } = useWebsite();
+  // Null counts as an answer, so settings and Sign out never wait for one.
+  const user = viewer.data ?? null;
+
+  const refresh = async (): Promise<void> => {
+    await Promise.all([viewer.refresh(), cache.refresh('listMyListings')]);
+  };
+
+  return (
+    <>
+      <Masthead
+        title={t('tabs.Me')}
+        actions={
+          <Chip
+            label={t('me.editProfile')}
+            onPress={() => openWebsite(websitePaths.profile)}
+          />
+        }>
+        {user && <ViewerSummary user={user} />}
+      </Masthead>
+      <DetailPage read={{ ...viewer, data: user, refresh }}>
+        {() => (
+          <>
+            {user && <SetupReminders user={user} />}
+            <MyListingsSection />
+            <AccountSections
+              viewerId={viewerId}
+              email={user?.email ?? undefined}
+            />
+            <AboutSection />
+            <SignOutButton />
+          </>
+        )}
+      </DetailPage>
+    </>
+  );
+};
