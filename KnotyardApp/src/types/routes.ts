@@ -14,7 +14,7 @@ type ById = { id: string };
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Product: ById;
-  Tools: undefined;
+  Tools: { category?: string } | undefined;
   Tool: ById;
   ToolProducts: ById;
   StackReports: undefined;

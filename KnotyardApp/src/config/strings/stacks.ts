@@ -71,7 +71,6 @@ export const stacks = {
     leftBy_one: '{{count}} product left by {{month}}',
     leftBy_other: '{{count, number}} products left by {{month}}',
     leftFor: '{{total, number}} to {{name}}',
-    summary: 'What followed a change, not what it caused',
     definition: `The percentage is the new price against the old one.\n\nA product left if it used the tool in the month of the change, and dropped it in that month or the next ${AFTERMATH_MONTHS}. The chips name the tools that most of them switched to.\n\nFounders leave a tool for many reasons, so this doesn’t show that the price was why.`,
   },
   costs: {
@@ -82,7 +81,6 @@ export const stacks = {
     spoken:
       '{{band}} MRR, {{products}}: median cloud cost {{cost}}, median efficiency {{efficiency}}',
     none: `There isn’t enough data yet. A median needs ${MIN_SAMPLE} verified products with a cloud cost in one MRR band.`,
-    summary: 'Medians of whole monthly cloud bills',
     definition: `Verified products that use this tool today are grouped by their MRR. Cloud cost is the median of their whole monthly bills, not this tool’s price. A bill comes from a billing source or is self-reported by the founder.\n\nEfficiency is the median of each product’s verified MRR divided by its cloud cost.\n\nA band needs ${MIN_SAMPLE} products before its medians are shown.`,
   },
   comparison: {

@@ -1,7 +1,46 @@
 import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { websitePaths } from '@knotyard/contract/website';
+import { ItemList } from '../../components/ItemList/ItemList';
+import { ProductRow } from '../../components/ProductRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useOpenProduct } from '../../hooks/useProducts';
+import { useTool, useToolProducts } from '../../hooks/useTools';
+import { useWebsite } from '../../hooks/useWebsite';
 import type { ScreenProps } from '../../types/routes';
 
 export const ToolProductsScreen: React.FC<ScreenProps<'ToolProducts'>> = ({
   route,
-}) => <ScreenHeader back title={route.name} />;
+}) => {
+  const { t } = useTranslation();
+  const { openWebsite } = useWebsite();
+  const openProduct = useOpenProduct();
+  const { data: tool, isGone } = useTool(route.params.id);
+  const products = useToolProducts(route.params.id);
+
+  return (
+    <>
+      <ScreenHeader
+        back
+        title={tool && t('stacks.tool.builtWithNamed', { name: tool.name })}
+        subtitle={tool && t('stacks.products', { count: tool.productCount })}
+      />
+      <ItemList
+        read={isGone ? { ...products, isGone, data: undefined } : products}
+        keyOf={product => product.id}
+        renderItem={product => (
+          <ProductRow product={product} onPress={openProduct} />
+        )}
+        empty={{
+          icon: 'cubes',
+          title: t('stacks.tool.unusedTitle'),
+          body: t('stacks.tool.unused'),
+          action: {
+            label: t('stacks.listProduct'),
+            onPress: () => openWebsite(websitePaths.newProduct),
+          },
+        }}
+      />
+    </>
+  );
+};
