@@ -15,6 +15,8 @@ interface DefinitionProps {
   body: string;
   /** A line to tap. Without one, it is an icon alone. */
   summary?: string;
+  /** Above the paragraphs. */
+  children?: React.ReactNode;
 }
 
 /** How a figure is worked out, one tap away. */
@@ -22,6 +24,7 @@ export const Definition: React.FC<DefinitionProps> = ({
   title,
   body,
   summary,
+  children,
 }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
@@ -51,6 +54,7 @@ export const Definition: React.FC<DefinitionProps> = ({
         />
       )}
       <Sheet visible={isOpen} title={title} onClose={handleClose}>
+        {children}
         {body.split('\n\n').map(paragraph => (
           <Text key={paragraph} variant="reading" tone="muted">
             {paragraph}

@@ -34,7 +34,7 @@ const LONG_LIST_STALE_MS = 5 * 60_000;
 /** `useRead` for a list that continues by cursor. `data` is its items so far. */
 export const usePagedRead = <Name extends PagedName>(
   name: Name,
-  input: InputOf<Name>,
+  input: InputOf<Name> & { cursor?: string },
   options: ReadOptions = {},
 ): PagedRead<Name> => {
   const queryClient = useQueryClient();
@@ -43,7 +43,7 @@ export const usePagedRead = <Name extends PagedName>(
     ...source.queryOptions,
     queryFn: context =>
       source.fetchAnswer({ ...input, cursor: context.pageParam }, context),
-    initialPageParam: undefined as string | undefined,
+    initialPageParam: input.cursor as string | undefined,
     getNextPageParam: page => page.nextCursor,
     staleTime: ({ state }) =>
       (state.data?.pages.length ?? 0) > LONG_LIST_PAGES
