@@ -9,7 +9,6 @@ export const community = {
   },
   write: 'Write',
   handle: '@{{handle}}',
-  profileOf: '{{name}}, @{{handle}}',
   pair: '{{first}} · {{second}}',
   manage: 'Manage on website',
   sort: { label: 'Order', newest: 'Newest', oldest: 'Oldest', top: 'Top' },
@@ -48,7 +47,6 @@ export const community = {
     reply: 'Reply',
     author: 'Author',
     by: 'the reply by {{name}}',
-    menu: 'More for the reply by {{name}}',
     emptyTitle: 'No replies yet',
     emptyBody: 'Yours could be the first.',
     allBlockedTitle: 'No replies to show',
@@ -62,8 +60,6 @@ export const community = {
   },
   milestones: {
     passed: 'Passed {{amount}} MRR',
-    now: 'Now',
-    note: 'Only revenue verified by a billing source counts.',
     emptyTitle: 'No milestones yet',
     emptyBody:
       'Products appear here as their verified MRR passes $1K, $10K and $100K.',
@@ -76,7 +72,6 @@ export const community = {
     you: 'You',
     knotsEmptyTitle: 'No Knots earned yet',
     knotsEmptyBody: 'Launch, ship or write to take first place.',
-    growthNote: 'The change in verified MRR over the last three months.',
     growthEmptyTitle: 'No growth to rank yet',
     growthEmptyBody:
       'Products appear here once they have three months of verified revenue.',
@@ -105,6 +100,7 @@ export const community = {
     },
     joined: 'Joined',
     message: 'Message',
+    signIn: 'Sign in to send a message',
     editProfile: 'Edit profile',
     work: 'Products and writing',
     products: 'Products',

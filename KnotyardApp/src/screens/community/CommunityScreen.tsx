@@ -1,8 +1,72 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { websitePaths } from '@knotyard/contract/website';
 import { Masthead } from '../../components/Masthead';
+import { Menu } from '../../components/Menu/Menu';
+import { UnderlineTabs } from '../../components/UnderlineTabs';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useWebsite } from '../../hooks/useWebsite';
+import { layout } from '../../styles/layout';
+import { ArticleList } from './sections/ArticleList';
+import { Leaderboards } from './sections/Leaderboards';
+import { MilestoneFeed } from './sections/MilestoneFeed';
+import { ShippingFeed } from './sections/ShippingFeed';
+import { ThreadList } from './sections/ThreadList';
+
+const SECTIONS = {
+  articles: ArticleList,
+  threads: ThreadList,
+  shipping: ShippingFeed,
+  milestones: MilestoneFeed,
+  leaderboards: Leaderboards,
+};
+type SectionName = keyof typeof SECTIONS;
 
 export const CommunityScreen: React.FC = () => {
   const { t } = useTranslation();
-  return <Masthead title={t('tabs.Community')} />;
+  const { openWebsite } = useWebsite();
+  const isOffline = useIsOffline();
+  const [section, setSection] = useState<SectionName>('threads');
+  const ChosenSection = SECTIONS[section];
+
+  return (
+    <>
+      <Masthead
+        title={t('tabs.Community')}
+        actions={
+          <Menu
+            icon="pen"
+            label={t('community.write')}
+            items={[
+              {
+                icon: 'comments',
+                label: t('community.threads.start'),
+                disabled: isOffline,
+                onPress: () => openWebsite(websitePaths.newThread),
+              },
+              {
+                icon: 'pen-nib',
+                label: t('community.articles.write'),
+                disabled: isOffline,
+                onPress: () => openWebsite(websitePaths.newArticle),
+              },
+            ]}
+          />
+        }
+      />
+      <View style={layout.gutter}>
+        <UnderlineTabs
+          label={t('community.sections.label')}
+          choices={(Object.keys(SECTIONS) as SectionName[]).map(value => ({
+            value,
+            label: t(`community.sections.${value}`),
+          }))}
+          value={section}
+          onChange={setSection}
+        />
+      </View>
+      <ChosenSection />
+    </>
+  );
 };

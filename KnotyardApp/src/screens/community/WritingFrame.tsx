@@ -1,0 +1,92 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Article } from '@knotyard/contract/api/articles';
+import type { Thread } from '@knotyard/contract/api/threads';
+import { space } from '@knotyard/contract/tokens';
+import { sharedPaths } from '@knotyard/contract/website';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import type { MenuItem } from '../../components/Menu/MenuPopover';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useBlockedIds } from '../../hooks/useBlocks';
+import { useViewerId } from '../../hooks/useSession';
+import { useOpenPage } from '../../hooks/useSummaries';
+import { useWebsite } from '../../hooks/useWebsite';
+import { layout } from '../../styles/layout';
+import { ReportMenu } from '../shared/ReportMenu/ReportMenu';
+
+interface WritingFrameProps {
+  type: 'article' | 'thread';
+  writing: Article | Thread | undefined;
+  children: React.ReactNode;
+}
+
+/** Around an article or a thread: sharing, reporting, and a block's cover. */
+export const WritingFrame: React.FC<WritingFrameProps> = ({
+  type,
+  writing,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const { openWebsite, sharePage } = useWebsite();
+  const openFounder = useOpenPage('Founder');
+  const viewerId = useViewerId();
+  const blockedIds = useBlockedIds();
+
+  const renderActions = ({
+    id,
+    title,
+    author,
+  }: Article | Thread): React.ReactNode => {
+    const path = sharedPaths[type](id);
+    const manage: MenuItem = {
+      icon: 'pen',
+      label: t('community.manage'),
+      onPress: () => openWebsite(path),
+    };
+    return (
+      <>
+        <IconButton
+          icon="arrow-up-from-bracket"
+          label={t('common.share')}
+          onPress={() => sharePage(title, path)}
+        />
+        <ReportMenu
+          targetType={type}
+          targetId={id}
+          name={title}
+          person={author}
+          items={author.id === viewerId ? [manage] : []}
+        />
+      </>
+    );
+  };
+
+  return (
+    <>
+      <ScreenHeader
+        back
+        title={t(`community.${type}s.one`)}
+        actions={writing && renderActions(writing)}
+      />
+      {writing && blockedIds.has(writing.authorId) ? (
+        <View style={[layout.gutter, styles.cover]}>
+          <EmptyState
+            icon="ban"
+            title={t('community.blockedAuthor.title')}
+            body={t('community.blockedAuthor.body')}
+            action={{
+              label: t('community.blockedAuthor.action'),
+              onPress: () => openFounder(writing.author),
+            }}
+          />
+        </View>
+      ) : (
+        children
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ cover: { paddingTop: space.xs } });

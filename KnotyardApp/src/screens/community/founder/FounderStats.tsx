@@ -1,0 +1,50 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Founder } from '@knotyard/contract/api/founders';
+import { monthOf } from '@knotyard/contract/calendar';
+import { Card } from '../../../components/Card';
+import { KnotsExplainer } from '../../../components/community/KnotsExplainer';
+import { Text } from '../../../components/Text';
+import { layout } from '../../../styles/layout';
+import { formatMonth } from '../../../utils/formatDate';
+import { formatNumber } from '../../../utils/formatNumber';
+
+interface FigureProps {
+  label: string;
+  value: string;
+}
+
+const Figure: React.FC<FigureProps> = ({ label, value }) => (
+  <View accessible>
+    <Text variant="caption" tone="muted">
+      {label}
+    </Text>
+    <Text variant="section">{value}</Text>
+  </View>
+);
+
+interface FounderStatsProps {
+  founder: Founder;
+}
+
+export const FounderStats: React.FC<FounderStatsProps> = ({ founder }) => {
+  const { t } = useTranslation();
+  return (
+    <Card style={layout.spread}>
+      <Figure
+        label={t('community.leaderboards.knots')}
+        value={formatNumber(founder.knots)}
+      />
+      <Figure
+        label={t('community.founder.products')}
+        value={formatNumber(founder.productCount)}
+      />
+      <Figure
+        label={t('community.founder.joined')}
+        value={formatMonth(monthOf(new Date(founder.createdAt)))}
+      />
+      <KnotsExplainer iconOnly />
+    </Card>
+  );
+};

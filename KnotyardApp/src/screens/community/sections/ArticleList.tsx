@@ -1,0 +1,49 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { websitePaths } from '@knotyard/contract/website';
+import { WritingCard } from '../../../components/community/WritingCard';
+import { ItemList } from '../../../components/ItemList/ItemList';
+import { Text } from '../../../components/Text';
+import { useArticles } from '../../../hooks/useArticles';
+import { useOpenPage } from '../../../hooks/useSummaries';
+import { useWebsite } from '../../../hooks/useWebsite';
+import { describeArticle } from '../describeArticle';
+
+export const ArticleList: React.FC = () => {
+  const { t } = useTranslation();
+  const { openWebsite } = useWebsite();
+  const openArticle = useOpenPage('Article');
+  const openFounder = useOpenPage('Founder');
+  const read = useArticles();
+
+  return (
+    <ItemList
+      read={read}
+      shape="cards"
+      keyOf={({ id }) => id}
+      renderItem={article => (
+        <WritingCard
+          author={article.author}
+          details={describeArticle(article)}
+          onPress={() => openArticle(article)}
+          onAuthorPress={openFounder}>
+          <Text variant="heading">{article.title}</Text>
+          {article.body ? (
+            <Text tone="muted" numberOfLines={3}>
+              {article.body}
+            </Text>
+          ) : null}
+        </WritingCard>
+      )}
+      empty={{
+        icon: 'pen-nib',
+        title: t('community.articles.emptyTitle'),
+        body: t('community.articles.emptyBody'),
+        action: {
+          label: t('community.articles.write'),
+          onPress: () => openWebsite(websitePaths.newArticle),
+        },
+      }}
+    />
+  );
+};

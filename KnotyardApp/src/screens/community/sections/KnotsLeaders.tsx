@@ -1,0 +1,59 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { websitePaths } from '@knotyard/contract/website';
+import { KnotsExplainer } from '../../../components/community/KnotsExplainer';
+import { FounderRow } from '../../../components/FounderRow';
+import { ItemList } from '../../../components/ItemList/ItemList';
+import { Pill } from '../../../components/Pill';
+import { Text } from '../../../components/Text';
+import { useKnotsLeaders } from '../../../hooks/useFounders';
+import { useViewerId } from '../../../hooks/useSession';
+import { useOpenPage } from '../../../hooks/useSummaries';
+import { useWebsite } from '../../../hooks/useWebsite';
+import { formatNumber } from '../../../utils/formatNumber';
+
+export const KnotsLeaders: React.FC = () => {
+  const { t } = useTranslation();
+  const { openWebsite } = useWebsite();
+  const openFounder = useOpenPage('Founder');
+  const viewerId = useViewerId();
+  const read = useKnotsLeaders();
+
+  return (
+    <ItemList
+      read={read}
+      header={<KnotsExplainer />}
+      keyOf={({ founder }) => founder.id}
+      renderItem={({ rank, founder }) => (
+        <FounderRow
+          rank={rank}
+          founder={founder}
+          badge={
+            founder.id === viewerId && (
+              <Pill tone="link" label={t('community.leaderboards.you')} />
+            )
+          }
+          subtitle={t('community.handle', { handle: founder.handle })}
+          trailing={
+            <>
+              <Text variant="rowTitle">{formatNumber(founder.knots)}</Text>
+              <Text variant="caption" tone="muted">
+                {t('community.knots.unit', { count: founder.knots })}
+              </Text>
+            </>
+          }
+          onPress={openFounder}
+        />
+      )}
+      empty={{
+        icon: 'ranking-star',
+        title: t('community.leaderboards.knotsEmptyTitle'),
+        body: t('community.leaderboards.knotsEmptyBody'),
+        action: {
+          label: t('community.articles.write'),
+          onPress: () => openWebsite(websitePaths.newArticle),
+        },
+      }}
+    />
+  );
+};

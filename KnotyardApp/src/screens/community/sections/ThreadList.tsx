@@ -1,0 +1,90 @@
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type ThreadKind,
+  threadKind,
+  type ThreadSort,
+  threadSort,
+} from '@knotyard/contract/api/threads';
+import { websitePaths } from '@knotyard/contract/website';
+import { KindPill } from '../../../components/community/KindPill';
+import { SortLine } from '../../../components/community/SortLine';
+import { WritingCard } from '../../../components/community/WritingCard';
+import { FilterChips } from '../../../components/FilterChips';
+import { ItemList } from '../../../components/ItemList/ItemList';
+import { Text } from '../../../components/Text';
+import { useOpenPage } from '../../../hooks/useSummaries';
+import { useThreads } from '../../../hooks/useThreads';
+import { useWebsite } from '../../../hooks/useWebsite';
+import { formatAgo } from '../../../utils/formatDate';
+import { Upvote } from '../../shared/Upvote';
+
+export const ThreadList: React.FC = () => {
+  const { t } = useTranslation();
+  const { openWebsite } = useWebsite();
+  const openThread = useOpenPage('Thread');
+  const openFounder = useOpenPage('Founder');
+  const [kind, setKind] = useState<ThreadKind>();
+  const [sort, setSort] = useState<ThreadSort>('newest');
+  const read = useThreads({ kind, sort });
+
+  return (
+    <ItemList
+      read={read}
+      shape="cards"
+      resetKey={`${kind} ${sort}`}
+      controls={
+        <FilterChips
+          label={t('community.threads.filter')}
+          choices={[
+            { value: undefined, label: t('community.threads.all') },
+            ...threadKind.options.map(value => ({
+              value,
+              label: t(`community.threads.kinds.${value}`),
+            })),
+          ]}
+          value={kind}
+          onChange={setKind}
+        />
+      }
+      header={
+        <SortLine
+          title={
+            kind
+              ? t(`community.threads.kinds.${kind}`)
+              : t('community.threads.allTitle')
+          }
+          sorts={threadSort.options}
+          value={sort}
+          onChange={setSort}
+        />
+      }
+      keyOf={({ id }) => id}
+      renderItem={thread => (
+        <WritingCard
+          author={thread.author}
+          details={t('community.pair', {
+            first: t('community.replies.count', { count: thread.replyCount }),
+            second: formatAgo(thread.createdAt),
+          })}
+          action={
+            <Upvote targetType="thread" target={thread} name={thread.title} />
+          }
+          onPress={() => openThread(thread)}
+          onAuthorPress={openFounder}>
+          <KindPill kind={thread.kind} />
+          <Text variant="rowTitle">{thread.title}</Text>
+        </WritingCard>
+      )}
+      empty={{
+        icon: 'comments',
+        title: t(`community.threads.emptyTitle.${kind ?? 'all'}`),
+        body: t('community.threads.emptyBody'),
+        action: {
+          label: t('community.threads.start'),
+          onPress: () => openWebsite(websitePaths.newThread),
+        },
+      }}
+    />
+  );
+};

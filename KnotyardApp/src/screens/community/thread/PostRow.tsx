@@ -1,0 +1,57 @@
+import React, { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Post } from '@knotyard/contract/api/threads';
+import { space } from '@knotyard/contract/tokens';
+import { Byline } from '../../../components/community/Byline';
+import { LinkedText } from '../../../components/community/LinkedText';
+import { Pill } from '../../../components/Pill';
+import { useOpenPage } from '../../../hooks/useSummaries';
+import { useWebsite } from '../../../hooks/useWebsite';
+import { formatAgo } from '../../../utils/formatDate';
+import { ReportMenu } from '../../shared/ReportMenu/ReportMenu';
+import { Upvote } from '../../shared/Upvote';
+
+interface PostRowProps {
+  post: Post;
+  /** Written by whoever started the thread. */
+  isByStarter: boolean;
+}
+
+export const PostRow: React.FC<PostRowProps> = memo(({ post, isByStarter }) => {
+  const { t } = useTranslation();
+  const { openLink } = useWebsite();
+  const openFounder = useOpenPage('Founder');
+  const name = t('community.replies.by', { name: post.author.displayName });
+
+  return (
+    <View style={styles.post}>
+      <View style={styles.top}>
+        <Byline
+          author={post.author}
+          details={formatAgo(post.createdAt)}
+          badge={
+            isByStarter && (
+              <Pill tone="link" label={t('community.replies.author')} />
+            )
+          }
+          onPress={openFounder}
+        />
+        <ReportMenu
+          plain
+          targetType="post"
+          targetId={post.id}
+          name={name}
+          person={post.author}
+        />
+        <Upvote targetType="post" target={post} name={name} />
+      </View>
+      <LinkedText text={post.body} onOpenLink={openLink} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  post: { gap: space.xxs, padding: space.md, paddingTop: space.sm },
+  top: { flexDirection: 'row', alignItems: 'center' },
+});
