@@ -52,6 +52,11 @@ input[type='date'] {
   font: 16px Commissioner-Regular;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* A covered screen has no size on the web, so its list would mount every row. */
 #phone [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

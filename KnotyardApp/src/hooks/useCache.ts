@@ -6,11 +6,16 @@ import type {
   InputOf,
 } from '@knotyard/contract/endpoints';
 import { readKey } from '../services/readKeys';
-import type { PagedName } from './usePagedRead';
+import type { ItemOf, PagedName } from './usePagedRead';
 import { useViewerId } from './useSession';
 
 /** Each method reaches every cached read whose input includes `input`. */
 export interface ReadCache {
+  /** The items that `usePagedRead` holds at this moment. Fetches nothing. */
+  peekItems<Name extends PagedName>(
+    name: Name,
+    input: Partial<InputOf<Name>>,
+  ): ItemOf<Name>[];
   /** Changes what `useRead` holds. */
   update<Name extends EndpointName>(
     name: Name,
@@ -41,6 +46,13 @@ export const useCache = (): ReadCache => {
 
   return useMemo<ReadCache>(
     () => ({
+      peekItems: <Name extends PagedName>(name: Name, input: object) =>
+        queryClient
+          .getQueriesData<InfiniteData<AnswerOf<Name>>>({
+            queryKey: readKey(name, input, 'pages', viewerId),
+          })
+          .flatMap(([, list]) => list?.pages ?? [])
+          .flatMap((page): ItemOf<Name>[] => page.items),
       update: (name, input, change) => {
         queryClient.setQueriesData<ReturnType<typeof change>>(
           { queryKey: readKey(name, input, 'answer', viewerId) },
@@ -53,8 +65,11 @@ export const useCache = (): ReadCache => {
           list => list && { ...list, pages: list.pages.map(change) },
         );
       },
-      refresh: (name, input = {}) =>
-        queryClient.invalidateQueries({ queryKey: [name, input] }),
+      refresh: async (name, input = {}) => {
+        // A first fetch would be waited for, though it began before the change.
+        await queryClient.cancelQueries({ queryKey: [name, input] });
+        await queryClient.invalidateQueries({ queryKey: [name, input] });
+      },
       forget: (name, input = {}) =>
         queryClient.resetQueries({ queryKey: [name, input] }),
     }),
