@@ -2,6 +2,7 @@ import React from 'react';
 import type { NotificationKind } from '@knotyard/contract/api/notifications';
 import type { EndpointName } from '@knotyard/contract/endpoints';
 import { useCache } from '../../hooks/useCache';
+import { useReceiveMessage } from '../../hooks/useConversations';
 import { useLiveConnection } from '../../hooks/useLiveConnection';
 import { useLiveEvent } from '../../hooks/useLiveEvent';
 import { useViewerId } from '../../hooks/useSession';
@@ -22,6 +23,7 @@ export const LiveUpdates: React.FC = () => {
 
   useLiveConnection();
   useLiveEvent('vote.count', useRecordTally());
+  useLiveEvent('message.new', useReceiveMessage());
   useLiveEvent('notification.new', ({ kind }) => {
     void cache.refresh('listNotifications');
     OUTDATED[kind]?.forEach(read => cache.refresh(read));
