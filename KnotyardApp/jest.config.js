@@ -23,5 +23,9 @@ module.exports = {
   ],
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')})/)`],
   // Waiting then costs no time, and a busy machine can't make it run out.
-  fakeTimers: { enableGlobally: true },
+  fakeTimers: {
+    enableGlobally: true,
+    // React takes hold of these as it loads, and must be able to render by them.
+    doNotFake: ['performance', 'queueMicrotask', 'setImmediate'],
+  },
 };

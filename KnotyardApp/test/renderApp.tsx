@@ -22,7 +22,7 @@ jest.mock('react-native-safe-area-context', () => {
   return mock.default;
 });
 
-const views: NativeViews = {
+const plainViews: NativeViews = {
   Gradient: ({ style, children }) => <View style={style}>{children}</View>,
   DayPicker: ({ title, day, onPick }) => (
     <TextInput aria-label={title} value={day} onChangeText={onPick} />
@@ -54,6 +54,7 @@ interface AppSetup {
   /** Made beforehand, to delay an answer or go offline before the start. */
   phone?: ReturnType<typeof createPhone>;
   services?: Partial<Services>;
+  views?: Partial<NativeViews>;
 }
 
 /** Starts the whole app on a phone of its own. */
@@ -64,6 +65,7 @@ export const renderApp = async ({
   now = NOW,
   phone = createPhone(answers),
   services,
+  views,
 }: AppSetup = {}) => {
   jest.setSystemTime(new Date(now));
   if (signedInAs) {
@@ -73,7 +75,12 @@ export const renderApp = async ({
 
   const start = async (link: string) => {
     jest.mocked(Linking.getInitialURL).mockResolvedValue(appLink(link));
-    render(<App services={{ ...phone, ...services }} views={views} />);
+    render(
+      <App
+        services={{ ...phone, ...services }}
+        views={{ ...plainViews, ...views }}
+      />,
+    );
     await settle();
     await settle();
   };

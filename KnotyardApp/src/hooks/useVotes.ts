@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LiveData } from '@knotyard/contract/api/live';
 import type { VoteTally, VoteTargetType } from '@knotyard/contract/api/votes';
 import { readKey } from '../services/readKeys';
+import { toastShown } from '../store/slices/toastSlice';
 import { newerTally, tallyHeard, voteKey } from '../store/slices/votesSlice';
 import { wishVote } from '../store/voting';
 import { useApi } from './useApi';
@@ -63,7 +64,9 @@ export const useVote = ({
   const isOwn = viewerId === ownerId;
 
   const toggleAs = (voterId: string): void => {
-    if (voterId !== ownerId) {
+    if (voterId === ownerId) {
+      dispatch(toastShown(t('votes.own')));
+    } else {
       const next = { voted: !voted, upvotes: upvotes + (voted ? -1 : 1) };
       void dispatch(wishVote(target, next));
     }

@@ -1,14 +1,13 @@
-import { utc } from '@date-fns/utc';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
-import { startOf } from '@knotyard/contract/calendar';
 
 type Moment = Date | string | number;
 
 /** A UTC day (YYYY-MM-DD), which reads the same in every zone: Nov 3, 2026 */
 export const formatDay = (day: string, pattern = 'MMM d, yyyy'): string =>
-  format(startOf(day), pattern, { in: utc });
+  format(parseISO(day), pattern);
 
 /** A UTC month (YYYY-MM): Nov 2026 */
 export const formatMonth = (month: string, pattern = 'MMM yyyy'): string =>

@@ -4,6 +4,7 @@ import { Shimmer } from '../../components/Shimmer';
 import { Skeleton } from '../../components/Skeleton';
 import { useRecordView } from '../../hooks/useListings';
 import { useProduct } from '../../hooks/useProducts';
+import { useSummary } from '../../hooks/useSummaries';
 import type { ScreenProps } from '../../types/routes';
 import { CostCards } from './product/CostCards';
 import { FounderTimeline } from './product/FounderTimeline';
@@ -26,7 +27,8 @@ const skeleton = (
 
 export const ProductScreen: React.FC<ScreenProps<'Product'>> = ({ route }) => {
   const { id } = route.params;
-  const { summary, ...read } = useProduct(id);
+  const read = useProduct(id);
+  const summary = useSummary('Product', id, read);
   useRecordView(id);
 
   return (

@@ -1,11 +1,11 @@
 import React from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Product, ProductSummary } from '@knotyard/contract/api/products';
 import { radius, size, space } from '@knotyard/contract/tokens';
 import { Logo } from '../../../components/Logo';
 import { Text } from '../../../components/Text';
+import { useOpenPage } from '../../../hooks/useSummaries';
 import { layout } from '../../../styles/layout';
 import { themedStyles } from '../../../styles/theme';
 import { liveLaunchOf } from './liveLaunch';
@@ -17,14 +17,14 @@ interface BylineProps {
 const Byline: React.FC<BylineProps> = ({ product }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
-  const { id, handle } = product.owner;
+  const openFounder = useOpenPage('Founder');
+  const { handle } = product.owner;
   const rank = liveLaunchOf(product)?.rank;
 
   return (
     <Pressable
       role="button"
-      onPress={() => navigation.navigate('Founder', { id })}
+      onPress={() => openFounder(product.owner)}
       style={({ pressed }) => [styles.byline, pressed && layout.pressed]}>
       <Text variant="tag" tone="link">
         {rank
