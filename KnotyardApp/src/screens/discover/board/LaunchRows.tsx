@@ -34,8 +34,9 @@ export const ThenAndNowRow: React.FC<LaunchRowProps> = memo(
   ({ entry: { product, rank, mrrAtLaunch } }) => {
     const { t } = useTranslation();
     const then = product.revenueVerified
-      ? t('discover.board.mrrThen', {
-          amount: formatCompactMoney(mrrAtLaunch ?? 0),
+      ? mrrAtLaunch !== null &&
+        t('discover.board.mrrThen', {
+          amount: formatCompactMoney(mrrAtLaunch),
         })
       : t('discover.board.unverified');
 
