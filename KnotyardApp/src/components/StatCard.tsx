@@ -35,4 +35,6 @@ export const StatCard: React.FC<StatCardProps> = ({
   </Card>
 );
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, flexBasis: '40%' } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between' },
+});
