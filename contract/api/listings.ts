@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { EndpointGroup } from '../endpoint';
-import { byId, count, instant, paged, pageOf } from '../fields';
+import { byId, count, id, instant, paged, pageOf } from '../fields';
 import { investor } from './directory';
 import { checklistItem, costedProduct, launch, product } from './products';
+import { bandComparison, stackPriceChange } from './tools';
 
 const viewTrend = z.object({
   count,
@@ -30,7 +31,7 @@ export type Listing = z.infer<typeof listing>;
 
 export const watcher = investor
   .omit({ portfolio: true, portfolioProducts: true })
-  .extend({ since: instant });
+  .extend({ userId: id, since: instant });
 export type Watcher = z.infer<typeof watcher>;
 
 export const dashboard = listing.extend({
@@ -41,6 +42,8 @@ export const dashboard = listing.extend({
   launches: z.array(launch).describe('Newest first, scheduled ones included'),
   missingItems: z.array(checklistItem),
   stackSize: count,
+  bandComparison: bandComparison.nullable().describe('Null unless verified'),
+  stackPriceChanges: z.array(stackPriceChange),
 });
 export type Dashboard = z.infer<typeof dashboard>;
 

@@ -3,7 +3,11 @@ import { limitViewsFrom } from '../services/dashboard/views';
 import { applyAsInvestor } from '../services/directory/applications';
 import { saveInvestor } from '../services/directory/investors';
 import { unwatchProduct, watchProduct } from '../services/directory/watches';
+import { setStack } from '../services/listings/stack';
 import { RATE_LIMITS } from '../services/rateLimits';
+import { savePriceChange } from '../services/stacks/catalog';
+import { asOwner } from './support/builders';
+import { verifyRevenue } from './support/revenue';
 import { allPages, serverForEachTest, START_OF_TEST } from './support/server';
 
 const server = serverForEachTest();
@@ -159,6 +163,34 @@ it('says what to fill in next', async () => {
     missingItems: ['logo', 'pricing', 'stack', 'revenue', 'timeline'],
     stackSize: 0,
     verifiedMrr: null,
+  });
+});
+
+it('sets verified revenue against its band, with price changes in the stack', async () => {
+  expect(await dashboard()).toMatchObject({
+    bandComparison: null,
+    stackPriceChanges: [],
+  });
+
+  await verifyRevenue(server, product, {
+    mrr: [200_000, 210_000, 230_000, 250_000],
+  });
+  await setStack(server.context, asOwner(product), [
+    { name: 'Harborhost', since: '2025-01' },
+  ]);
+  await savePriceChange(server.context, {
+    tool: 'Harborhost',
+    date: '2026-03-01',
+    oldPrice: 2000,
+    newPrice: 2500,
+  });
+
+  expect(await dashboard()).toMatchObject({
+    verifiedMrr: 250_000,
+    mrrGrowthPct: 25,
+    bandComparison: { growth: { own: 25, median: null } },
+    stackSize: 1,
+    stackPriceChanges: [{ toolName: 'Harborhost', newPrice: 2500 }],
   });
 });
 

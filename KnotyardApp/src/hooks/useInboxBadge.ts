@@ -1,1 +1,4 @@
-export const useInboxBadge = (): number => 0;
+import { useConversations } from './useConversations';
+
+export const useInboxBadge = (): number =>
+  useConversations().firstPage?.unreadConversations ?? 0;

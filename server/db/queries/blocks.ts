@@ -12,6 +12,11 @@ export const hasBlocked = (blockerId: string, blockedId: string): string =>
 export const eitherBlocks = (userId: string, otherId: string): string =>
   `(${hasBlocked(userId, otherId)} or ${hasBlocked(otherId, userId)})`;
 
+/** Everyone on the other side of a block: read once, to filter many rows. */
+export const cutOffFrom = (userId: string): string => `(
+  select blocked_id from blocks where blocker_id = ${userId}
+  union all select blocker_id from blocks where blocked_id = ${userId})`;
+
 export interface Pair {
   userId: string;
   otherId: string;

@@ -6,11 +6,13 @@ import type {
 import { checklistItem } from '@knotyard/contract/api/products';
 import type { AnswerOf } from '@knotyard/contract/endpoints';
 import { type JsonText, statement } from '../statement';
-import { eitherBlocks } from './blocks';
+import { bandComparisonOf } from './bands';
+import { cutOffFrom } from './blocks';
 import { type Fields, isoInstant, jsonArray, jsonObject } from './json';
 import { launchFields } from './launches';
 import { pageQuery } from './page';
 import { costedProductFields, personFields } from './presenters';
+import { stackPriceChangesOf } from './tools';
 import { investorViewsOf, viewTrendOf } from './views';
 
 const LATEST_WATCHERS = 5;
@@ -58,7 +60,7 @@ const WATCHES = `watches watch
 
 const WATCH_COUNTS = `watch.product_id = $productId and watch.since is not null
   and investor.approved_at is not null and account.suspended_at is null
-  and not ${eitherBlocks('$userId', 'account.id')}`;
+  and account.id not in ${cutOffFrom('$userId')}`;
 
 export const watcherPages = pageQuery<OwnListing, AnswerOf<'listWatchers'>>({
   item: watcherJson,
@@ -91,6 +93,8 @@ export const ownDashboard = statement<OwnListing, JsonText<Dashboard>>(`
     ),
     stackSize: `(select count(*) from tool_usages
       where product_id = product.id and until is null)`,
+    bandComparison: bandComparisonOf('product'),
+    stackPriceChanges: stackPriceChangesOf('product'),
   })}
   from products product
   where product.id = $productId and product.owner_id = $userId`);

@@ -1,1 +1,34 @@
-export const inbox = {} as const;
+export const inbox = {
+  signInTitle: 'Sign in to see your messages',
+  signInBody: 'Investors and founders can write to you about your products.',
+  emptyTitle: 'No messages yet',
+  emptyBody: 'When an investor or a founder writes to you, it will be here.',
+  newConversation: 'New conversation',
+
+  conversation: 'Conversation',
+  deletedAccount: 'Deleted account',
+  investor: 'Investor',
+  verifiedInvestor: 'Verified investor',
+  about: 'About {{name}}',
+  ownPreview: 'You: {{body}}',
+  unread: '{{count, number}} unread',
+  reported: 'Reported',
+  reportedDetail: 'Only you can see this.',
+  viewProfile: 'View profile',
+  viewProduct: 'View product',
+
+  today: 'Today',
+  yesterday: 'Yesterday',
+  earlier: 'Earlier messages',
+  toNewest: 'Go to the newest message',
+  spokenMessage: '{{sender}}: {{body}}',
+  you: 'You',
+  sending: 'Sending…',
+  readAt: '{{time}} · Read',
+
+  message: 'Message',
+  send: 'Send',
+  length: '{{length, number}} of {{max, number}} characters',
+  notSent: 'Your message wasn’t sent. {{why}}',
+  closed: 'This account can no longer receive messages.',
+} as const;

@@ -11,6 +11,7 @@ export const listings = {
   hidden: 'Hidden',
   hiddenDetail: 'A moderator has taken this listing out of public view.',
 
+  dashboard: 'Your listing',
   edit: 'Edit on website',
   publicPage: 'View public page',
   verifiedMrr: 'Verified MRR',
@@ -26,18 +27,18 @@ export const listings = {
     'A view is one person opening your product’s page in the app. Each person counts once a day, and you never do.\n\nDays run on UTC and include today. The change is against the same number of days just before.\n\nInvestor views are those of verified investors over the last 7 days. They are counted, never named.',
 
   interest: 'Investor interest',
+  checks: '{{range}} checks',
   watchingSince: 'Watching since {{date}}',
   noWatchersTitle: 'Nobody is watching yet',
-  noWatchersBody: 'Verified investors are named here when they start to.',
-  allWatchers: 'See all {{count, number}} watchers',
+  noWatchersBody: 'Verified investors who watch it are named here.',
+  watchersShown: '{{shown, number}} of {{total, number}} watching',
   moreWatchers: 'Show more',
-  watchers: 'Watching {{name}}',
 
   fillIn: 'Fill in next',
   percent: '{{percent}}%',
   percentComplete: '{{percent}}% complete',
   fillInWhy: 'Complete listings rank higher in search.',
-  completeTitle: 'Your listing is complete',
+  complete: 'Nothing is missing. Complete listings rank higher in search.',
   items: {
     logo: 'Add a logo',
     tagline: 'Write a tagline',
@@ -58,7 +59,7 @@ export const listings = {
 
   launches: 'Launches',
   status: { scheduled: 'Scheduled', live: 'Live' },
-  opensAt: 'Goes live {{date}} at {{time}}',
+  opensAt: 'Opens {{date}} at {{time}}, your time',
   upvotes_one: '{{count, number}} upvote',
   upvotes_other: '{{count, number}} upvotes',
   rank: '#{{rank}}',

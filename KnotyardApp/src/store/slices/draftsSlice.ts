@@ -1,28 +1,73 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import {
+  type OutgoingMessage,
+  outgoingMessage,
+} from '@knotyard/contract/api/inbox';
 import { sessionEnded } from './sessionSlice';
 
-/** Unsent text, by conversation. */
-export const savedDrafts = z.record(z.string(), z.string());
+const draftSchema = z.object({
+  text: z.string(),
+  sending: outgoingMessage.optional(),
+  /** Back in `text`. The server may have stored it, so its id is kept. */
+  failed: outgoingMessage.optional(),
+});
+type Draft = z.infer<typeof draftSchema>;
 
-const initialState: z.infer<typeof savedDrafts> = {};
+const takeBack = ({ text, sending, failed }: Draft): Draft => ({
+  text: [sending?.body, text].filter(Boolean).join('\n'),
+  failed: sending ?? failed,
+});
+
+/** By conversation. A send that the last run didn't see through has failed. */
+export const savedDrafts = z.record(
+  z.string(),
+  draftSchema.transform(takeBack),
+);
+
+const initialState: Record<string, Draft> = {};
+
+type DraftAction<Fields = object> = PayloadAction<
+  { conversationId: string } & Fields
+>;
 
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    draftChanged: (
+    draftChanged: (drafts, { payload }: DraftAction<{ text: string }>) => {
+      const { conversationId, text } = payload;
+      drafts[conversationId] = { ...drafts[conversationId], text };
+    },
+    sendBegan: (
       drafts,
-      { payload }: PayloadAction<{ conversationId: string; text: string }>,
+      { payload }: DraftAction<{ sending: OutgoingMessage }>,
     ) => {
-      if (payload.text) {
-        drafts[payload.conversationId] = payload.text;
-      } else {
-        delete drafts[payload.conversationId];
+      drafts[payload.conversationId] = { text: '', sending: payload.sending };
+    },
+    sendFailed: (drafts, { payload: { conversationId } }: DraftAction) => {
+      drafts[conversationId] &&= takeBack(drafts[conversationId]);
+    },
+    /** The server has this message, whatever became of the answer to its send. */
+    messageSeen: (drafts, { payload }: DraftAction<OutgoingMessage>) => {
+      const { conversationId, clientId, body } = payload;
+      const draft = drafts[conversationId];
+      if (draft?.sending?.clientId === clientId) {
+        delete draft.sending;
+      }
+      if (draft?.failed?.clientId === clientId) {
+        delete draft.failed;
+        if (`${draft.text}\n`.startsWith(`${body}\n`)) {
+          draft.text = draft.text.slice(body.length + 1);
+        }
+      }
+      if (draft && !draft.text && !draft.sending) {
+        delete drafts[conversationId];
       }
     },
   },
   extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
 });
 
-export const { draftChanged } = draftsSlice.actions;
+export const { draftChanged, sendBegan, sendFailed, messageSeen } =
+  draftsSlice.actions;

@@ -1,0 +1,74 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Conversation } from '@knotyard/contract/api/inbox';
+import { themedStyles } from '../../styles/theme';
+import { formatAgo } from '../../utils/formatDate';
+import { Logo } from '../Logo';
+import { Pill } from '../Pill';
+import { Row } from '../Row';
+import { Text } from '../Text';
+import { InvestorBadge } from './InvestorBadge';
+import { otherPartyName } from './otherPartyName';
+
+interface ConversationRowProps {
+  conversation: Conversation;
+  onPress: (id: string) => void;
+}
+
+export const ConversationRow: React.FC<ConversationRowProps> = ({
+  conversation,
+  onPress,
+}) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { otherParty, productName, lastMessage, unreadCount } = conversation;
+  const name = otherPartyName(conversation);
+  const body = lastMessage.body.replace(/\s+/g, ' ');
+  const isOwn = lastMessage.senderId === conversation.participantIds[0];
+  const facts = [
+    formatAgo(conversation.lastMessageAt),
+    productName && t('inbox.about', { name: productName }),
+  ];
+
+  return (
+    <Row
+      title={name}
+      badge={
+        <>
+          <InvestorBadge of={otherParty} />
+          {conversation.state === 'reported' && (
+            <Pill icon="flag" label={t('inbox.reported')} />
+          )}
+        </>
+      }
+      leading={<Logo round name={name} url={otherParty?.avatarUrl} />}
+      trailing={
+        unreadCount > 0 && (
+          <View
+            accessible
+            role="img"
+            aria-label={t('inbox.unread', { count: unreadCount })}
+            style={styles.dot}
+          />
+        )
+      }
+      onPress={() => onPress(conversation.id)}>
+      <Text tone={unreadCount > 0 ? 'ink' : 'muted'} numberOfLines={2}>
+        {isOwn ? t('inbox.ownPreview', { body }) : body}
+      </Text>
+      <Text
+        variant="caption"
+        tone="muted"
+        numberOfLines={1}
+        style={styles.facts}>
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+    </Row>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.link },
+  facts: { marginTop: 2 },
+}));

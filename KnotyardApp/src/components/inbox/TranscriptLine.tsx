@@ -1,0 +1,78 @@
+import React, { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { brand, radius, space } from '@knotyard/contract/tokens';
+import { themedStyles } from '../../styles/theme';
+import { Text } from '../Text';
+
+export interface TranscriptLineProps {
+  body: string;
+  sender: string;
+  isOwn: boolean;
+  /** Above the first message of a day. */
+  day?: string;
+  /** Under the last message of a run. */
+  stamp?: string;
+}
+
+export const TranscriptLine: React.FC<TranscriptLineProps> = memo(
+  ({ body, sender, isOwn, day, stamp }) => {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    return (
+      <View style={[styles.line, isOwn && styles.ownLine]}>
+        {day ? (
+          <View style={styles.day}>
+            <Text variant="tag" tone="muted">
+              {day}
+            </Text>
+          </View>
+        ) : null}
+        <View
+          accessible
+          role="article"
+          aria-label={t('inbox.spokenMessage', { sender, body })}
+          style={[styles.bubble, isOwn && styles.ownBubble]}>
+          <Text selectable variant="reading" style={isOwn && styles.ownText}>
+            {body}
+          </Text>
+        </View>
+        {stamp ? (
+          <Text variant="caption" tone="muted" style={styles.stamp}>
+            {stamp}
+          </Text>
+        ) : null}
+      </View>
+    );
+  },
+);
+
+const useStyles = themedStyles(colors => ({
+  line: {
+    alignItems: 'flex-start',
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.xxs,
+  },
+  ownLine: { alignItems: 'flex-end' },
+  day: {
+    alignSelf: 'center',
+    marginVertical: space.sm,
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: 6,
+    borderRadius: radius.chip,
+    backgroundColor: colors.card,
+  },
+  bubble: {
+    maxWidth: '80%',
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xs + 2,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  ownBubble: {
+    borderBottomRightRadius: space.xxs,
+    backgroundColor: brand.ownMessage,
+  },
+  ownText: { color: brand.ink },
+  stamp: { margin: space.xxs },
+}));

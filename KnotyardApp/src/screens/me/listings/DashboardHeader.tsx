@@ -1,0 +1,77 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Listing } from '@knotyard/contract/api/listings';
+import type { Launch } from '@knotyard/contract/api/products';
+import { websitePaths } from '@knotyard/contract/website';
+import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
+import { Masthead } from '../../../components/Masthead';
+import { Text } from '../../../components/Text';
+import { useWebsite } from '../../../hooks/useWebsite';
+import { layout } from '../../../styles/layout';
+import { formatMoney, formatPercent } from '../../../utils/formatNumber';
+
+interface DashboardHeaderProps {
+  listing: Listing | undefined;
+  launches: Launch[] | undefined;
+}
+
+export const DashboardHeader: React.FC<DashboardHeaderProps> = ({
+  listing,
+  launches,
+}) => {
+  const { t } = useTranslation();
+  const { openWebsite } = useWebsite();
+  if (!listing) {
+    return <Masthead back title={t('listings.dashboard')} />;
+  }
+
+  const { id, name, verifiedMrr, mrrGrowthPct: growth } = listing;
+  const rank = launches?.find(({ status }) => status === 'live')?.rank;
+  const facts = [
+    growth !== null && t('common.growth', { percent: formatPercent(growth) }),
+    rank && t('listings.rankToday', { rank }),
+  ].filter(Boolean);
+
+  return (
+    <Masthead
+      back
+      title={name}
+      actions={
+        <Chip
+          label={t('listings.edit')}
+          onPress={() => openWebsite(websitePaths.editProduct(id))}
+        />
+      }>
+      <View accessible>
+        <Text>{t('listings.verifiedMrr')}</Text>
+        {verifiedMrr === null ? (
+          <Text variant="title">{t('listings.unverified')}</Text>
+        ) : (
+          <Text variant="figure">{formatMoney(verifiedMrr)}</Text>
+        )}
+        {facts.length > 0 && (
+          <View style={layout.row}>
+            {growth !== null && (
+              <Icon
+                name={growth < 0 ? 'arrow-trend-down' : 'arrow-trend-up'}
+                size={13}
+              />
+            )}
+            <Text style={layout.shrink}>{facts.join(' · ')}</Text>
+          </View>
+        )}
+      </View>
+      {verifiedMrr === null && (
+        <View style={layout.row}>
+          <Chip
+            filled
+            label={t('listings.connectRevenue')}
+            onPress={() => openWebsite(websitePaths.revenueSources)}
+          />
+        </View>
+      )}
+    </Masthead>
+  );
+};
