@@ -7,14 +7,17 @@ import { Icon, type IconName } from './Icon';
 interface IconDiscProps {
   icon: IconName;
   size?: number;
+  /** One of `brand.pastels`. */
+  tint?: string;
 }
 
-export const IconDisc: React.FC<IconDiscProps> = ({ icon, size = 36 }) => (
+export const IconDisc: React.FC<IconDiscProps> = ({
+  icon,
+  size = 36,
+  tint = pastelFor(icon),
+}) => (
   <View
-    style={[
-      styles.disc,
-      { width: size, height: size, backgroundColor: pastelFor(icon) },
-    ]}>
+    style={[styles.disc, { width: size, height: size, backgroundColor: tint }]}>
     <Icon name={icon} size={size * 0.44} color={brand.ink} />
   </View>
 );

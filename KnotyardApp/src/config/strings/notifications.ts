@@ -23,7 +23,7 @@ export const notifications = {
   },
   channels: { push: 'Push', email: 'Email' },
   switchName: '{{kind}}: {{channel}}',
-  alwaysInApp: 'Whatever you choose, each one also shows under the bell.',
+  alwaysInApp: 'You’ll always find these under the bell.',
   mailGoesTo: 'Emails go to {{email}}.',
   noGatewayTitle: 'This build doesn’t receive push',
   noGatewayDetail: 'Email and notifications in the app still work.',

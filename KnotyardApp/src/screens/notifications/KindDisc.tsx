@@ -1,15 +1,19 @@
 import React from 'react';
 import type { NotificationKind } from '@knotyard/contract/api/notifications';
-import type { IconName } from '../../components/Icon';
+import { brand } from '@knotyard/contract/tokens';
 import { IconDisc } from '../../components/IconDisc';
 
-const ICONS: Record<string, IconName> = {
-  launch_live: 'rocket',
-  revenue_milestone: 'trophy',
-  investor_watch: 'eye',
-  thread_reply: 'comments',
-  message: 'envelope',
-} satisfies Record<NotificationKind, IconName>;
+type Look = React.ComponentProps<typeof IconDisc>;
+
+const [AMBER, LAVENDER, MINT, SKY, LIME] = brand.pastels;
+
+const LOOKS: Record<string, Look> = {
+  launch_live: { icon: 'rocket', tint: MINT },
+  revenue_milestone: { icon: 'trophy', tint: AMBER },
+  investor_watch: { icon: 'eye', tint: SKY },
+  thread_reply: { icon: 'comments', tint: LIME },
+  message: { icon: 'envelope', tint: LAVENDER },
+} satisfies Record<NotificationKind, Look>;
 
 interface KindDiscProps {
   /** A newer server may have kinds that this app doesn't. */
@@ -17,5 +21,5 @@ interface KindDiscProps {
 }
 
 export const KindDisc: React.FC<KindDiscProps> = ({ kind }) => (
-  <IconDisc icon={ICONS[kind] ?? 'bell'} size={40} />
+  <IconDisc icon="bell" size={40} {...LOOKS[kind]} />
 );

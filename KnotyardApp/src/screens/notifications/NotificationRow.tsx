@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import type { Notification } from '@knotyard/contract/api/notifications';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { themedStyles } from '../../styles/theme';
+import { UnreadDot } from '../../components/UnreadDot';
+import { layout } from '../../styles/layout';
 import { formatAgo } from '../../utils/formatDate';
 import { KindDisc } from './KindDisc';
 
@@ -18,7 +19,6 @@ export const NotificationRow: React.FC<NotificationRowProps> = ({
   onOpen,
 }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { kind, title, detail, createdAt, readAt } = notification;
 
   return (
@@ -26,23 +26,15 @@ export const NotificationRow: React.FC<NotificationRowProps> = ({
       leading={<KindDisc kind={kind} />}
       title={title}
       subtitle={detail}
-      trailing={
-        !readAt && (
-          <View
-            role="img"
-            aria-label={t('notifications.unread')}
-            style={styles.dot}
-          />
-        )
-      }
       onPress={() => onOpen(notification)}>
-      <Text variant="caption" tone="muted">
-        {formatAgo(createdAt)}
-      </Text>
+      <View style={layout.row}>
+        {!readAt && <UnreadDot label={t('notifications.unread')} />}
+        <Text
+          variant={readAt ? 'caption' : 'tag'}
+          tone={readAt ? 'muted' : 'link'}>
+          {formatAgo(createdAt)}
+        </Text>
+      </View>
     </Row>
   );
 };
-
-const useStyles = themedStyles(colors => ({
-  dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.link },
-}));

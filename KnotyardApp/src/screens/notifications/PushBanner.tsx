@@ -1,14 +1,15 @@
 import React, { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '@knotyard/contract/tokens';
+import { palettes, space } from '@knotyard/contract/tokens';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { PushMessage } from '../../services/pushGateway';
-import { themedStyles } from '../../styles/theme';
+import { PaletteContext, useScheme } from '../../styles/theme';
 import { KindDisc } from './KindDisc';
 
 const SHOWN_FOR_MS = 5000;
@@ -25,7 +26,8 @@ export const PushBanner: React.FC<PushBannerProps> = ({
   onClose,
 }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
+  // Like a toast, it stands out by wearing the other theme.
+  const palette = useScheme() === 'dark' ? palettes.light : palettes.dark;
   const { top } = useSafeAreaInsets();
 
   useAnnouncement(message.title);
@@ -38,26 +40,27 @@ export const PushBanner: React.FC<PushBannerProps> = ({
     <Animated.View
       entering={FadeInUp}
       style={[styles.banner, { top: top + space.xs }]}>
-      <Card flush style={styles.card}>
-        <Row
-          leading={<KindDisc kind={message.kind} />}
-          title={message.title}
-          onPress={() => onOpen(message)}
-          action={
-            <IconButton
-              plain
-              icon="xmark"
-              label={t('notifications.dismiss')}
-              onPress={onClose}
-            />
-          }
-        />
-      </Card>
+      <PaletteContext value={palette}>
+        <Card flush>
+          <Row
+            leading={<KindDisc kind={message.kind} />}
+            title={message.title}
+            onPress={() => onOpen(message)}
+            action={
+              <IconButton
+                plain
+                icon="xmark"
+                label={t('notifications.dismiss')}
+                onPress={onClose}
+              />
+            }
+          />
+        </Card>
+      </PaletteContext>
     </Animated.View>
   );
 };
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   banner: { position: 'absolute', right: space.sm, left: space.sm },
-  card: { borderWidth: 1, borderColor: colors.hairline },
-}));
+});
