@@ -81,7 +81,7 @@ describe('a monthly report', () => {
       '## Commonest switches',
       '| Harbor | Dockside | 2 |',
       '## Price changes',
-      '| Harbor | Mar 3 | $20 → $25.50 | +28% |',
+      '| Harbor | $20 → $25.50 | +28% | Mar 3 |',
       '## Most used by category',
       '### Hosting',
       '| Dockside | 3 | 75% |',

@@ -1,3 +1,4 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { shiftMonth } from '@knotyard/contract/calendar';
 import fc from 'fast-check';
 import { bandComparisonOf } from '../db/queries/bands';
@@ -349,6 +350,26 @@ describe('stored figures', () => {
         "select from graphile_worker.jobs where task_identifier = 'refreshStackFigures'",
       ),
     ).toHaveLength(1);
+  });
+
+  it('pass over a tool that is being edited, and come back to it', async () => {
+    const countOf = async name =>
+      (await server.visitor.getTool({ id: ids[name] })).productCount;
+    // Bound here, so that it doesn't join the transaction below.
+    const refreshApart = AsyncLocalStorage.bind(() =>
+      refreshStackFigures(server.context),
+    );
+    await using(['Harbor', '2025-01'], ['Dockside', '2025-01']);
+
+    await server.context.db.transaction(async () => {
+      await server.context.db.models.Tool.findByPk(ids.Harbor, { lock: true });
+      await refreshApart();
+    });
+
+    expect([await countOf('Harbor'), await countOf('Dockside')]).toEqual([
+      0, 1,
+    ]);
+    expect((await page()).productCount).toBe(1);
   });
 
   it('are rewritten only for the tools that a write touched', async () => {

@@ -21,12 +21,24 @@ export const lockFigures = statement<object, object>(
   "select pg_advisory_xact_lock(hashtext('stack figures'))",
 );
 
-/** A null `toolId` stands for the figures of the MRR bands. */
+/**
+ * A null `toolId` stands for the figures of the MRR bands. A tool that is being
+ * edited is left for next time, since waiting for an import could deadlock it.
+ */
 export const takeStaleFigures = statement<object, { toolId: string | null }>(`
-  with marked as (delete from stale_figures returning tool_id)
-  select tool_id as "toolId" from marked
-  union
-  select tool_id from tool_figures where month <> (select ${THIS_MONTH})`);
+  with held as (
+    select id from tools where id in (
+      select tool_id from stale_figures
+      union
+      select tool_id from tool_figures where month <> (select ${THIS_MONTH}))
+    for no key update skip locked
+  ), cleared as (
+    delete from stale_figures
+    where tool_id in (select id from held)
+      or not exists (select from tools where id = tool_id)
+    returning tool_id
+  )
+  select id as "toolId" from held union select tool_id from cleared`);
 
 interface Batch {
   toolIds: string[];

@@ -30,7 +30,6 @@ const SWITCH_COLUMNS: Column<SwitchInMonth>[] = [
 
 const PRICE_COLUMNS: Column<StackPriceChange>[] = [
   { title: 'Tool', cell: change => change.toolName },
-  { title: 'Date', cell: change => dated(change.date, 'MMM d') },
   {
     title: 'Price',
     cell: change => `${price(change.oldPrice)} → ${price(change.newPrice)}`,
@@ -41,6 +40,7 @@ const PRICE_COLUMNS: Column<StackPriceChange>[] = [
       changePct === null ? 'Now paid' : signed(changePct, percent),
     isFigure: true,
   },
+  { title: 'Date', cell: change => dated(change.date, 'MMM d') },
 ];
 
 /** The first row is never called the winner when the second equals it. */
