@@ -6,7 +6,7 @@ import { themedStyles } from '../../styles/theme';
 
 // Flexbox can't size a column by all its rows, so its longest text does.
 const LETTER_WIDTH = { th: 7, td: 8.5 };
-const WIDEST_TEXT = 190;
+const WIDEST_TEXT = 132;
 
 const ALIGNMENTS: Record<string, 'center' | 'flex-end'> = {
   'text-align:center': 'center',

@@ -7,9 +7,10 @@ import { space } from '@knotyard/contract/tokens';
 import { formatMoneyRange } from '../../utils/formatMoneyRange';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
+import { Icon } from '../Icon';
 import { Logo } from '../Logo';
-import { Row } from '../Row';
 import { Text } from '../Text';
+import { EntryHeading } from './EntryHeading';
 import { MoneyRange } from './MoneyRange';
 
 const HOLDINGS_AT_FIRST = 5;
@@ -35,12 +36,12 @@ export const InvestorCard: React.FC<InvestorCardProps> = ({
 
   return (
     <Card flush>
-      <Row
+      <EntryHeading
         title={name}
         subtitle={t(`directory.investors.type.${type}`)}
-        leading={<Logo round name={name} url={investor.avatarUrl} />}
+        logo={<Logo round name={name} url={investor.avatarUrl} />}
         {...(userId && {
-          leadsTo: 'screen',
+          trailing: <Icon name="chevron-right" size={14} tone="muted" />,
           onPress: () => onOpenPerson(userId),
         })}
       />

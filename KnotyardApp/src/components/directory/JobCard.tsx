@@ -12,9 +12,9 @@ import { Icon } from '../Icon';
 import { Logo } from '../Logo';
 import { MrrBadge } from '../MrrBadge';
 import { Pill } from '../Pill';
-import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { EntryHeading } from './EntryHeading';
 import { MoneyRange } from './MoneyRange';
 
 interface JobCardProps {
@@ -39,15 +39,16 @@ export const JobCard: React.FC<JobCardProps> = ({
 
   return (
     <Card flush>
-      <Row
+      <EntryHeading
+        logo={<Logo name={company.name} url={company.logoUrl} />}
         title={title}
-        leading={<Logo name={company.name} url={company.logoUrl} />}
-        action={<View style={styles.menu}>{menu}</View>}
-        onPress={() => onOpenCompany(company)}>
-        <Text tone="muted">
-          {[company.name, location, remoteNote].filter(Boolean).join(' · ')}
-        </Text>
-      </Row>
+        subtitle={[company.name, location, remoteNote]
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={<View style={styles.menuSpace} />}
+        onPress={() => onOpenCompany(company)}
+      />
+      <View style={styles.menu}>{menu}</View>
       <View style={styles.body}>
         <MoneyRange
           range={formatMoneyRange(
@@ -91,7 +92,8 @@ export const JobCard: React.FC<JobCardProps> = ({
 };
 
 const styles = StyleSheet.create({
-  menu: { marginRight: -space.sm },
+  menu: { position: 'absolute', top: 6, right: space.xxs },
+  menuSpace: { width: space.md },
   body: { paddingHorizontal: space.md, paddingBottom: space.xxs },
   evidence: { flex: 1, paddingVertical: space.xs },
   apply: {

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { type CostBand, mrrBand } from '@knotyard/contract/api/tools';
 import { space } from '@knotyard/contract/tokens';
 import { formatCompactMoney, formatRatio } from '../../utils/formatNumber';
-import { Card } from '../Card';
 import { Definition } from '../Definition';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
 import { Text } from '../Text';
+import { QuietCard } from './QuietCard';
 
 const NO_PRODUCTS = {
   productCount: 0,
@@ -87,9 +87,7 @@ export const CostBands: React.FC<CostBandsProps> = ({ bands }) => {
           </RowGroup>
         </View>
       ) : (
-        <Card>
-          <Text tone="muted">{t('stacks.costs.none')}</Text>
-        </Card>
+        <QuietCard>{t('stacks.costs.none')}</QuietCard>
       )}
     </Section>
   );

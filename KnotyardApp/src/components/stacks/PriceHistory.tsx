@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { FollowedPriceChange } from '@knotyard/contract/api/tools';
 import { space } from '@knotyard/contract/tokens';
 import { layout } from '../../styles/layout';
-import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { Definition } from '../Definition';
 import { RowGroup } from '../RowGroup';
@@ -17,6 +16,7 @@ import {
   describePrices,
   isUpcoming,
 } from './priceWords';
+import { QuietCard } from './QuietCard';
 
 interface PriceHistoryProps {
   changes: FollowedPriceChange[];
@@ -37,9 +37,7 @@ export const PriceHistory: React.FC<PriceHistoryProps> = ({
         <Definition title={title} body={t('stacks.prices.definition')} />
       }>
       {changes.length === 0 ? (
-        <Card>
-          <Text tone="muted">{t('stacks.prices.none')}</Text>
-        </Card>
+        <QuietCard>{t('stacks.prices.none')}</QuietCard>
       ) : (
         <RowGroup>
           {changes.map(change => (

@@ -1,14 +1,13 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackPriceChange } from '@knotyard/contract/api/tools';
-import { Card } from '../Card';
 import { Logo } from '../Logo';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
-import { Text } from '../Text';
 import { PricePill } from './PricePill';
 import { describeDate, describePrices } from './priceWords';
+import { QuietCard } from './QuietCard';
 
 interface StackPriceChangesProps {
   changes: StackPriceChange[];
@@ -23,9 +22,7 @@ export const StackPriceChanges: React.FC<StackPriceChangesProps> = ({
   return (
     <Section title={t('stacks.ownPrices.title')}>
       {changes.length === 0 ? (
-        <Card>
-          <Text tone="muted">{t('stacks.ownPrices.none')}</Text>
-        </Card>
+        <QuietCard>{t('stacks.ownPrices.none')}</QuietCard>
       ) : (
         <RowGroup>
           {changes.map(change => (

@@ -59,8 +59,8 @@ export const ToolStats: React.FC<ToolStatsProps> = ({
         ) : (
           <StatCard
             icon="cloud"
-            label={t('stacks.tool.medianCost')}
-            value={t('stacks.tool.tooFew')}
+            label={t('stacks.tool.tooFew')}
+            value={t('stacks.tool.noFigure')}
           />
         )}
       </View>

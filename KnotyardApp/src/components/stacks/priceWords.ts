@@ -1,10 +1,13 @@
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
 import {
   AFTERMATH_MONTHS,
   type FollowedPriceChange,
   type PriceChange,
 } from '@knotyard/contract/api/tools';
-import { dayOf, monthOf, shiftMonth } from '@knotyard/contract/calendar';
+import { dayOf, monthOf } from '@knotyard/contract/calendar';
 import { formatDay, formatMonth } from '../../utils/formatDate';
 import { formatMoney } from '../../utils/formatNumber';
 
@@ -29,7 +32,10 @@ export const describeLeavers = ({
   date,
   leftCount: count,
 }: FollowedPriceChange): string => {
-  const lastMonth = shiftMonth(date, AFTERMATH_MONTHS);
+  const lastMonth = format(
+    addMonths(parseISO(date), AFTERMATH_MONTHS),
+    'yyyy-MM',
+  );
   return lastMonth < monthOf(new Date())
     ? t('stacks.prices.leftBy', { count, month: formatMonth(lastMonth) })
     : t('stacks.prices.leftSince', { count });

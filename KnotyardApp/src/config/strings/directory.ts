@@ -38,7 +38,7 @@ export const directory = {
     unverified: 'Revenue not verified',
     apply: 'Apply',
     applyFor: 'Apply for {{title}} at {{company}}',
-    summary: 'Pay up front, with the employer’s verified revenue',
+    summary: 'About pay and employers’ revenue',
     definitionTitle: 'Pay and revenue',
     definition: `Pay is the employer’s own range, in their currency. A job stays listed for ${JOB_LIFETIME_DAYS} days.\n\nMRR is the employer’s monthly recurring revenue today, verified by its billing source. Founders can’t type it in.\n\nGrowth is that MRR against 3 months earlier.`,
     emptyTitle: 'No open jobs',

@@ -27,9 +27,9 @@ export const stacks = {
     allIn: 'All tools in {{category}}',
     using: 'Products using it',
     recentChange: `{{change}} in the last ${RECENT_MONTHS} months`,
-    medianCost: 'Median cost',
-    medianCostAt: 'Median cost · {{band}}',
-    tooFew: 'Too few yet',
+    tooFew: 'Median cost: not enough data yet',
+    medianCostAt: 'Median cloud cost, {{band}} MRR',
+    noFigure: '—',
     builtWith: 'Built with it',
     builtWithNamed: 'Built with {{name}}',
     unusedTitle: 'No products yet',
@@ -76,8 +76,8 @@ export const stacks = {
   costs: {
     title: 'What its users spend',
     mrr: 'Verified MRR',
-    cost: 'Cloud cost',
-    efficiency: 'Efficiency',
+    cost: 'Median\ncloud cost',
+    efficiency: 'Median\nefficiency',
     spoken:
       '{{band}} MRR, {{products}}: median cloud cost {{cost}}, median efficiency {{efficiency}}',
     none: `There isn’t enough data yet. A median needs ${MIN_SAMPLE} verified products with a cloud cost in one MRR band.`,

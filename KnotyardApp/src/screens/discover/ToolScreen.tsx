@@ -1,7 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { DetailPage } from '../../components/DetailPage';
 import { ProductRow } from '../../components/ProductRow';
@@ -10,10 +9,10 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { CostBands } from '../../components/stacks/CostBands';
 import { PriceHistory } from '../../components/stacks/PriceHistory';
+import { QuietCard } from '../../components/stacks/QuietCard';
 import { ToolSkeleton } from '../../components/stacks/ToolSkeleton';
 import { ToolStats } from '../../components/stacks/ToolStats';
 import { ToolSwitches } from '../../components/stacks/ToolSwitches';
-import { Text } from '../../components/Text';
 import { useOpenProduct } from '../../hooks/useProducts';
 import { useTool } from '../../hooks/useTools';
 import type { ScreenProps } from '../../types/routes';
@@ -72,9 +71,7 @@ export const ToolScreen: React.FC<ScreenProps<'Tool'>> = ({
                 )
               }>
               {tool.products.length === 0 ? (
-                <Card>
-                  <Text tone="muted">{t('stacks.tool.unused')}</Text>
-                </Card>
+                <QuietCard>{t('stacks.tool.unused')}</QuietCard>
               ) : (
                 <RowGroup>
                   {tool.products.map(product => (

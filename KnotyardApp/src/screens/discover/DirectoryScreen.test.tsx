@@ -1,0 +1,140 @@
+import { screen } from '@testing-library/react-native';
+import { ada, page } from '../../../test/fixtures/basics';
+import { aProduct } from '../../../test/fixtures/discover';
+import { aJob, anInvestor } from '../../../test/fixtures/stacks';
+import { renderApp, settle } from '../../../test/renderApp';
+
+const open = async (part, setup = {}) => {
+  const app = await renderApp({ path: '/directory', ...setup });
+  const press = async (role, name) => {
+    await app.user.press(screen.getByRole(role, { name }));
+    await settle();
+  };
+  await press('tab', part);
+  return { ...app, press };
+};
+
+describe('investors', () => {
+  it('show a check range, and a portfolio that leads to its products', async () => {
+    const { press } = await open('Investors');
+    expect(screen.getByText('$100K–500K')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Northlight/ })).toBeNull();
+
+    await press('button', 'Postloom');
+
+    expect(screen.getByRole('heading', { name: 'Postloom' })).toBeVisible();
+  });
+
+  it('lead to their own page when they have an account', async () => {
+    const { press, api } = await open('Investors', {
+      answers: { listInvestors: page([anInvestor({ userId: '50' })]) },
+    });
+
+    await press('button', /Northlight/);
+
+    expect(api.inputsTo('getFounder')).toEqual([{ id: '50' }]);
+  });
+
+  it('unfold a long portfolio', async () => {
+    const portfolioProducts = [...'1234567'].map(id => ({
+      id,
+      name: `Holding ${id}`,
+    }));
+    const { press } = await open('Investors', {
+      answers: { listInvestors: page([anInvestor({ portfolioProducts })]) },
+    });
+    expect(screen.getAllByText(/Holding/)).toHaveLength(5);
+
+    await press('button', '2 more');
+
+    expect(screen.getAllByText(/Holding/)).toHaveLength(7);
+  });
+
+  it('are filtered by type and check size, with a way back from no matches', async () => {
+    const { press, api } = await open('Investors', {
+      answers: {
+        listInvestors: ({ type }) => page(type ? [] : [anInvestor()]),
+      },
+    });
+
+    await press('tab', 'Angels');
+    await press('radio', '$50K–250K');
+    expect(api.inputsTo('listInvestors').at(-1)).toEqual({
+      type: 'angel',
+      checkFromCents: 5_000_000,
+      checkToCents: 25_000_000,
+    });
+
+    await press('button', 'Clear filters');
+    expect(screen.getByText('Northlight Fund')).toBeVisible();
+  });
+});
+
+describe('jobs', () => {
+  it('show pay beside the employer’s verified MRR and growth', async () => {
+    const { press, browser } = await open('Jobs');
+    for (const text of [
+      'Postloom · Berlin · Remote',
+      '€80K–100K',
+      'EUR a year',
+      '$12.4K MRR',
+      '+38% in 3 months',
+    ]) {
+      expect(screen.getByText(text)).toBeVisible();
+    }
+
+    await press('link', 'Apply for Backend engineer at Postloom');
+
+    expect(browser.opened).toEqual(['https://postloom.example/jobs']);
+  });
+
+  it('give no figure for an employer that isn’t verified', async () => {
+    const company = aProduct({
+      revenueVerified: false,
+      verifiedMrr: null,
+      mrrGrowthPct: null,
+    });
+    await open('Jobs', { answers: { listJobs: page([aJob({ company })]) } });
+
+    expect(screen.getByText('Revenue not verified')).toBeVisible();
+    expect(screen.queryByText(/MRR|%/)).toBeNull();
+  });
+
+  it('can be both remote and verified', async () => {
+    const { press, api } = await open('Jobs');
+
+    await press('checkbox', 'Remote');
+    await press('checkbox', 'Verified revenue');
+    expect(api.inputsTo('listJobs').at(-1)).toEqual({
+      remote: true,
+      verified: true,
+    });
+
+    await press('button', 'All');
+    expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
+  });
+
+  it('can be reported', async () => {
+    const { press, api } = await open('Jobs', { signedInAs: ada });
+
+    await press('button', 'More options for Backend engineer');
+    await press('menuitem', 'Report job');
+    await press('radio', /Spam/);
+    await press('button', 'Send report');
+
+    expect(api.calls.at(-1).input).toMatchObject({
+      targetType: 'job',
+      targetId: '81',
+      reason: 'spam',
+    });
+  });
+
+  it('stay readable offline', async () => {
+    const { setOnline } = await open('Jobs');
+
+    await setOnline(false);
+
+    expect(screen.getByText('Offline')).toBeVisible();
+    expect(screen.getByText('€80K–100K')).toBeVisible();
+  });
+});
