@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   trailing: { alignItems: 'flex-end', maxWidth: '45%' },
-  action: { paddingRight: space.md, paddingVertical: space.xs },
+  action: { paddingRight: space.md, paddingVertical: space.sm },
 });

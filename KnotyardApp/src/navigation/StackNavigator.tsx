@@ -23,8 +23,18 @@ import { TabNavigator } from './TabNavigator';
 
 const { Navigator, Screen } = createNativeStackNavigator<StackParams>();
 
-const guard = ({ children }: React.PropsWithChildren): React.ReactElement => (
-  <ScreenBoundary back>{children}</ScreenBoundary>
+type Guarded = React.PropsWithChildren<{ route: { params?: object } }>;
+
+// A link may point the open screen at another record, which then starts afresh.
+const guard = ({
+  route: { params },
+  children,
+}: Guarded): React.ReactElement => (
+  <ScreenBoundary
+    back
+    key={params && 'id' in params ? String(params.id) : undefined}>
+    {children}
+  </ScreenBoundary>
 );
 
 export const StackNavigator: React.FC = () => (

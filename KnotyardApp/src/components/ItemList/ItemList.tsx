@@ -1,4 +1,4 @@
-import React, { useCallback, useMemo } from 'react';
+import React, { useCallback, useEffect, useMemo } from 'react';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
@@ -57,6 +57,14 @@ export const ItemList = <Item,>({
   );
   const lastIndex = (items?.length ?? 0) - 1;
 
+  // A filter may hide a whole page, and an empty list has no end to reach.
+  const needsMore = lastIndex < 0 && read.hasMore && !read.isLoadingMore;
+  useEffect(() => {
+    if (needsMore && !moreError && !read.isOffline) {
+      loadMore?.();
+    }
+  }, [loadMore, moreError, needsMore, read.isOffline]);
+
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item, index }) =>
       shape === 'rows' ? (
@@ -103,7 +111,7 @@ export const ItemList = <Item,>({
           </Block>
         }
         ListFooterComponent={
-          lastIndex >= 0 ? (
+          lastIndex >= 0 || moreError ? (
             <Block>
               <ListEnd read={read}>{footer}</ListEnd>
             </Block>

@@ -30,7 +30,7 @@ export const discover = {
     emptyBody: 'Tap the date to choose another day.',
     order: 'Order',
     sorts: { rank: 'Launch day', mrr: 'Where are they now' },
-    sortSummary: 'By verified MRR today, beside MRR on launch day.',
+    sortSummary: 'Verified MRR today and on launch day.',
     sortDefinition:
       'The same launches, ordered by each product’s verified monthly recurring revenue (MRR) today. “Then” is its verified MRR when the launch day began.\n\nThe launch rank was fixed when that day ended, at midnight UTC. Products without verified revenue come last.',
     launchRank: '#{{rank}} at launch',
@@ -42,6 +42,7 @@ export const discover = {
     size: 'Least MRR',
     anySize: 'Any MRR',
     atLeast: '{{amount}}+',
+    verifiedMrr: 'verified MRR',
     overThreeMonths: 'in 3 months',
     cost: '{{amount}} cost',
     selfReported: 'Self-reported',

@@ -17,7 +17,7 @@ export const product = {
   connectRevenue: 'Connect a revenue source',
   chart: 'MRR by month',
   reading: '{{month}} · {{amount}}',
-  cloudCost: 'Cloud cost a month',
+  cloudCost: 'Monthly cloud cost',
   stack: 'Built with',
   pricing: 'Pricing',
   intervals: { month: 'a month', year: 'a year', once: 'once' },

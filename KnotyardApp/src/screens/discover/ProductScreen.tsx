@@ -35,7 +35,6 @@ export const ProductScreen: React.FC<ScreenProps<'Product'>> = ({ route }) => {
     <>
       <ProductBar product={summary} />
       <DetailPage
-        key={id}
         read={read}
         hero={<ProductHero summary={summary} product={read.data} />}
         skeleton={skeleton}>

@@ -10,6 +10,8 @@ import { layout } from '../../../styles/layout';
 import { themedStyles } from '../../../styles/theme';
 import { liveLaunchOf } from './liveLaunch';
 
+const LONG_NAME = 18;
+
 interface BylineProps {
   product: Product;
 }
@@ -52,7 +54,9 @@ export const ProductHero: React.FC<ProductHeroProps> = ({
         <>
           <Logo name={summary.name} url={summary.logoUrl} size={68} />
           <View style={layout.fill}>
-            <Text role="heading" variant="title">
+            <Text
+              role="heading"
+              variant={summary.name.length > LONG_NAME ? 'section' : 'title'}>
               {summary.name}
             </Text>
             {summary.tagline ? <Text>{summary.tagline}</Text> : null}

@@ -8,7 +8,6 @@ import type {
   RankingMetric,
 } from '@knotyard/contract/api/rankings';
 import { MrrBadge } from '../../../components/MrrBadge';
-import { Pill } from '../../../components/Pill';
 import { ProductRow } from '../../../components/ProductRow';
 import { Text } from '../../../components/Text';
 import { useOpenProduct } from '../../../hooks/useProducts';
@@ -29,7 +28,7 @@ const FIGURES: Record<
 > = {
   mrr: ({ verifiedMrr }, t) => [
     verifiedMrr !== null && formatRoundMoney(verifiedMrr),
-    t('product.intervals.month'),
+    t('discover.rankings.verifiedMrr'),
   ],
   growth: ({ mrrGrowthPct }, t) => [
     mrrGrowthPct !== null && formatPercent(mrrGrowthPct),
@@ -59,7 +58,7 @@ export const RankingRow: React.FC<RankingRowProps> = memo(
       <ProductRow
         rank={rank}
         product={product}
-        subtitle={undefined}
+        subtitle={metric === 'mrr' ? product.tagline : undefined}
         trailing={
           <>
             <Text variant="rowTitle">{figure}</Text>
@@ -74,17 +73,11 @@ export const RankingRow: React.FC<RankingRowProps> = memo(
           </>
         }
         onPress={useOpenProduct()}>
-        <View style={layout.row}>
-          {metric === 'mrr' ? (
-            <Pill
-              tone="rising"
-              icon="circle-check"
-              label={t('product.verified')}
-            />
-          ) : (
+        {metric !== 'mrr' && (
+          <View style={layout.row}>
             <MrrBadge named cents={product.verifiedMrr} />
-          )}
-        </View>
+          </View>
+        )}
       </ProductRow>
     );
   },
