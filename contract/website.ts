@@ -16,6 +16,7 @@ export const websitePaths = {
   newProduct: '/products/new',
   editProduct: (id: string, item?: ChecklistItem): string =>
     `/products/${id}/edit${item ? `#${item}` : ''}`,
+  launches: (id: string): string => `/products/${id}/launches`,
   newThread: '/threads/new',
   newArticle: '/articles/new',
   newConversation: (to?: string, product?: string): string => {

@@ -31,15 +31,16 @@ export const serveKnotyard = async (
   dependencies: Dependencies,
 ): Promise<Knotyard> => {
   const context = openContext(dependencies);
+  const answerCache = createAnswerCache();
 
   const app = express();
   app.set('trust proxy', context.settings.TRUST_PROXY);
   app.use(accessLog(context.logger), helmet(), compression());
   app.use(BILLING_PATH, createBillingRouter(context));
-  app.use(API_ROOT, createApiRouter(context, createAnswerCache()));
+  app.use(API_ROOT, createApiRouter(context, answerCache));
   app.use('/pictures', createPictureRouter(context));
   app.use(PROVIDER_CALLBACK_ROOT, createProviderCallbackRouter(context));
-  app.use(createWebsiteRouter(context));
+  app.use(createWebsiteRouter(context, answerCache));
   httpServer.on('request', app);
   const closeSockets = await serveSockets(httpServer, context);
 

@@ -13,9 +13,9 @@ export const sendAppLinksTo = (server: Server, previewUrl: string): void => {
       if (link.startsWith(appLink('/'))) {
         const query = new URLSearchParams({ link });
         response.setHeader('Location', `${previewUrl}/app-link.html?${query}`);
-        // It would cut the preview off from the window that it opened.
-        response.removeHeader('Cross-Origin-Opener-Policy');
       }
+      // It would cut the preview off from the window that it opened.
+      response.removeHeader('Cross-Origin-Opener-Policy');
     }),
   );
 };

@@ -6,6 +6,7 @@ import { dropAbandonedLinks } from '../services/revenue/connecting';
 import { queueDueRefreshes } from '../services/revenue/schedule';
 import { refreshStackFigures } from '../services/stacks/refresh';
 import { writeDueReports } from '../services/stacks/reports';
+import { forgetOldSubmissions } from '../services/submissions';
 
 // Each does whatever the clock has made due, so it catches up after downtime
 // and is safe to repeat.
@@ -13,6 +14,7 @@ const SWEEPS = [
   closeEndedBoards,
   announceDueLaunches,
   deleteLapsedSignIns,
+  forgetOldSubmissions,
   queueDueRefreshes,
   dropAbandonedLinks,
   refreshStackFigures,

@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { pastelFor } from '@knotyard/contract/pastelFor';
 import { brand } from '@knotyard/contract/tokens';
-import { pastelFor } from '../utils/pastelFor';
 import { Icon, type IconName } from './Icon';
 
 interface IconDiscProps {

@@ -1,7 +1,7 @@
 import React, { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { pastelFor } from '@knotyard/contract/pastelFor';
 import { brand } from '@knotyard/contract/tokens';
-import { pastelFor } from '../utils/pastelFor';
 import { Text } from './Text';
 
 interface LogoProps {

@@ -30,12 +30,9 @@ const wordsOf = (typed: string): string =>
     .replace(/(?<=\d)(?=[a-z])|(?<=[a-z])(?=\d)|[\s,./\-–年月日]+/g, ' ')
     .trim();
 
-const readAs = (
-  typed: string,
-  kind: keyof typeof FORMATS,
-): string | undefined => {
+const firstReading = (typed: string, formats: string[]): string | undefined => {
   const words = wordsOf(typed);
-  for (const format of FORMATS[kind]) {
+  for (const format of formats) {
     const moment = parse(words, format, REFERENCE, { in: utc });
     if (isValid(moment) && day.safeParse(dayOf(moment)).success) {
       return dayOf(moment);
@@ -43,6 +40,11 @@ const readAs = (
   }
   return undefined;
 };
+
+const readAs = (
+  typed: string,
+  kind: keyof typeof FORMATS,
+): string | undefined => firstReading(typed, FORMATS[kind]);
 
 /** The order that a column's dates prove, as 25/03/2026 does, if they agree. */
 export const findDayOrder = (column: string[]): DayOrder | undefined => {
@@ -74,4 +76,16 @@ export const readDay = (typed: string, order?: DayOrder): string => {
     );
   }
   return reading;
+};
+
+/** YYYY-MM from a month as people write it. */
+export const readMonth = (typed: string): string => {
+  const first = firstReading(typed, ['yyyy M', 'M yyyy', 'MMMM yyyy']);
+  if (!first) {
+    throw new Refusal(
+      'invalid',
+      `“${typed}” isn’t a month. Write it like 2026-03.`,
+    );
+  }
+  return first.slice(0, 7);
 };

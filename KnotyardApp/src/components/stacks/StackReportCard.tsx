@@ -1,9 +1,9 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StackReportSummary } from '@knotyard/contract/api/stackReports';
+import { pastelFor } from '@knotyard/contract/pastelFor';
 import { brand, radius, size } from '@knotyard/contract/tokens';
 import { formatMonth } from '../../utils/formatDate';
-import { pastelFor } from '../../utils/pastelFor';
 import { Card } from '../Card';
 import { Row } from '../Row';
 import { Text } from '../Text';

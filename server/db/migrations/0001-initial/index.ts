@@ -9,6 +9,7 @@ import { reports } from './reports';
 import { revenue } from './revenue';
 import { search } from './search';
 import { stacks } from './stacks';
+import { submissions } from './submissions';
 import { views } from './views';
 import { votes } from './votes';
 import { withheldKnots } from './withheldKnots';
@@ -27,5 +28,6 @@ export const initial = [
   reports,
   views,
   notifications,
+  submissions,
   search,
 ].join('\n');

@@ -1,4 +1,4 @@
-import { brand } from '@knotyard/contract/tokens';
+import { brand } from './tokens';
 
 /** The same tint for the same name, wherever it shows. */
 export const pastelFor = (name: string): string | undefined => {

@@ -1,0 +1,39 @@
+import type React from 'react';
+import { UPLOAD_LIMIT } from '../kit/upload';
+import { Checkbox } from './Checkbox';
+import { Field } from './Field';
+
+interface PictureFieldProps {
+  name: string;
+  label: string;
+  /** The stored picture, which the checkbox `dropPicture` offers to remove. */
+  current?: React.ReactNode;
+}
+
+/** Put it last in its form: what follows a file that is too large goes unread. */
+export const PictureField: React.FC<PictureFieldProps> = ({
+  name,
+  label,
+  current,
+}) => (
+  <div>
+    <Field
+      id={name}
+      name={name}
+      label={label}
+      hint={`PNG, JPEG or WebP, up to ${UPLOAD_LIMIT}. We crop it to a square.`}
+      isOptional>
+      {control => (
+        <div className="upload">
+          {current}
+          <input
+            {...control}
+            type="file"
+            accept="image/png,image/jpeg,image/webp"
+          />
+        </div>
+      )}
+    </Field>
+    {current && <Checkbox name="dropPicture" label="Remove the current one" />}
+  </div>
+);

@@ -1,0 +1,30 @@
+import type React from 'react';
+
+interface SectionProps {
+  /** For a `#fragment` to land on. */
+  id?: string;
+  title: string;
+  hint?: React.ReactNode;
+  /** A chip or a tag, across from the title. */
+  aside?: React.ReactNode;
+  children: React.ReactNode;
+}
+
+export const Section: React.FC<SectionProps> = ({
+  id,
+  title,
+  hint,
+  aside,
+  children,
+}) => (
+  <section id={id} className="section">
+    <div>
+      <div className="spread">
+        <h2>{title}</h2>
+        {aside}
+      </div>
+      {hint && <p className="muted">{hint}</p>}
+    </div>
+    {children}
+  </section>
+);

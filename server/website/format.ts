@@ -1,0 +1,49 @@
+import Big from 'big.js';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import type { Refusal } from '../services/refusal';
+import { dated } from '../services/stacks/reportWords';
+
+/** From a day or an ISO instant, by UTC. */
+export const writeDay = (when: string): string =>
+  dated(when.slice(0, 10), 'MMM d, yyyy');
+
+export const writeAgo = (when: Date, now: Date): string =>
+  now.getTime() - when.getTime() < 60_000
+    ? 'just now'
+    : formatDistanceStrict(when, now, { addSuffix: true });
+
+export const writeMoney = (
+  minorUnits: number,
+  currency = 'USD',
+  digits = 2,
+): string =>
+  (minorUnits / 10 ** digits).toLocaleString('en-US', {
+    style: 'currency',
+    currency,
+    trailingZeroDisplay: 'stripIfInteger',
+  });
+
+/** Such as $12.4K. Rounded down, so that no milestone shows before its time. */
+export const writeShortDollars = (cents: number): string =>
+  (cents / 100).toLocaleString('en-US', {
+    style: 'currency',
+    currency: 'USD',
+    notation: 'compact',
+    minimumFractionDigits: 0,
+    maximumFractionDigits: cents < 100_000 ? 0 : 1,
+    roundingMode: 'trunc',
+  });
+
+/** An amount for an input, written so that it reads back the same. */
+export const typeMoney = (minorUnits: number | null, digits = 2): string =>
+  minorUnits === null
+    ? ''
+    : Big(minorUnits)
+        .div(10 ** digits)
+        .toFixed(digits)
+        .replace(/\.0+$/, '');
+
+export const describeRefusal = ({ code, message, details }: Refusal): string =>
+  code === 'rate_limited' && details.retryAfterSeconds
+    ? `${message} Try again in ${formatDistanceStrict(0, details.retryAfterSeconds * 1000, { roundingMethod: 'ceil' })}.`
+    : message;

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { Refusal } from '../../services/refusal';
+import { readDay, readMonth } from '../../services/typed/day';
+import { readMoney } from '../../services/typed/money';
+
+// How a form's text becomes a service's input. The rules are the service's.
+
+export const text = z.string().default('');
+
+export const checkbox = text.transform(Boolean);
+
+/** The form's one file; undefined when none was chosen. */
+export const upload = z.instanceof(Buffer).optional();
+
+const MAX_FIGURE_LENGTH = 60;
+
+const figure = <Value>(read: (typed: string) => Value): z.ZodType<Value> =>
+  z
+    .string()
+    .trim()
+    .max(MAX_FIGURE_LENGTH, 'That is too long.')
+    .default('')
+    .transform((typed, check) => {
+      try {
+        return read(typed);
+      } catch (error) {
+        if (!(error instanceof Refusal)) {
+          throw error;
+        }
+        check.addIssue(typed ? error.message : 'Fill this in.');
+        return z.NEVER;
+      }
+    });
+
+/** Minor units, from `$1,200` or `80k`. */
+export const moneyIn = (currency: string): z.ZodType<number> =>
+  figure(typed => readMoney(typed, currency));
+
+export const dollars = moneyIn('USD');
+export const typedDay = figure(readDay);
+export const typedMonth = figure(readMonth);
+
+/** Null when it is left blank. */
+export const optional = <Value>(
+  field: z.ZodType<Value>,
+): z.ZodType<Value | null> =>
+  text
+    .transform((typed): unknown => typed.trim() || null)
+    .pipe(field.nullable());
+
+/** The rows of a `FieldRows`. */
+export const rows = <Shape extends z.ZodRawShape>(
+  columns: Shape,
+): z.ZodType<z.output<z.ZodObject<Shape>>[]> =>
+  z.array(z.object(columns)).default([]);

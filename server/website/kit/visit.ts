@@ -1,0 +1,74 @@
+import type { User } from '@knotyard/contract/api/people';
+import type { Request, RequestHandler, Response } from 'express';
+import { clientOf } from '../../middleware/clientOf';
+import { requireConfirmation } from '../../services/accounts/confirmation';
+import { toOwnPath } from '../../services/accounts/handoffs';
+import { isOperator, readAccount } from '../../services/accounts/profile';
+import { type Caller, findCaller } from '../../services/accounts/sessions';
+import type { Context } from '../../services/context';
+import { Refusal } from '../../services/refusal';
+import { paths } from '../paths';
+import { readCookies } from './cookies';
+import type { RefusedForm } from './frame';
+import type { Access, MemberVisit, Visit } from './route';
+import { textsIn } from './typed';
+
+declare global {
+  namespace Express {
+    interface Locals {
+      member?: { caller: Caller; user: User };
+      refused?: RefusedForm;
+    }
+  }
+}
+
+export const identifyMember =
+  (context: Context): RequestHandler =>
+  async (request, response, next) => {
+    const { session } = readCookies(context, request);
+    const caller = session && (await findCaller(context, session));
+    if (caller) {
+      const user = await readAccount(context, caller.userId);
+      response.locals.member = { caller, user };
+    }
+    next();
+  };
+
+export const asMember = ({ caller, user, ...visit }: Visit): MemberVisit => {
+  if (!caller || !user) {
+    throw new Refusal('signed_out', 'Sign in to continue.');
+  }
+  return { ...visit, caller, user };
+};
+
+/** Refuses anyone who is below the level. */
+export const admit = async (
+  context: Context,
+  access: Access,
+  request: Request,
+  response: Response,
+): Promise<Visit> => {
+  const visit: Visit = {
+    context,
+    client: clientOf(request, 'website'),
+    id: String(request.params.id ?? ''),
+    query: textsIn(request.query),
+    cookies: readCookies(context, request),
+    ...response.locals.member,
+  };
+  if (access === 'public') {
+    return visit;
+  }
+  const { caller, user } = asMember(visit);
+  if (access === 'confirmed') {
+    await requireConfirmation(context, caller);
+  }
+  if (access === 'operator' && !isOperator(context, user)) {
+    throw new Refusal('forbidden', 'Only Knotyard’s operators can do that.');
+  }
+  return visit;
+};
+
+/** Where a detour, such as signing in, leads on to. */
+export const nextOf = ({ context, query }: Visit): string =>
+  toOwnPath(context, query.next ?? '') ?? paths.home;

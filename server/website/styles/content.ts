@@ -1,0 +1,57 @@
+/** What the public pages show: writing, figures, the board and a timeline. */
+export const content = `
+.prose > * + *, .prose li + li { margin-top: 0.75em; }
+.prose > * + :is(h2, h3, h4) { margin-top: 1.4em; }
+.prose :is(ul, ol) { padding-inline-start: var(--lg); }
+.prose blockquote {
+  padding-inline-start: var(--md); color: var(--muted);
+  border-inline-start: 3px solid var(--brand-timelineDot);
+}
+.prose :is(pre, code) { background: var(--well); border-radius: var(--radius-control); font-size: 0.875rem; }
+.prose :not(pre) > code { padding: 2px 6px; }
+.prose pre { padding: var(--sm); white-space: pre-wrap; }
+.prose table { width: 100%; border-collapse: collapse; font: var(--font-body); }
+.prose :is(th, td) { padding: var(--xs); border-bottom: 1px solid var(--hairline); text-align: start; }
+.prose hr { border: 0; border-top: 1px solid var(--hairline); }
+
+.byline {
+  display: flex; align-items: center; gap: var(--sm); min-height: var(--size-target);
+  color: inherit; font: var(--font-label); text-decoration: none;
+}
+.byline .picture { --side: 36px; }
+.byline .caption { display: block; }
+.row > .whole { flex-basis: 100%; }
+
+.rank { min-width: 1rem; color: var(--muted); font: var(--font-label); text-align: center; }
+.tally {
+  display: grid; flex: none; place-content: center; justify-items: center; min-width: 48px; height: 52px;
+  border-radius: var(--radius-button); background: var(--well); font: var(--font-label);
+}
+.date-tile {
+  display: grid; flex: none; place-content: center; width: 52px; height: 52px;
+  border: 1px solid var(--hairline); border-radius: var(--radius-control);
+  background: var(--brand-ink); color: var(--brand-dateTileText); font: var(--font-tag); text-align: center;
+}
+.date-tile b { font: var(--font-section); line-height: 1.1; }
+
+.figure { font: var(--font-figure); }
+.price { font: var(--font-section); }
+.tiles { display: grid; grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr)); gap: var(--sm); }
+.chart { display: block; width: 100%; height: 7rem; margin-bottom: var(--xs); overflow: visible; }
+
+progress { width: 100%; height: 6px; appearance: none; overflow: hidden; border: 0; border-radius: 3px; background: var(--well); }
+::-webkit-progress-bar { background: var(--well); }
+::-webkit-progress-value { background: var(--brand-progress); }
+::-moz-progress-bar { background: var(--brand-progress); }
+
+.timeline { list-style: none; }
+.timeline li { position: relative; padding: 0 0 var(--md) var(--lg); }
+.timeline li:last-child { padding-bottom: 0; }
+.timeline li::before {
+  content: ''; position: absolute; top: 4px; left: 0; width: 8px; height: 8px;
+  border-radius: 50%; background: var(--brand-timelineDot);
+}
+.timeline li:not(:last-child)::after {
+  content: ''; position: absolute; inset: 16px auto 0 3.5px; border-left: 1px solid var(--hairline);
+}
+`;

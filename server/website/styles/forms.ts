@@ -1,0 +1,78 @@
+/** Buttons and fields. */
+export const forms = `
+.button, .chip {
+  display: inline-flex; align-items: center; justify-content: center; gap: var(--xs);
+  border: 1px solid transparent; text-align: center; text-decoration: none;
+}
+.button {
+  min-height: var(--size-button); padding: var(--xs) var(--lg); border-radius: var(--radius-button);
+  background: var(--ink); color: var(--onInk); font: var(--font-rowTitle);
+}
+.button.outlined { border-color: var(--outline); background: none; color: var(--ink); }
+.button.danger { background: var(--falling); }
+.chip {
+  flex: none; max-width: 100%; min-height: var(--size-target); padding: 0 var(--md);
+  border-radius: var(--radius-chip);
+  background: var(--well); color: var(--ink); font: var(--font-label);
+}
+.chip.filled, .chip[aria-current] { background: var(--ink); color: var(--onInk); }
+.button:hover, .chip:not(span):hover { opacity: 0.9; }
+.button:active, .chip:not(span):active { opacity: 0.7; }
+
+.field { display: flex; flex-direction: column; gap: 6px; text-align: start; }
+.field label { font: var(--font-label); }
+input, select, textarea {
+  width: 100%; min-height: var(--size-button); padding: var(--sm);
+  border: 1px solid var(--outline); border-radius: var(--radius-control);
+  background: var(--card); color: inherit; font: var(--font-reading);
+  scroll-margin-block: 6rem;
+}
+textarea { resize: vertical; }
+select, [type=date], [type=month] { appearance: none; height: var(--size-button); }
+select {
+  padding-right: var(--xl);
+  background:
+    linear-gradient(45deg, transparent 50%, var(--muted) 50%) right 19px center / 5px 5px no-repeat,
+    linear-gradient(-45deg, transparent 50%, var(--muted) 50%) right 14px center / 5px 5px no-repeat
+    var(--card);
+}
+::placeholder { color: var(--muted); opacity: 1; }
+:is(input, select, textarea):focus { outline: 2px solid var(--focus); outline-offset: -1px; }
+.field [aria-invalid] { border-color: var(--falling); outline-color: var(--falling); }
+.fault { display: flex; gap: 6px; color: var(--falling); font: var(--font-body); }
+.fault .icon { height: 1.25rem; }
+.code { font: var(--font-title); letter-spacing: 0.3em; text-align: center; }
+
+.check { display: flex; align-items: center; gap: var(--sm); min-height: var(--size-target); }
+.check input { flex: none; width: 24px; min-height: 24px; accent-color: var(--brand-progress); }
+.upload { display: flex; align-items: center; gap: var(--sm); }
+.upload .picture { --side: 56px; }
+.upload input { padding: var(--xs); border-style: dashed; color: var(--muted); font: var(--font-body); }
+::file-selector-button {
+  height: 38px; margin-right: var(--sm); padding-inline: var(--md); border: 0;
+  border-radius: var(--radius-chip); background: var(--well); color: var(--ink); font: var(--font-label);
+}
+
+.field-row {
+  display: grid; grid-template-columns: 1fr 1fr; gap: var(--sm) var(--xs);
+  margin-bottom: var(--md); padding: 0 0 var(--gutter);
+  border: 0; border-bottom: 1px solid var(--hairline);
+}
+.field-row > :first-child { grid-column: span 2; }
+.another[open] > summary { display: none; }
+
+.fold[open] { flex-basis: 100%; }
+:is(main, .section, .stack) > .fold[open] { flex-basis: auto; }
+.fold > form { margin-block: var(--sm) var(--xxs); }
+.fold[open] > * > .when-folded, .fold:not([open]) .when-open { display: none; }
+.fold-danger:not([open]) > .chip { background: var(--fallingTint); color: var(--falling); }
+
+.or { display: flex; align-items: center; gap: var(--sm); }
+.or::before, .or::after { content: ''; flex: 1; border-top: 1px solid var(--hairline); }
+
+@media (min-width: 48rem) {
+  body:not(.narrow) main :not(.empty) > form > .button { align-self: flex-start; min-width: 11rem; }
+  .field-row { grid-template-columns: 1.2fr 1fr 1fr; gap: var(--sm); }
+  .field-row > :first-child { grid-column: auto; }
+}
+`;
