@@ -30,7 +30,11 @@ export const useThread = (
     { id, sort: isResorted ? sort : 'newest' },
     { enabled: isResorted },
   );
-  return { read, posts: useUnblocked(isResorted ? resorted : oldestFirst) };
+  const refresh = async (): Promise<void> => {
+    await Promise.all([read.refresh(), resorted.refresh()]);
+  };
+  const posts = isResorted ? { ...resorted, refresh } : oldestFirst;
+  return { read, posts: useUnblocked(posts) };
 };
 
 /** Opens the thread on the website. Resolves to whether it gained a reply. */

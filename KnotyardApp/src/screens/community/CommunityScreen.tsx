@@ -1,6 +1,7 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@knotyard/contract/tokens';
 import { websitePaths } from '@knotyard/contract/website';
 import { Masthead } from '../../components/Masthead';
 import { Menu } from '../../components/Menu/Menu';
@@ -55,7 +56,7 @@ export const CommunityScreen: React.FC = () => {
           />
         }
       />
-      <View style={layout.gutter}>
+      <View style={[layout.gutter, styles.tabs]}>
         <UnderlineTabs
           label={t('community.sections.label')}
           choices={(Object.keys(SECTIONS) as SectionName[]).map(value => ({
@@ -70,3 +71,5 @@ export const CommunityScreen: React.FC = () => {
     </>
   );
 };
+
+const styles = StyleSheet.create({ tabs: { paddingBottom: space.xxs } });

@@ -7,14 +7,13 @@ import { space } from '@knotyard/contract/tokens';
 import { sharedPaths } from '@knotyard/contract/website';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import type { MenuItem } from '../../components/Menu/MenuPopover';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useBlockedIds } from '../../hooks/useBlocks';
-import { useViewerId } from '../../hooks/useSession';
 import { useOpenPage } from '../../hooks/useSummaries';
 import { useWebsite } from '../../hooks/useWebsite';
 import { layout } from '../../styles/layout';
 import { ReportMenu } from '../shared/ReportMenu/ReportMenu';
+import { useAuthorItems } from './useAuthorItems';
 
 interface WritingFrameProps {
   type: 'article' | 'thread';
@@ -29,9 +28,9 @@ export const WritingFrame: React.FC<WritingFrameProps> = ({
   children,
 }) => {
   const { t } = useTranslation();
-  const { openWebsite, sharePage } = useWebsite();
+  const { sharePage } = useWebsite();
   const openFounder = useOpenPage('Founder');
-  const viewerId = useViewerId();
+  const authorItems = useAuthorItems();
   const blockedIds = useBlockedIds();
 
   const renderActions = ({
@@ -40,11 +39,6 @@ export const WritingFrame: React.FC<WritingFrameProps> = ({
     author,
   }: Article | Thread): React.ReactNode => {
     const path = sharedPaths[type](id);
-    const manage: MenuItem = {
-      icon: 'pen',
-      label: t('community.manage'),
-      onPress: () => openWebsite(path),
-    };
     return (
       <>
         <IconButton
@@ -57,7 +51,7 @@ export const WritingFrame: React.FC<WritingFrameProps> = ({
           targetId={id}
           name={title}
           person={author}
-          items={author.id === viewerId ? [manage] : []}
+          items={authorItems(author.id, path)}
         />
       </>
     );

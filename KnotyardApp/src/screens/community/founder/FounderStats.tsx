@@ -1,8 +1,9 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Founder } from '@knotyard/contract/api/founders';
 import { monthOf } from '@knotyard/contract/calendar';
+import { space } from '@knotyard/contract/tokens';
 import { Card } from '../../../components/Card';
 import { KnotsExplainer } from '../../../components/community/KnotsExplainer';
 import { Text } from '../../../components/Text';
@@ -33,10 +34,6 @@ export const FounderStats: React.FC<FounderStatsProps> = ({ founder }) => {
   return (
     <Card style={layout.spread}>
       <Figure
-        label={t('community.leaderboards.knots')}
-        value={formatNumber(founder.knots)}
-      />
-      <Figure
         label={t('community.founder.products')}
         value={formatNumber(founder.productCount)}
       />
@@ -44,7 +41,17 @@ export const FounderStats: React.FC<FounderStatsProps> = ({ founder }) => {
         label={t('community.founder.joined')}
         value={formatMonth(monthOf(new Date(founder.createdAt)))}
       />
-      <KnotsExplainer iconOnly />
+      <View style={styles.knots}>
+        <Figure
+          label={t('community.leaderboards.knots')}
+          value={formatNumber(founder.knots)}
+        />
+        <KnotsExplainer iconOnly />
+      </View>
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  knots: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Post } from '@knotyard/contract/api/threads';
 import { space } from '@knotyard/contract/tokens';
+import { websitePaths } from '@knotyard/contract/website';
 import { Byline } from '../../../components/community/Byline';
 import { LinkedText } from '../../../components/community/LinkedText';
 import { Pill } from '../../../components/Pill';
@@ -11,6 +12,7 @@ import { useWebsite } from '../../../hooks/useWebsite';
 import { formatAgo } from '../../../utils/formatDate';
 import { ReportMenu } from '../../shared/ReportMenu/ReportMenu';
 import { Upvote } from '../../shared/Upvote';
+import { useAuthorItems } from '../useAuthorItems';
 
 interface PostRowProps {
   post: Post;
@@ -22,6 +24,7 @@ export const PostRow: React.FC<PostRowProps> = memo(({ post, isByStarter }) => {
   const { t } = useTranslation();
   const { openLink } = useWebsite();
   const openFounder = useOpenPage('Founder');
+  const authorItems = useAuthorItems();
   const name = t('community.replies.by', { name: post.author.displayName });
 
   return (
@@ -43,6 +46,7 @@ export const PostRow: React.FC<PostRowProps> = memo(({ post, isByStarter }) => {
           targetId={post.id}
           name={name}
           person={post.author}
+          items={authorItems(post.authorId, websitePaths.thread(post.threadId))}
         />
         <Upvote targetType="post" target={post} name={name} />
       </View>
