@@ -1,20 +1,21 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
+// Importing MD3LightTheme or MD3DarkTheme would bundle the whole of Paper.
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as paperDefaults,
   type MD3Theme,
 } from 'react-native-paper';
 import { type Palette, palettes } from '@knotyard/contract/tokens';
 import { fontFamilies } from './theme';
 
-const forPaper = (base: MD3Theme, colors: Palette): MD3Theme => ({
-  ...base,
+const forPaper = (colors: Palette): MD3Theme => ({
+  ...paperDefaults,
+  dark: colors === palettes.dark,
   fonts: configureFonts({
     config: { fontFamily: fontFamilies[400], letterSpacing: 0 },
   }),
   colors: {
-    ...base.colors,
+    ...paperDefaults.colors,
     primary: colors.ink,
     onPrimary: colors.onInk,
     background: colors.page,
@@ -47,8 +48,8 @@ const forNavigation = (colors: Palette): Theme => ({
 });
 
 export const paperThemes = {
-  light: forPaper(MD3LightTheme, palettes.light),
-  dark: forPaper(MD3DarkTheme, palettes.dark),
+  light: forPaper(palettes.light),
+  dark: forPaper(palettes.dark),
 };
 
 export const navigationThemes = {
