@@ -55,7 +55,7 @@ export const listenToChannels = async ({
   onResume,
   onError,
 }: ListenerOptions): Promise<() => Promise<void>> => {
-  const stopping = new AbortController();
+  let isStopped = false;
   const subscriber = createSubscriber(
     {
       connectionString: url,
@@ -68,7 +68,9 @@ export const listenToChannels = async ({
       retryTimeout: Infinity,
       // `close` doesn't stop a reconnection that is under way; throwing does.
       retryInterval: () => {
-        stopping.signal.throwIfAborted();
+        if (isStopped) {
+          throw new Error('Listening has stopped');
+        }
         return RETRY_MS;
       },
     },
@@ -76,15 +78,21 @@ export const listenToChannels = async ({
   subscriber.events.on('error', onError);
   await subscriber.connect();
   for (const [channel, onPayload] of Object.entries(channels)) {
-    subscriber.notifications.on(channel, onPayload);
+    subscriber.notifications.on(channel, payload => {
+      try {
+        onPayload(payload);
+      } catch (error) {
+        onError(error as Error);
+      }
+    });
     await subscriber.listenTo(channel);
   }
   subscriber.events.on('connected', () =>
-    stopping.signal.aborted ? subscriber.close() : onResume(),
+    isStopped ? subscriber.close() : onResume(),
   );
 
   return () => {
-    stopping.abort();
+    isStopped = true;
     return subscriber.close();
   };
 };

@@ -1,5 +1,8 @@
+import { createServer } from 'node:http';
+import { listen } from '@knotyard/dev/listen';
 import { runSql } from '@knotyard/dev/postgres';
 import fc from 'fast-check';
+import { serveKnotyard } from '../app';
 import { closeContext, openContext } from '../services/context';
 import { converse } from './support/inbox';
 import { connect, openSocket, settle } from './support/live';
@@ -94,6 +97,14 @@ describe('events', () => {
     );
   });
 
+  it('go on after something else has written to their channel', async () => {
+    const socket = await openSocket(server);
+
+    await server.sql("notify live, '1/1 not JSON'");
+    await settle(server, socket);
+    expect(socket.frames).toEqual([]);
+  });
+
   it('are never sent for a transaction that rolls back', async () => {
     const socket = await openSocket(server, ada);
     const failing = server.context.db.transaction(async () => {
@@ -119,6 +130,22 @@ describe('events', () => {
 });
 
 describe('the server closes', () => {
+  const duringOutage = async work => {
+    const { DATABASE_URL } = server.context.settings;
+    const name = new URL(DATABASE_URL).pathname.slice(1);
+    const fromOutside = sql =>
+      runSql(DATABASE_URL.replace(name, 'postgres'), sql);
+
+    await fromOutside(`alter database ${name} allow_connections false`);
+    try {
+      await fromOutside(`select pg_terminate_backend(pid, 5000)
+        from pg_stat_activity where datname = '${name}' and usename = user`);
+      await work();
+    } finally {
+      await fromOutside(`alter database ${name} allow_connections true`);
+    }
+  };
+
   it('the sockets of a sign-in that ends, on every process', async () => {
     const other = await server.startAnother();
     const ending = [
@@ -146,27 +173,34 @@ describe('the server closes', () => {
 
   it('every socket after a database outage, then carries on', async () => {
     const before = await openSocket(server);
-    const { DATABASE_URL } = server.context.settings;
-    const name = new URL(DATABASE_URL).pathname.slice(1);
-    const fromOutside = sql =>
-      runSql(DATABASE_URL.replace(name, 'postgres'), sql);
 
-    await fromOutside(`alter database ${name} allow_connections false`);
-    try {
-      await fromOutside(`select pg_terminate_backend(pid, 5000)
-        from pg_stat_activity where datname = '${name}'`);
-      await expect(connect(server, '/live?token=any')).rejects.toMatchObject({
+    await duringOutage(() =>
+      expect(connect(server, '/live?token=any')).rejects.toMatchObject({
         status: 503,
-      });
-    } finally {
-      await fromOutside(`alter database ${name} allow_connections true`);
-    }
-
+      }),
+    );
     expect(await before.closed).toBe(1012);
     const after = await openSocket(server, ada);
     await tell(server, ada, { title: 'Back again' });
     expect(await after.next('notification.new')).toMatchObject({
       title: 'Back again',
     });
+  });
+
+  it('at shutdown, though the database is away and a client has stalled', async () => {
+    const httpServer = createServer();
+    const url = `http://${await listen(httpServer)}`;
+    const { close } = await serveKnotyard(httpServer, server.context);
+    const [stalled, reading] = [await connect({ url }), await connect({ url })];
+    stalled.socket.pause();
+    const gaveUpReconnecting = new Promise(resolve =>
+      jest
+        .spyOn(server.context.logger, 'warn')
+        .mockImplementation(({ err }) => /stopped/.test(err) && resolve()),
+    );
+
+    await duringOutage(() => Promise.all([close(), gaveUpReconnecting]));
+    expect(await reading.closed).toBe(1001);
+    stalled.socket.terminate();
   });
 });
