@@ -7,7 +7,7 @@ interface UnreadDotProps {
 }
 
 export const UnreadDot: React.FC<UnreadDotProps> = ({ label }) => (
-  <View role="img" aria-label={label} style={useStyles().dot} />
+  <View accessible role="img" aria-label={label} style={useStyles().dot} />
 );
 
 const useStyles = themedStyles(colors => ({
