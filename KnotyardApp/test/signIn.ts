@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { settle } from './renderApp';
 
 export const press = async (user, name) => {
@@ -6,18 +6,19 @@ export const press = async (user, name) => {
   await settle();
 };
 
-export const fillIn = async (user, label, text) => {
-  await user.paste(screen.getByLabelText(label), text);
+// Not `user.paste`, which would blur a code field that has already gone.
+export const fillIn = async (label, text) => {
+  fireEvent.changeText(screen.getByLabelText(label), text);
   await settle();
 };
 
 export const askForCode = async (user, email) => {
-  await fillIn(user, 'Email address', email);
+  await fillIn('Email address', email);
   await press(user, 'Email me a code');
 };
 
 /** Goes through the open sign-in sheet, as `ada` or `ben`. */
 export const completeSignIn = async (user, { email }) => {
   await askForCode(user, email);
-  await fillIn(user, 'Code', '123456');
+  await fillIn('Code', '123456');
 };

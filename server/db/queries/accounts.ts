@@ -20,7 +20,7 @@ export const lockAddress = statement<{ emailHash: string }>(
   'select pg_advisory_xact_lock(hashtextextended($emailHash, 0))',
 );
 
-/** A row if the user has made anything that deleting them would lose. */
+/** A row if the user has anything that deleting them would lose. */
 export const anyBelonging = statement<{ userId: string }, object>(`
   select from products where owner_id = $userId
   union all select from threads where author_id = $userId
@@ -30,6 +30,7 @@ export const anyBelonging = statement<{ userId: string }, object>(`
   union all select from votes where user_id = $userId
   union all select from blocks where $userId in (blocker_id, blocked_id)
   union all select from inbox_entries where user_id = $userId
+  union all select from reports where accused_id = $userId
   limit 1`);
 
 // The limiter stamps its rows with real time, not with the handed-in clock.

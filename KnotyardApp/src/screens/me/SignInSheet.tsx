@@ -9,6 +9,7 @@ import {
   useSignInRequest,
   useViewerId,
 } from '../../hooks/useSession';
+import { useProviders } from '../../hooks/useSignIn';
 import { CodeStep } from './signIn/CodeStep';
 import { EmailStep } from './signIn/EmailStep';
 import { NameStep } from './signIn/NameStep';
@@ -19,6 +20,8 @@ export const SignInSheet: React.FC = () => {
   const isSignedIn = useViewerId() !== null;
   const isOffline = useIsOffline();
   const { closeSignIn } = useSession();
+  // Fetched ahead, so that the sheet doesn't grow under a finger.
+  useProviders();
 
   // Kept here, so that a stray tap outside the sheet loses neither.
   const [email, setEmail] = useState('');
