@@ -48,12 +48,19 @@ describe('threads', () => {
 
   it('go on past a page that is all by someone blocked', async () => {
     const later = aThread({ id: '32', title: 'Yearly plans', ...by(kenji) });
+    const pages = {
+      first: page(
+        [aThread({ id: '33', title: 'Refunds', ...by(kenji) })],
+        'second',
+      ),
+      second: page([aThread()], 'third'),
+      third: page([later]),
+    };
     await open({
       signedInAs: ada,
       answers: {
         getBlockedIds: { ids: [maren.id] },
-        listThreads: ({ cursor }) =>
-          cursor ? page([later]) : page([aThread()], 'next'),
+        listThreads: ({ cursor = 'first' }) => pages[cursor],
       },
     });
     await settle();
