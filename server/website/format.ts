@@ -23,7 +23,7 @@ export const writeMoney = (
     trailingZeroDisplay: 'stripIfInteger',
   });
 
-/** Such as $12.4K. Rounded down, so that no milestone shows before its time. */
+/** Such as $12.4K. */
 export const writeShortDollars = (cents: number): string =>
   (cents / 100).toLocaleString('en-US', {
     style: 'currency',
@@ -31,7 +31,8 @@ export const writeShortDollars = (cents: number): string =>
     notation: 'compact',
     minimumFractionDigits: 0,
     maximumFractionDigits: cents < 100_000 ? 0 : 1,
-    roundingMode: 'trunc',
+    maximumSignificantDigits: 3,
+    roundingPriority: 'lessPrecision',
   });
 
 /** An amount for an input, written so that it reads back the same. */

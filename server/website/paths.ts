@@ -15,6 +15,8 @@ export const paths = {
   connectRevenue: (id: string): string => `/products/${id}/revenue`,
   updates: (id: string): string => `/products/${id}/updates`,
   jobs: (id: string): string => `/products/${id}/jobs`,
+  watch: (id: string): string => `/products/${id}/watch`,
+  unwatch: (id: string): string => `/products/${id}/unwatch`,
   editJob: (id: string): string => `/jobs/${id}/edit`,
   editArticle: (id: string): string => `/articles/${id}/edit`,
 };

@@ -1,6 +1,7 @@
 import {
   type ChecklistItem,
   COMPLETE_STACK_SIZE,
+  type StackEntry,
 } from '@knotyard/contract/api/products';
 import { statement } from '../statement';
 
@@ -41,3 +42,11 @@ export const toolsNamed = statement<
 >(`
   select tool.id, wanted from unnest($names::text[]) wanted
   join tools tool on lower(tool.name) = lower(wanted)`);
+
+export const stackHistory = statement<
+  { productId: string },
+  Pick<StackEntry, 'name' | 'since' | 'until'>
+>(`
+  select tool.name, usage.since, usage.until
+  from tool_usages usage join tools tool on tool.id = usage.tool_id
+  where usage.product_id = $productId order by usage.id`);

@@ -74,6 +74,16 @@ export const createListing = (
     return product;
   });
 
+/** A founder's own way to add a listing, which counts against their limit. */
+export const listProduct = async (
+  context: Context,
+  ownerId: string,
+  input: ListingInput,
+): Promise<ProductRow> => {
+  await context.rateLimiter.spend('newListings', ownerId);
+  return createListing(context, ownerId, input);
+};
+
 /** Fields that are left out keep their value; null clears a logo or a cost. */
 export const updateListing = (
   context: Context,

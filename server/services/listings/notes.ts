@@ -5,12 +5,27 @@ import { z } from 'zod';
 import type { TimelineNoteRow } from '../../db/models/timelineNote';
 import type { Context } from '../context';
 import { parseInput, refuseField } from '../refusal';
-import { changeListing, type ListingRef } from './ownership';
+import { changeListing, findOwnListing, type ListingRef } from './ownership';
 
 // The product page carries its whole timeline.
 const MAX_NOTES = 100;
 
 const noteInput = z.object({ date: day, text: line(MAX_LENGTH.note) });
+
+/** Newest first. */
+export const listOwnNotes = async (
+  context: Context,
+  listing: ListingRef,
+): Promise<TimelineNoteRow[]> => {
+  const { id: productId } = await findOwnListing(context, listing);
+  return context.db.models.TimelineNote.findAll({
+    where: { productId },
+    order: [
+      ['date', 'desc'],
+      ['id', 'desc'],
+    ],
+  });
+};
 
 export const addTimelineNote = (
   context: Context,

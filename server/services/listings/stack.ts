@@ -2,11 +2,15 @@ import { monthOf } from '@knotyard/contract/calendar';
 import { line, month } from '@knotyard/contract/fields';
 import { MAX_LENGTH } from '@knotyard/contract/limits';
 import { z } from 'zod';
-import { addMissingTools, toolsNamed } from '../../db/queries/listings';
+import {
+  addMissingTools,
+  stackHistory,
+  toolsNamed,
+} from '../../db/queries/listings';
 import type { Context } from '../context';
 import { found, parseInput, refuseField } from '../refusal';
 import { refreshCompleteness } from './completeness';
-import { changeListing, type ListingRef } from './ownership';
+import { changeListing, findOwnListing, type ListingRef } from './ownership';
 
 export const MAX_STACK_ENTRIES = 60;
 
@@ -87,6 +91,15 @@ const resolveStacks = async (
     checkMonths(usages, monthOf(clock()));
     return usages;
   });
+};
+
+/** A product's stack, past and present, as `setStack` takes it. */
+export const listOwnStack = async (
+  context: Context,
+  listing: ListingRef,
+): Promise<UsageInput[]> => {
+  await findOwnListing(context, listing);
+  return context.db.query(stackHistory, listing);
 };
 
 /** Replaces a product's stack, past and present. */

@@ -1,7 +1,8 @@
 import React from 'react';
+import { Checkbox } from './Checkbox';
 import { FormContext } from './Form';
 
-const FOLDED_ROWS = 4;
+const FOLDED_ROWS = 9;
 
 interface FieldRowsProps {
   name: string;
@@ -23,7 +24,8 @@ export const FieldRows: React.FC<FieldRowsProps> = ({
   children,
 }) => {
   const { typed } = React.use(FormContext);
-  const shown = Math.max(least, typed[name]?.length ?? 0);
+  const filled = typed[name]?.length ?? 0;
+  const shown = Math.max(least, filled);
   const rows = Array.from(
     { length: Math.min(most, shown + FOLDED_ROWS) },
     (_, index) => (
@@ -32,6 +34,9 @@ export const FieldRows: React.FC<FieldRowsProps> = ({
         className="field-row"
         aria-label={`${noun} ${index + 1}`}>
         {children(`${name}.${index}`)}
+        {index < filled && (
+          <Checkbox name={`${name}.${index}.remove`} label="Remove" />
+        )}
       </fieldset>
     ),
   );

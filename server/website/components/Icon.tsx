@@ -1,4 +1,5 @@
 import type { IconDefinition } from '@fortawesome/free-solid-svg-icons';
+import { pastelFor } from '@knotyard/contract/pastelFor';
 import type React from 'react';
 
 interface IconProps {
@@ -13,3 +14,9 @@ export const Icon: React.FC<IconProps> = ({ of }) => {
     </svg>
   );
 };
+
+export const IconDisc: React.FC<IconProps> = ({ of }) => (
+  <span className="picture round" data-tint={pastelFor(of.iconName)}>
+    <Icon of={of} />
+  </span>
+);

@@ -16,10 +16,13 @@ export const MoreLink: React.FC<MoreLinkProps> = ({
   if (!cursor) {
     return null;
   }
-  const { searchParams } = new URL(origin + path);
+  const { pathname, searchParams } = new URL(origin + path);
   searchParams.set(name, cursor);
   return (
-    <a className="button outlined" href={`?${searchParams}`} rel="next">
+    <a
+      className="button outlined"
+      href={`${pathname}?${searchParams}`}
+      rel="next">
       Next page
     </a>
   );

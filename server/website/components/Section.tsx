@@ -18,12 +18,12 @@ export const Section: React.FC<SectionProps> = ({
   children,
 }) => (
   <section id={id} className="section">
-    <div>
-      <div className="spread">
+    <div className="spread">
+      <div>
         <h2>{title}</h2>
-        {aside}
+        {hint && <p className="muted">{hint}</p>}
       </div>
-      {hint && <p className="muted">{hint}</p>}
+      {aside}
     </div>
     {children}
   </section>

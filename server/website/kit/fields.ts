@@ -12,6 +12,12 @@ export const checkbox = text.transform(Boolean);
 /** The form's one file; undefined when none was chosen. */
 export const upload = z.instanceof(Buffer).optional();
 
+/** What a `PictureField` asks for: a new picture, null for none, or no change. */
+export const pictureChange = (
+  file: Buffer | undefined,
+  dropPicture: boolean,
+): Buffer | null | undefined => file ?? (dropPicture ? null : undefined);
+
 const MAX_FIGURE_LENGTH = 60;
 
 const figure = <Value>(read: (typed: string) => Value): z.ZodType<Value> =>

@@ -11,10 +11,10 @@ export const textsIn = (parsed: object = {}): Texts =>
     Object.entries(parsed).filter(([, value]) => typeof value === 'string'),
   );
 
-const isFilled = (row: Texts): boolean =>
-  Object.values(row).some(value => value.trim());
+const isKept = (row: Texts): boolean =>
+  !row.remove && Object.values(row).some(value => value.trim());
 
-/** Gathers rows into their lists, without those that were left blank. */
+/** Gathers rows into their lists, without the blank and the removed. */
 export const readTyped = (body?: object): Typed => {
   const texts = textsIn(body);
   const lists = new Map<string, Record<string, Texts>>();
@@ -28,7 +28,7 @@ export const readTyped = (body?: object): Typed => {
   }
   const filled = [...lists].map(([list, rows]) => [
     list,
-    Object.values(rows).filter(isFilled),
+    Object.values(rows).filter(isKept),
   ]);
   return { ...texts, ...Object.fromEntries(filled) };
 };

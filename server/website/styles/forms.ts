@@ -59,10 +59,13 @@ select {
   border: 0; border-bottom: 1px solid var(--hairline);
 }
 .field-row > :first-child { grid-column: span 2; }
+.field-row > .check { grid-column: 1 / -1; justify-self: start; margin-block: calc(-1 * var(--xs)) calc(-1 * var(--md)); color: var(--muted); font: var(--font-body); }
+.field-row:has([type=checkbox]:checked) .field input { text-decoration: line-through; }
 .another[open] > summary { display: none; }
 
 .fold[open] { flex-basis: 100%; }
 :is(main, .section, .stack) > .fold[open] { flex-basis: auto; }
+.row:has(> .fold[open]) > .fold:not([open]) { display: none; }
 .fold > form { margin-block: var(--sm) var(--xxs); }
 .fold[open] > * > .when-folded, .fold:not([open]) .when-open { display: none; }
 .fold-danger:not([open]) > .chip { background: var(--fallingTint); color: var(--falling); }

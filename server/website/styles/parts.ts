@@ -1,7 +1,7 @@
 /** Cards, rows, tags and the like. */
 export const parts = `
 .section { display: flex; flex-direction: column; gap: var(--sm); scroll-margin-top: var(--md); }
-.section:target > .card { outline: 2px solid var(--focus); }
+.section:target > .spread + .card { outline: 2px solid var(--focus); }
 .card {
   padding: var(--md); background: var(--card);
   border-radius: var(--radius-card); box-shadow: var(--brand-cardShadow);
@@ -30,7 +30,8 @@ export const parts = `
 .disc { background: var(--accent); }
 
 .tag {
-  display: inline-flex; align-items: center; gap: var(--xxs); padding: 2px var(--xs);
+  display: inline-flex; flex: none; align-items: center; gap: var(--xxs);
+  max-width: 100%; padding: 2px var(--xs);
   border-radius: var(--radius-chip); font: var(--font-tag);
 }
 .callout {

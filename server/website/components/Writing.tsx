@@ -1,0 +1,50 @@
+import MarkdownIt from 'markdown-it';
+import type React from 'react';
+
+type Parser = InstanceType<typeof MarkdownIt>;
+
+const withSafeLinks = (parser: Parser): Parser => {
+  parser.validateLink = url => /^https?:\/\//i.test(url);
+  parser.renderer.rules.link_open = (tokens, index, options, _, renderer) => {
+    tokens[index]?.attrSet('rel', 'nofollow ugc');
+    return renderer.renderToken(tokens, index, options);
+  };
+  return parser;
+};
+
+const markdown = withSafeLinks(new MarkdownIt({ linkify: true }));
+
+// A picture would tell its host who is reading, so only its caption shows.
+markdown.renderer.rules.image = (tokens, index) =>
+  markdown.utils.escapeHtml(tokens[index]?.content ?? '');
+
+markdown.core.ruler.push('fit_page', ({ tokens }) => {
+  for (const token of tokens) {
+    // The page has its own title, and allows no `style` to align a column.
+    token.tag = token.tag === 'h1' ? 'h2' : token.tag;
+    token.attrs = token.attrs?.filter(([name]) => name !== 'style') ?? null;
+  }
+});
+
+const plain = withSafeLinks(
+  new MarkdownIt('zero', { linkify: true, breaks: true }).enable([
+    'linkify',
+    'newline',
+  ]),
+);
+
+interface WritingProps {
+  text: string;
+  /** Otherwise only paragraphs and addresses are picked out, as in the app. */
+  isMarkdown?: boolean;
+}
+
+export const Writing: React.FC<WritingProps> = ({ text, isMarkdown }) => (
+  <div
+    className="prose whole"
+    dir="auto"
+    dangerouslySetInnerHTML={{
+      __html: (isMarkdown ? markdown : plain).render(text),
+    }}
+  />
+);

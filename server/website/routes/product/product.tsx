@@ -1,0 +1,104 @@
+import { faBinoculars } from '@fortawesome/free-solid-svg-icons';
+import type { Product } from '@knotyard/contract/api/products';
+import type { ReactElement } from 'react';
+import { isWatching } from '../../../services/directory/watches';
+import { parseJson } from '../../../services/json';
+import { readProduct } from '../../../services/products';
+import { Form } from '../../components/Form';
+import { IconDisc } from '../../components/Icon';
+import { OpenInApp } from '../../components/OpenInApp';
+import { Page } from '../../components/Page';
+import { Avatar, Logo } from '../../components/Picture';
+import { Row, Rows } from '../../components/Rows';
+import { writeShortDollars } from '../../format';
+import { page, type Visit } from '../../kit/route';
+import { paths } from '../../paths';
+import { ProductStory } from './ProductStory';
+import { RevenueCard } from './RevenueCard';
+
+const summarise = ({ tagline, verifiedMrr, owner }: Product): string =>
+  [
+    tagline || `An indie product by ${owner.displayName}`,
+    verifiedMrr !== null && `${writeShortDollars(verifiedMrr)} verified MRR`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+const offerToWatch = async (
+  { context, user }: Visit,
+  { id, ownerId }: Product,
+): Promise<ReactElement | null> => {
+  if (!user || user.role === 'founder' || user.id === ownerId) {
+    return null;
+  }
+  const watching = await isWatching(context, {
+    productId: id,
+    userId: user.id,
+  });
+  return (
+    <Row
+      picture={<IconDisc of={faBinoculars} />}
+      title={watching ? 'You’re watching' : 'Follow its progress'}
+      detail="Its founder sees who watches.">
+      <Form
+        action={watching ? paths.unwatch(id) : paths.watch(id)}
+        submit={watching ? 'Unwatch' : 'Watch'}
+        look="chip"
+      />
+    </Row>
+  );
+};
+
+export const productRoutes = [
+  page({
+    path: paths.product(':id'),
+    access: 'public',
+    show: async visit => {
+      const { context, id, user } = visit;
+      const product = parseJson(await readProduct(context, id));
+      const { owner } = product;
+      return (
+        <Page
+          title={product.name}
+          lead={product.tagline}
+          picture={<Logo of={product} />}
+          preview={{
+            description: summarise(product),
+            imageUrl: product.logoUrl,
+          }}
+          actions={
+            <>
+              <a
+                className="chip filled"
+                href={product.websiteUrl}
+                rel="nofollow ugc">
+                Visit website
+              </a>
+              <OpenInApp path={paths.product(id)} />
+            </>
+          }>
+          <RevenueCard product={product} now={context.clock()} />
+          <Rows>
+            <Row
+              picture={<Avatar of={owner} />}
+              title={owner.displayName}
+              href={paths.founder(owner.id)}
+              detail="Founder">
+              {user?.id === owner.id ? (
+                <a className="chip" href={paths.editProduct(id)}>
+                  Edit listing
+                </a>
+              ) : (
+                <a className="chip" href={paths.newConversation(owner.id, id)}>
+                  Message
+                </a>
+              )}
+            </Row>
+            {await offerToWatch(visit, product)}
+          </Rows>
+          <ProductStory product={product} />
+        </Page>
+      );
+    },
+  }),
+];
