@@ -3,7 +3,6 @@ import { alertAnswers } from './fixtures/alerts';
 import { communityAnswers } from './fixtures/community';
 import { discoverAnswers } from './fixtures/discover';
 import { inboxAnswers } from './fixtures/inbox';
-import { searchAnswers } from './fixtures/search';
 import { stackAnswers } from './fixtures/stacks';
 import { createLiveEmitter } from './liveEmitter';
 import { type Answers, createMemoryApi } from './memoryApi';
@@ -73,7 +72,6 @@ export const createPhone = (answers: Answers = {}) => ({
     ...communityAnswers,
     ...discoverAnswers,
     ...inboxAnswers,
-    ...searchAnswers,
     ...stackAnswers,
     ...answers,
   }),

@@ -1,8 +1,25 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { Masthead } from '../../components/Masthead';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useSearchText } from '../../hooks/useSearch';
+import { GroupedResults } from './GroupedResults';
+import { RecentSearches } from './RecentSearches';
+import { SearchField } from './SearchField';
 
 export const SearchScreen: React.FC = () => {
   const { t } = useTranslation();
-  return <Masthead title={t('tabs.Search')} />;
+  const { typed, query, type, submit } = useSearchText();
+
+  return (
+    <>
+      <ScreenHeader title={t('tabs.Search')}>
+        <SearchField value={typed} onChange={type} onSubmit={submit} />
+      </ScreenHeader>
+      {query ? (
+        <GroupedResults q={query} />
+      ) : (
+        <RecentSearches onChoose={submit} />
+      )}
+    </>
+  );
 };

@@ -1,0 +1,90 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ada, page } from '../../../test/fixtures/basics';
+import { aFounder, aThread } from '../../../test/fixtures/community';
+import { aProduct, postloom } from '../../../test/fixtures/discover';
+import { harborhost } from '../../../test/fixtures/stacks';
+import { renderApp, settle } from '../../../test/renderApp';
+
+const NOTHING = { products: [], tools: [], founders: [], threads: [] };
+const thread = aThread({ title: 'On positioning' });
+const ONE_OF_EACH = {
+  products: [postloom],
+  tools: [harborhost],
+  founders: [aFounder()],
+  threads: [thread],
+};
+
+const openSearch = (answers, signedInAs?) =>
+  renderApp({ path: '/search', answers, signedInAs });
+
+const type = async (text, pause = 300) => {
+  fireEvent.changeText(screen.getByLabelText('Search Knotyard'), text);
+  await settle(pause);
+};
+
+it('asks once typing pauses, and never for one character', async () => {
+  const { api } = await openSearch({ search: ONE_OF_EACH });
+
+  await type('p ', 1000);
+  await type('po', 200);
+  await type('pos', 200);
+  expect(api.inputsTo('search')).toEqual([]);
+
+  await settle(100);
+  await settle();
+  expect(api.inputsTo('search')).toEqual([{ q: 'pos' }]);
+  for (const name of ['Products', 'Tools', 'Founders', 'Threads']) {
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  }
+});
+
+it('never lets a late answer replace a newer one', async () => {
+  let answerTheFirst;
+  const late = new Promise(resolve => {
+    answerTheFirst = () => resolve(ONE_OF_EACH);
+  });
+  await openSearch({ search: ({ q }) => (q === 'po' ? late : NOTHING) });
+  await type('po');
+  await type('pox');
+  await settle();
+  expect(screen.getByText('No matches')).toBeOnTheScreen();
+
+  answerTheFirst();
+  await settle();
+  expect(screen.getByText('No matches')).toBeOnTheScreen();
+  expect(screen.queryByText('Postloom')).toBeNull();
+});
+
+it('lists a whole group, and remembers the search across a restart', async () => {
+  const products = ['1', '2', '3', '4'].map(id =>
+    aProduct({ id, name: `Kite ${id}` }),
+  );
+  const { user, restart } = await openSearch({
+    search: { ...NOTHING, products },
+    searchProducts: page(products),
+  });
+  await type('kite');
+  await user.press(
+    await screen.findByRole('button', { name: 'See all: Products' }),
+  );
+  expect(await screen.findByText('Kite 4')).toBeOnTheScreen();
+
+  await restart();
+  await user.press(screen.getByRole('button', { name: 'kite' }));
+  expect(await screen.findByText('Kite 1')).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: 'Clear the search' }));
+  await user.press(screen.getByRole('button', { name: 'Clear' }));
+  expect(screen.queryByText('kite')).toBeNull();
+});
+
+it('leaves out the threads of someone who is blocked', async () => {
+  await openSearch(
+    { search: ONE_OF_EACH, getBlockedIds: { ids: [thread.authorId] } },
+    ada,
+  );
+  await type('po');
+
+  expect(await screen.findByText('Postloom')).toBeOnTheScreen();
+  expect(screen.queryByText('On positioning')).toBeNull();
+});
