@@ -64,6 +64,27 @@ it('numbers a list from its start, inside bullets too', () => {
   expect(screen.root).toHaveTextContent('•steps3.three4.four');
 });
 
+it('keeps emphasis across a line break', () => {
+  read('**one  \ntwo**');
+
+  expect(screen.getByText('two')).toHaveStyle({
+    fontFamily: 'Commissioner-Bold',
+  });
+});
+
+it.each([
+  [
+    'a vast table',
+    `${'|a'.repeat(200)}\n${'|-'.repeat(200)}${'\n|b'.repeat(200)}`,
+  ],
+  ['endless emphasis', `${'*'.repeat(2000)}a${'*'.repeat(2000)}`],
+  ['endless quotes', `${'>'.repeat(90)} a`],
+])('shows %s as it was typed', (_, markdown) => {
+  read(markdown);
+
+  expect(screen.getByText(markdown)).toBeVisible();
+});
+
 it('renders any jumble of marks, and opens only web addresses from it', () => {
   const marks = [
     '**',

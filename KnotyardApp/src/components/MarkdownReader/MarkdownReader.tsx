@@ -1,11 +1,8 @@
 import React, { memo, useMemo } from 'react';
-import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import Markdown from 'react-native-markdown-display';
+import { parser } from './parser';
 import { createRules } from './rules';
 import { useStyles } from './styles';
-
-const parser = new MarkdownIt({ linkify: true });
-// Any other address stays the text that was typed.
-parser.validateLink = url => /^https?:\/\//i.test(url);
 
 interface MarkdownReaderProps {
   markdown: string;

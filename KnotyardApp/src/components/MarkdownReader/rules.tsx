@@ -77,9 +77,6 @@ export const createRules = (
       </Text>
     ),
 
-    // Outside a run of text, what follows is on a new line already.
-    hardbreak: (node, _, parents) => hasParents(parents, 'textgroup') && '\n',
-
     list_item: (node, children, [list]) => (
       <View key={node.key} style={styles.list_item}>
         <Text variant="reading" tone="muted" style={styles.listMarker}>
