@@ -62,7 +62,6 @@ export const NotificationList: React.FC = () => {
 
   return (
     <ItemList
-      holdsPlace
       read={read}
       keyOf={({ id }) => id}
       renderItem={renderRow}
