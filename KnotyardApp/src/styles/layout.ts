@@ -5,7 +5,7 @@ export const TAB_BAR_HEIGHT = 60;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   gutter: { paddingHorizontal: space.gutter },
   stack: { gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
