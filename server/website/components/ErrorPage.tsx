@@ -35,7 +35,8 @@ export const ErrorPage: React.FC<ErrorPageProps> = ({ refusal }) => {
     .join('\n\n');
 
   return (
-    <FrameContext value={frame}>
+    // Signing in from the masthead mustn't lead back to the same error.
+    <FrameContext value={{ ...frame, path: paths.front }}>
       <Page title={title} isNarrow>
         <Empty icon={icon} title={describeRefusal(refusal)}>
           {refusal.code === 'signed_out' ? (

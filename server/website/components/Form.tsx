@@ -48,7 +48,7 @@ export const Form: React.FC<FormProps> = ({
   subject,
   children,
 }) => {
-  const { csrfToken, path, refused } = useFrame();
+  const { issueCsrfToken, path, refused } = useFrame();
   const identity = [action, ...Object.values(hidden)].join(' ');
   const isRefused = refused?.typed._form === identity;
   const state = isRefused
@@ -56,7 +56,7 @@ export const Form: React.FC<FormProps> = ({
     : { typed: values, faults: {} };
   const unseen = {
     ...hidden,
-    _csrf: csrfToken,
+    _csrf: issueCsrfToken(),
     _page: path,
     _form: identity,
     _nonce: randomUUID(),

@@ -1,5 +1,4 @@
 import type { IconDefinition } from '@fortawesome/free-solid-svg-icons';
-import { pastelFor } from '@knotyard/contract/pastelFor';
 import type React from 'react';
 
 interface IconProps {
@@ -16,7 +15,7 @@ export const Icon: React.FC<IconProps> = ({ of }) => {
 };
 
 export const IconDisc: React.FC<IconProps> = ({ of }) => (
-  <span className="picture round" data-tint={pastelFor(of.iconName)}>
+  <span className="picture round kind">
     <Icon of={of} />
   </span>
 );

@@ -23,10 +23,12 @@ const render = (
   if (notice) {
     writeCookies(context, response, { notice: null });
   }
+  let csrfToken: string | undefined;
   const frame: Frame = {
     origin: context.settings.PUBLIC_URL,
     path: request.url,
-    csrfToken: csrf.generateCsrfToken(request, response),
+    issueCsrfToken: () =>
+      (csrfToken ??= csrf.generateCsrfToken(request, response)),
     user: member?.user,
     isOperator: member ? isOperator(context, member.user) : false,
     notice,

@@ -13,7 +13,8 @@ export interface Frame {
   origin: string;
   /** With its query. */
   path: string;
-  csrfToken: string;
+  /** Sets a cookie, so a page without a form never asks. */
+  issueCsrfToken: () => string;
   user?: User;
   isOperator: boolean;
   notice?: string;

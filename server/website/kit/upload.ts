@@ -9,6 +9,7 @@ import type { FormRoute } from './route';
 export const UPLOAD_LIMIT = `${MAX_PICTURE_BYTES / 2 ** 20} MB`;
 
 const multipart = multer({
+  defParamCharset: 'utf8',
   limits: {
     fileSize: MAX_PICTURE_BYTES,
     files: 1,
@@ -36,5 +37,7 @@ export const readUpload = async (
         )
       : new Refusal('invalid', 'That form can’t be read. Try again.');
   });
+  // Its name is all that a refused form can show again.
+  request.body = { ...request.body, [name]: request.file?.originalname };
   return { [name]: request.file?.buffer };
 };

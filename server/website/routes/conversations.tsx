@@ -1,22 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons';
 import { id } from '@knotyard/contract/fields';
 import type { ReactElement } from 'react';
 import { readFounder } from '../../services/community/founders';
 import { conversationPath } from '../../services/inbox/reading';
-import { findRecipients } from '../../services/inbox/recipients';
 import { startConversation } from '../../services/inbox/sending';
 import { parseJson } from '../../services/json';
+import { lookUp } from '../../services/lookUp';
 import { readProduct } from '../../services/products';
 import { found } from '../../services/refusal';
 import { Card } from '../components/Card';
-import { Empty } from '../components/Empty';
 import { Form } from '../components/Form';
+import { LookUp } from '../components/LookUp';
 import { Page } from '../components/Page';
 import { Avatar } from '../components/Picture';
-import { Row, Rows } from '../components/Rows';
+import { Row } from '../components/Rows';
 import { TextArea } from '../components/TextArea';
-import { TextField } from '../components/TextField';
 import { optional, text } from '../kit/fields';
 import { form, type MemberVisit, page } from '../kit/route';
 import { paths } from '../paths';
@@ -26,43 +24,24 @@ const NEW_CONVERSATION = paths.newConversation();
 const askWhom = async ({
   context,
   user,
-  query: { name = '' },
+  query,
 }: MemberVisit): Promise<ReactElement> => {
-  const people = await findRecipients(context, user.id, name);
+  const people = await lookUp(context, 'founders', query.q);
   return (
     <Page title="New conversation" lead="Who would you like to write to?">
-      <Card>
-        <form className="stack" role="search">
-          <TextField
-            name="name"
-            label="Name or handle"
-            type="search"
-            defaultValue={name}
-            autoCapitalize="none"
-          />
-          <button className="button">Look up</button>
-        </form>
-      </Card>
-      <Rows
-        empty={
-          name && (
-            <Empty
-              icon={faMagnifyingGlass}
-              title="No matches"
-              detail="Check the spelling, or try the start of their handle."
+      <LookUp action={NEW_CONVERSATION} label="Name or handle" typed={query.q}>
+        {people
+          .filter(person => person.id !== user.id)
+          .map(person => (
+            <Row
+              key={person.id}
+              picture={<Avatar of={person} />}
+              title={person.displayName}
+              detail={`@${person.handle}`}
+              href={paths.newConversation(person.id)}
             />
-          )
-        }>
-        {people.map(person => (
-          <Row
-            key={person.id}
-            picture={<Avatar of={person} />}
-            title={person.displayName}
-            detail={`@${person.handle}`}
-            href={paths.newConversation(person.id)}
-          />
-        ))}
-      </Rows>
+          ))}
+      </LookUp>
     </Page>
   );
 };

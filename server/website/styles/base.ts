@@ -54,7 +54,8 @@ body {
   background: var(--page); color: var(--ink);
   font: var(--font-reading); overflow-wrap: anywhere;
 }
-h1 { font: var(--font-title); }
+h1 { font: var(--font-title); text-wrap: balance; }
+p { text-wrap: pretty; }
 h2 { font: var(--font-section); }
 h3 { font: var(--font-heading); }
 strong { font-weight: 600; }

@@ -28,7 +28,7 @@ input, select, textarea {
   scroll-margin-block: 6rem;
 }
 textarea { resize: vertical; }
-select, [type=date], [type=month] { appearance: none; height: var(--size-button); }
+select, [type=date] { appearance: none; height: var(--size-button); }
 select {
   padding-right: var(--xl);
   background:
@@ -44,7 +44,15 @@ select {
 .code { font: var(--font-title); letter-spacing: 0.3em; text-align: center; }
 
 .check { display: flex; align-items: center; gap: var(--sm); min-height: var(--size-target); }
-.check input { flex: none; width: 24px; min-height: 24px; accent-color: var(--brand-progress); }
+.check input {
+  display: grid; flex: none; place-content: center; width: 24px; min-height: 24px;
+  padding: 0; border-radius: 6px; appearance: none;
+}
+.check :checked { border-color: var(--ink); background: var(--ink); }
+.check :checked::before {
+  content: ''; width: 7px; height: 12px; margin-top: -3px; rotate: 45deg;
+  border: solid var(--onInk); border-width: 0 2px 2px 0;
+}
 .upload { display: flex; align-items: center; gap: var(--sm); }
 .upload .picture { --side: 56px; }
 .upload input { padding: var(--xs); border-style: dashed; color: var(--muted); font: var(--font-body); }
@@ -70,11 +78,12 @@ select {
 .fold[open] > * > .when-folded, .fold:not([open]) .when-open { display: none; }
 .fold-danger:not([open]) > .chip { background: var(--fallingTint); color: var(--falling); }
 
+.look-up { display: grid; grid-template-columns: 1fr auto; align-items: end; gap: var(--xs); }
 .or { display: flex; align-items: center; gap: var(--sm); }
 .or::before, .or::after { content: ''; flex: 1; border-top: 1px solid var(--hairline); }
 
 @media (min-width: 48rem) {
-  body:not(.narrow) main :not(.empty) > form > .button { align-self: flex-start; min-width: 11rem; }
+  body:not(.narrow) main :not(.empty) > form.stack > .button { align-self: flex-start; min-width: 11rem; }
   .field-row { grid-template-columns: 1.2fr 1fr 1fr; gap: var(--sm); }
   .field-row > :first-child { grid-column: auto; }
 }

@@ -27,10 +27,10 @@ footer a:hover { text-decoration: underline; }
 .heading { display: flex; align-items: center; gap: var(--md); }
 .heading p { margin-top: var(--xxs); }
 .heading a { color: inherit; }
-.heading .picture { --side: 64px; box-shadow: var(--brand-cardShadow); }
+.heading .picture { --side: 64px; outline: 3px solid var(--brand-glass); }
 
 .account { position: relative; }
-.account > .chip { display: flex; padding-left: 6px; max-width: 15rem; }
+.account > .chip { display: flex; padding-left: 6px; max-width: 15rem; text-align: start; }
 .account .picture { --side: 32px; }
 .account > .chip > .icon { font-size: 0.7em; }
 .account[open] > summary::before { content: ''; position: fixed; inset: 0; z-index: 2; cursor: default; }

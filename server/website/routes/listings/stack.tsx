@@ -6,6 +6,7 @@ import {
   setStack,
   type UsageInput,
 } from '../../../services/listings/stack';
+import { dated } from '../../../services/stacks/reportWords';
 import { Card } from '../../components/Card';
 import { FieldRows } from '../../components/FieldRows';
 import { Form } from '../../components/Form';
@@ -17,8 +18,8 @@ import { listingOf } from './listingPage';
 
 const stackPath = (id: string): string => `/products/${id}/stack`;
 
-// The placeholder is for the browsers that have no month picker.
-const MONTH_INPUT = { type: 'month', placeholder: 'YYYY-MM', required: false };
+const typeMonth = (month?: string | null): string =>
+  month ? dated(month, 'MMM yyyy') : '';
 
 interface StackSectionProps {
   productId: string;
@@ -34,13 +35,17 @@ export const StackSection: React.FC<StackSectionProps> = ({
   <Section
     id="stack"
     title="Stack"
-    hint={`List ${COMPLETE_STACK_SIZE} or more tools. A blank Since means this month. When you leave a tool, set Until, and the switch is recorded.`}>
+    hint={`List ${COMPLETE_STACK_SIZE} or more tools, with months such as Mar 2026. When you leave one, fill in Until to record the switch.`}>
     <Card>
       <Form
         action={stackPath(productId)}
         submit="Save stack"
         values={{
-          stack: stack.map(usage => ({ ...usage, until: usage.until ?? '' })),
+          stack: stack.map(({ name, since, until }) => ({
+            name,
+            since: typeMonth(since),
+            until: typeMonth(until),
+          })),
         }}>
         <FieldRows
           name="stack"
@@ -55,8 +60,18 @@ export const StackSection: React.FC<StackSectionProps> = ({
                 list="popular-tools"
                 required={false}
               />
-              <TextField name={`${row}.since`} label="Since" {...MONTH_INPUT} />
-              <TextField name={`${row}.until`} label="Until" {...MONTH_INPUT} />
+              <TextField
+                name={`${row}.since`}
+                label="Since"
+                placeholder="This month"
+                required={false}
+              />
+              <TextField
+                name={`${row}.until`}
+                label="Until"
+                placeholder="Still in use"
+                required={false}
+              />
             </>
           )}
         </FieldRows>

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { isWatching } from '../../../services/directory/watches';
 import { parseJson } from '../../../services/json';
 import { readProduct } from '../../../services/products';
-import { Form } from '../../components/Form';
 import { IconDisc } from '../../components/Icon';
 import { OpenInApp } from '../../components/OpenInApp';
 import { Page } from '../../components/Page';
@@ -13,6 +12,7 @@ import { Row, Rows } from '../../components/Rows';
 import { writeShortDollars } from '../../format';
 import { page, type Visit } from '../../kit/route';
 import { paths } from '../../paths';
+import { WatchButton } from '../investing/watching';
 import { ProductStory } from './ProductStory';
 import { RevenueCard } from './RevenueCard';
 
@@ -26,13 +26,13 @@ const summarise = ({ tagline, verifiedMrr, owner }: Product): string =>
 
 const offerToWatch = async (
   { context, user }: Visit,
-  { id, ownerId }: Product,
+  product: Product,
 ): Promise<ReactElement | null> => {
-  if (!user || user.role === 'founder' || user.id === ownerId) {
+  if (!user || user.role === 'founder' || user.id === product.ownerId) {
     return null;
   }
   const watching = await isWatching(context, {
-    productId: id,
+    productId: product.id,
     userId: user.id,
   });
   return (
@@ -40,11 +40,7 @@ const offerToWatch = async (
       picture={<IconDisc of={faBinoculars} />}
       title={watching ? 'You’re watching' : 'Follow its progress'}
       detail="Its founder sees who watches.">
-      <Form
-        action={watching ? paths.unwatch(id) : paths.watch(id)}
-        submit={watching ? 'Unwatch' : 'Watch'}
-        look="chip"
-      />
+      <WatchButton product={product} isWatched={watching} />
     </Row>
   );
 };

@@ -40,9 +40,16 @@ export const DashboardSections: React.FC<DashboardSectionsProps> = ({
           detail={t('listings.hiddenDetail')}
         />
       )}
-      <View style={layout.grid}>
-        <ViewsCard icon="eye" days={7} {...dashboard.views7Days} />
-        <ViewsCard icon="calendar" days={30} {...dashboard.views30Days} />
+      <View>
+        <View style={layout.grid}>
+          <ViewsCard icon="eye" days={7} {...dashboard.views7Days} />
+          <ViewsCard icon="calendar" days={30} {...dashboard.views30Days} />
+        </View>
+        <Definition
+          summary={t('listings.viewsSummary')}
+          title={t('listings.viewsTitle')}
+          body={t('listings.viewsDefinition')}
+        />
       </View>
       <InvestorInterest dashboard={dashboard} />
       <FillInNext
@@ -60,7 +67,7 @@ export const DashboardSections: React.FC<DashboardSectionsProps> = ({
               title={t('listings.schedule')}
               subtitle={t('listings.scheduleHint')}
               leadsTo="website"
-              onPress={() => openWebsite(websitePaths.editProduct(id))}
+              onPress={() => openWebsite(websitePaths.launches(id))}
             />
           )}
         </RowGroup>
@@ -73,11 +80,6 @@ export const DashboardSections: React.FC<DashboardSectionsProps> = ({
           onOpenTool={toolId => navigation.navigate('Tool', { id: toolId })}
         />
       )}
-      <Definition
-        summary={t('listings.viewsSummary')}
-        title={t('listings.viewsTitle')}
-        body={t('listings.viewsDefinition')}
-      />
       {!hidden && (
         <Button
           variant="outlined"

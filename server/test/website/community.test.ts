@@ -1,0 +1,211 @@
+import {
+  approveApplication,
+  listApplications,
+} from '../../services/directory/applications';
+import { unsubscribeUrl } from '../../services/notifications/unsubscribe';
+import { openThread, reply, writeArticle } from '../support/community';
+import { verifyRevenue } from '../support/revenue';
+import { serverForEachTest } from '../support/server';
+import { browseAs, openBrowser } from '../support/website';
+
+const server = serverForEachTest();
+
+let ada, bo, browser;
+beforeEach(async () => {
+  ada = await server.member('Ada');
+  bo = await server.member('Bo Strand');
+  browser = await browseAs(server, ada);
+});
+
+test('shows today’s launches on the front page, and no scheduled one', async () => {
+  const product = await server.product(bo, 'Postloom');
+  await server.launch(await verifyRevenue(server, product, { mrr: 1_240_000 }));
+  await server.launch(await server.product(bo, 'Secret'), '2026-03-15');
+  const { text } = await openBrowser(server).get('/');
+  expect(text).toMatch(/1 launch today.*Postloom\$12\.4K verified MRR/);
+  expect(text).not.toContain('Secret');
+});
+
+test('gives each shared page Open Graph tags and a link into the app', async () => {
+  const titles = {
+    [`/products/${(await server.product(bo, '"Post" <loom>')).id}`]:
+      '"Post" <loom>',
+    [`/threads/${(await openThread(server, bo, { title: 'Why?' })).id}`]:
+      'Why?',
+    [`/articles/${(await writeArticle(server, bo, { title: 'Churn' })).id}`]:
+      'Churn',
+    [`/founders/${bo.id}`]: 'Bo Strand',
+  };
+  for (const [path, title] of Object.entries(titles)) {
+    const { html, body } = await openBrowser(server).get(path);
+    const tag = name =>
+      html.querySelector(`[property="og:${name}"]`).getAttribute('content');
+    expect([tag('title'), tag('url')]).toEqual([title, server.url + path]);
+    expect(tag('description')).not.toBe('');
+    expect(body).toContain(`href="app.knotyard:/${path}"`);
+    expect(body).not.toContain(bo.email);
+  }
+});
+
+test('renders an article with no markup, picture or link but to the web', async () => {
+  const { html } = await browser.submit('/articles/new', 'Publish', {
+    title: 'Safe',
+    body: '# Head\n\n**Bold** <img src=x> [bad](javascript:alert(1)) [own](/signout) ![a <i>chart](https://pictures.example/a.png) [good](https://good.example)',
+  });
+  const elements = html.querySelector('.prose').querySelectorAll('*');
+  expect(elements.map(({ tagName }) => tagName)).toEqual([
+    'H2',
+    'P',
+    'STRONG',
+    'A',
+  ]);
+  expect(elements[3].attributes).toEqual({
+    href: 'https://good.example',
+    rel: 'nofollow ugc',
+  });
+});
+
+test('edits and deletes an article', async () => {
+  const path = `/articles/${(await writeArticle(server, ada)).id}/edit`;
+  expect(
+    (await browser.submit(path, 'Save article', { title: 'Better' })).title,
+  ).toBe('Better');
+  await browser.submit(path, 'Delete for good');
+  expect((await server.visitor.listArticles({})).items).toEqual([]);
+});
+
+test('posts a reply as plain text, which the API shows at once, and removes it', async () => {
+  const { id } = await openThread(server, bo);
+  const replies = async () =>
+    (await server.visitor.getThread({ id })).posts.items;
+  const body = 'See __init__ and <b>this</b>';
+  await replies();
+
+  const page = await browser.submit(`/threads/${id}`, 'Post reply', { body });
+
+  expect(page.text).toContain(body);
+  expect(await replies()).toMatchObject([{ body }]);
+  await page.submit('Remove this reply');
+  expect(await replies()).toEqual([]);
+});
+
+test('pages through a long thread', async () => {
+  const thread = await openThread(server, bo);
+  for (let number = 1; number <= 21; number++) {
+    await reply(server, bo, thread, `Answer ${number}.`);
+  }
+  const { html } = await browser.get(`/threads/${thread.id}?sort=newest`);
+  const { text } = await browser.get(
+    html.querySelector('[rel=next]').getAttribute('href'),
+  );
+  expect(text.match(/Answer \d+/g)).toEqual(['Answer 1']);
+});
+
+test('hides what a blocked person wrote', async () => {
+  const own = await openThread(server, ada);
+  await reply(server, bo, own, 'Rude');
+  const theirs = await openThread(server, bo, { body: 'Rude' });
+  await ada.api.blockPerson({ blockedId: bo.id });
+  for (const { id } of [own, theirs]) {
+    expect((await openBrowser(server).get(`/threads/${id}`)).text).toContain(
+      'Rude',
+    );
+    expect((await browser.get(`/threads/${id}`)).text).not.toContain('Rude');
+  }
+});
+
+test.each(['strand', '@bo-strand'])(
+  'finds someone by “%s” and writes to them',
+  async typed => {
+    const { html } = await browser.get(`/conversations/new?q=${typed}`);
+    const sent = await browser.submit(
+      html.querySelector('.row a').getAttribute('href'),
+      'Send message',
+      { body: 'Hello' },
+    );
+    const [conversation] = (await bo.api.listConversations({})).items;
+    expect(sent).toMatchObject({
+      path: `/conversations/${conversation.id}`,
+      notice: 'Message sent.',
+    });
+  },
+);
+
+test('writes about a product, and keeps a message that a block refuses', async () => {
+  const product = await server.product(bo, 'Postloom');
+  const write = body =>
+    browser.submit(
+      `/conversations/new?to=${bo.id}&product=${product.id}`,
+      'Send message',
+      { body },
+    );
+  await write('Hello');
+  expect((await bo.api.listConversations({})).items).toMatchObject([
+    { productId: product.id },
+  ]);
+
+  await bo.api.blockPerson({ blockedId: ada.id });
+  const refused = await write('Still there?');
+  expect(refused.alert).toBe('You can’t send messages to this person.');
+  expect(refused.formWith('Send message').values.body).toBe('Still there?');
+});
+
+test('lets an investor apply, and once approved watch and unwatch', async () => {
+  const { id } = await server.product(bo, 'Postloom');
+  const watchers = async () => (await bo.api.getDashboard({ id })).watchers;
+  const applied = await browser.submit('/investing', 'Apply', {
+    name: 'Northlight',
+    type: 'fund',
+    checkMinCents: '$25k',
+    checkMaxCents: '250,000',
+  });
+  expect(applied.text).toContain('waiting for review');
+  expect((await browser.get(`/products/${id}`)).text).not.toContain('Watch');
+
+  const { items } = await listApplications(server.context);
+  await approveApplication(server.context, items[0].id);
+  const watching = await browser.submit('/investing?q=post', 'Watch Postloom');
+
+  expect(watching.text).toContain('Since Mar 14, 2026');
+  expect(await watchers()).toMatchObject([
+    { name: 'Northlight', checkMinCents: 2_500_000, checkMaxCents: 25_000_000 },
+  ]);
+  await browser.submit(`/products/${id}`, 'Unwatch');
+  expect(await watchers()).toEqual([]);
+});
+
+test('says that a handle is taken, and saves another', async () => {
+  const refused = await browser.submit('/settings/profile', 'Save profile', {
+    displayName: 'Ada O',
+    handle: 'bo-strand',
+  });
+  expect(refused.faults).toEqual({ handle: 'That handle is taken.' });
+  expect(
+    (await refused.submit('Save profile', { handle: 'ada-o' })).signedInAs,
+  ).toBe('Ada O');
+});
+
+test.each([
+  ['urlencoded', post => post.type('form').send('List-Unsubscribe=One-Click')],
+  ['multipart', post => post.field('List-Unsubscribe', 'One-Click')],
+])(
+  'unsubscribes on a mail provider’s %s post, and never on a visit',
+  async (_, send) => {
+    const isMailed = async () =>
+      (await ada.api.listNotificationPrefs({})).items.some(
+        ({ email }) => email,
+      );
+    await ada.api.setNotificationPref({ kind: 'message', email: true });
+    const path = unsubscribeUrl(server.context, {
+      userId: ada.id,
+      kind: 'message',
+    }).replace(server.url, '');
+
+    expect((await openBrowser(server).get(path)).text).toContain(
+      'Stop emails when you get a new message?',
+    );
+    expect(await isMailed()).toBe(true);
+    expect((await send(openBrowser(server).agent.post(path))).status).toBe(200);
+    expect(await isMailed()).toBe(false);
+  },
+);

@@ -1,0 +1,244 @@
+import sharp from 'sharp';
+import { MAX_PICTURE_BYTES } from '../../services/pictures';
+import { RATE_LIMITS } from '../../services/rateLimits';
+import { verifyRevenue } from '../support/revenue';
+import { serverForEachTest } from '../support/server';
+import { browseAs } from '../support/website';
+
+const server = serverForEachTest();
+
+let ada, browser, product, editPath;
+beforeEach(async () => {
+  ada = await server.member('Ada');
+  browser = await browseAs(server, ada);
+  product = await server.product(ada, 'Tidepool');
+  editPath = `/products/${product.id}/edit`;
+});
+
+const shown = () => server.visitor.getProduct({ id: product.id });
+const list = typed =>
+  browser.submit('/products/new', 'List it', {
+    name: 'Postloom',
+    websiteUrl: 'postloom.example',
+    ...typed,
+  });
+const png = () =>
+  sharp({ create: { width: 9, height: 9, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+
+test('lists a product as people type it', async () => {
+  const page = await list({ name: '  Post  loom ', logo: await png() });
+  const [listing] = (await ada.api.listMyListings({})).items;
+  expect(listing).toMatchObject({
+    name: 'Post loom',
+    websiteUrl: 'https://postloom.example/',
+    logoUrl: expect.stringMatching(/\.webp$/),
+  });
+  expect(page.path).toBe(`/products/${listing.id}/edit`);
+});
+
+test('keeps what was typed, with the fault beside its field', async () => {
+  const typed = { websiteUrl: 'no address', tagline: '"Quoted" <b>' };
+  const page = await list({ ...typed, logo: await png() });
+  expect(page.status).toBe(400);
+  expect(page.faults).toEqual({
+    websiteUrl: 'Enter a web address, such as example.com.',
+  });
+  expect(page.formWith('List it').values).toMatchObject(typed);
+  expect(page.text).toContain('Choose “picture.png” again');
+  expect(
+    (await page.submit('List it', { websiteUrl: 'a.example' })).notice,
+  ).toBe('Postloom is listed.');
+});
+
+test.each([
+  [
+    'an SVG',
+    400,
+    Buffer.from(
+      '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+    ),
+  ],
+  ['too large', 413, Buffer.alloc(MAX_PICTURE_BYTES + 1)],
+])('refuses a logo that is %s, and keeps the rest', async (_, status, logo) => {
+  const page = await list({ logo });
+  expect(page).toMatchObject({
+    status,
+    faults: { logo: expect.stringMatching(/^Choose/) },
+  });
+  expect(page.formWith('List it').values.name).toBe('Postloom');
+});
+
+test('limits how fast a founder lists', async () => {
+  for (let used = 0; used < RATE_LIMITS.newListings.points; used++) {
+    await server.context.rateLimiter.spend('newListings', ada.id);
+  }
+  expect(await list()).toMatchObject({
+    status: 429,
+    headers: { 'retry-after': expect.any(String) },
+    alert: expect.stringContaining('Try again in'),
+  });
+});
+
+test('sets a cost and a logo, keeps them, and clears them', async () => {
+  await browser.submit(editPath, 'Save details', {
+    statedCloudCost: ' $1,200.50',
+    logo: await png(),
+  });
+  await browser.submit(editPath, 'Save details');
+  expect(await shown()).toMatchObject({
+    cloudCostMonthly: 120_050,
+    logoUrl: expect.any(String),
+  });
+
+  await browser.submit(editPath, 'Save details', {
+    statedCloudCost: '',
+    dropPicture: 'on',
+  });
+  expect(await shown()).toMatchObject({
+    cloudCostMonthly: null,
+    logoUrl: null,
+  });
+});
+
+test('saves tiers past a blank row, and removes one', async () => {
+  await browser.submit(editPath, 'Save pricing', {
+    'pricing.0.name': 'Team',
+    'pricing.0.priceCents': '$1,200',
+    'pricing.0.interval': 'year',
+    'pricing.2.name': 'Free',
+    'pricing.2.priceCents': '0',
+  });
+  const free = { name: 'Free', priceCents: 0, interval: 'month' };
+  expect((await shown()).pricing).toEqual([
+    { name: 'Team', priceCents: 120_000, interval: 'year' },
+    free,
+  ]);
+
+  await browser.submit(editPath, 'Save pricing', { 'pricing.0.remove': 'on' });
+  expect((await shown()).pricing).toEqual([free]);
+});
+
+test('points at the row of a stack that is at fault, and keeps its history', async () => {
+  const refused = await browser.submit(editPath, 'Save stack', {
+    'stack.0.name': 'Redis',
+    'stack.2.name': 'Harborhost',
+    'stack.2.since': 'sept 2025',
+    'stack.2.until': '2025-01',
+  });
+  expect(refused.faults).toEqual({
+    'stack.1.until': 'Use a month from 2025-09 to now.',
+  });
+
+  const saved = await refused.submit('Save stack', {
+    'stack.1.until': '1/2026',
+  });
+  const resaved = await saved.submit('Save stack');
+
+  expect((await shown()).stack).toMatchObject([
+    { name: 'Redis', since: '2026-03' },
+  ]);
+  expect(resaved.formWith('Save stack').values).toMatchObject({
+    'stack.1.name': 'Harborhost',
+    'stack.1.since': 'Sep 2025',
+    'stack.1.until': 'Jan 2026',
+  });
+});
+
+test('adds a timeline entry and removes it', async () => {
+  const page = await browser.submit(editPath, 'Add to timeline', {
+    text: 'First sale',
+  });
+  expect((await shown()).timeline).toMatchObject([
+    { date: '2026-03-14', text: 'First sale' },
+  ]);
+  await page.submit('Remove this entry');
+  expect((await shown()).timeline).toEqual([]);
+});
+
+test('cancels a launch, but not once midnight has passed', async () => {
+  const scheduled = await browser.submit(
+    `/products/${product.id}/launches`,
+    'Schedule launch',
+  );
+  expect(scheduled.notice).toBe('Launch scheduled for Mar 15, 2026.');
+  const cancelled = await scheduled.submit('Cancel this launch');
+  expect(await server.sql('select from launches')).toEqual([]);
+
+  const stale = await cancelled.submit('Schedule launch');
+  server.clock.advance({ days: 1 });
+  expect(await stale.submit('Cancel this launch')).toMatchObject({
+    status: 409,
+    alert: 'That launch has already gone live.',
+  });
+});
+
+test('posts shipping updates, and edits and removes just one', async () => {
+  const path = `/products/${product.id}/updates`;
+  const feed = async () =>
+    (await server.visitor.listShipEvents({})).items.map(({ text }) => text);
+  await browser.submit(path, 'Post update', { text: 'RSS' });
+  await browser.submit(path, 'Post update', { text: 'Drak mode' });
+
+  const refused = await browser.submit(path, 'Save update', { text: ' ' });
+  expect(
+    refused.html.querySelectorAll('details[open] [aria-invalid]'),
+  ).toHaveLength(1);
+  await refused.submit('Save update', { text: 'Dark mode' });
+  expect(await feed()).toEqual(['Dark mode', 'RSS']);
+  await browser.submit(path, 'Remove this update');
+  expect(await feed()).toEqual(['RSS']);
+});
+
+test.each([
+  ['usd', 8_000_000],
+  ['JPY', 80_000],
+  ['KWD', 80_000_000],
+])(
+  'posts, edits, reopens and deletes a job paid in %s',
+  async (currency, payMinCents) => {
+    const board = async () => (await server.visitor.listJobs({})).items;
+    await browser.submit(`/products/${product.id}/jobs`, 'Post job', {
+      title: 'Engineer',
+      payMinCents: '80k',
+      payMaxCents: '120k',
+      currency,
+      location: 'Osaka',
+      applyUrl: 'tidepool.example/jobs',
+    });
+    const path = `/jobs/${(await board())[0].id}/edit`;
+    await browser.submit(path, 'Save job', { remote: 'on' });
+    await server.sql(
+      "update jobs set posted_at = posted_at - interval '61 days'",
+    );
+    await browser.submit(path, 'Post again');
+    expect(await board()).toMatchObject([{ payMinCents, remote: true }]);
+
+    await browser.submit(path, 'Delete for good');
+    expect(await board()).toEqual([]);
+  },
+);
+
+test('says when a source was last heard, and disconnects it', async () => {
+  await verifyRevenue(server, product, { mrr: 500_000 });
+  server.clock.advance({ hours: 3 });
+  const page = await browser.get('/settings/revenue');
+  expect(page.text).toContain('Last heard 3 hours ago');
+  await page.submit('Disconnect Tillwright');
+  expect((await shown()).revenueVerified).toBe(false);
+});
+
+test('lets only its owner see a listing’s forms, or delete it', async () => {
+  const other = await browseAs(server, await server.member('Bo'));
+  const refused = await other.get(editPath);
+  const { _csrf } = refused.formWith('Sign out').values;
+  expect(refused.status).toBe(403);
+  expect(
+    (await other.post(`/products/${product.id}/delete`, { _csrf })).text,
+  ).toContain('Only this product’s owner');
+
+  expect((await browser.submit(editPath, 'Delete for good')).text).toContain(
+    'No products yet',
+  );
+});
