@@ -11,6 +11,7 @@ import { type ListShape, Skeleton } from '../Skeleton';
 import { useReadScroller } from '../useReadScroller';
 import { CardSlice } from './CardSlice';
 import { ListEnd } from './ListEnd';
+import { useTopFollower } from './useTopFollower';
 
 interface ItemListProps<Item> {
   read: ListRead<Item>;
@@ -56,6 +57,8 @@ export const ItemList = <Item,>({
     [data, keyOf],
   );
   const lastIndex = (items?.length ?? 0) - 1;
+  const [first] = items ?? [];
+  const topFollower = useTopFollower<Item>(first && keyOf(first));
 
   // A filter may hide a whole page, and an empty list has no end to reach.
   const needsMore = lastIndex < 0 && read.hasMore && !read.isLoadingMore;
@@ -88,10 +91,8 @@ export const ItemList = <Item,>({
         refreshControl={refreshControl}
         onEndReached={moreError ? undefined : loadMore}
         onEndReachedThreshold={0.5}
-        maintainVisibleContentPosition={{
-          disabled: !holdsPlace,
-          autoscrollToTopThreshold: space.xl,
-        }}
+        maintainVisibleContentPosition={{ disabled: !holdsPlace }}
+        {...(holdsPlace && topFollower)}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}
