@@ -1,5 +1,13 @@
+const runtime = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    // Told its version, Babel imports helpers that it would copy into each file.
+    [
+      'module:@react-native/babel-preset',
+      { enableBabelRuntime: runtime.version },
+    ],
+  ],
   plugins: [
     // zod uses `export * as`, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
