@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type {
   MoneyEvent,
   SubscriptionState,
@@ -7,6 +6,7 @@ import { monthOf, shiftMonth, startOf } from '@knotyard/contract/calendar';
 import { minorUnitDigits } from '@knotyard/server/services/currency';
 import { monthlyCents } from '@knotyard/server/services/revenue/amounts';
 import { addDays } from 'date-fns/addDays';
+import { seededRandom } from '../../seededRandom';
 
 // MRR as a share of today's, from the first day (0) to today (1).
 const CURVES = {
@@ -36,13 +36,6 @@ export interface Business {
   currency?: Currency;
   cloudCostCents?: number;
 }
-
-const seededRandom = (seed: string): (() => number) => {
-  let draws = 0;
-  return () =>
-    createHash('sha256').update(`${seed} ${draws++}`).digest().readUInt32BE() /
-    2 ** 32;
-};
 
 const newSubscription = (
   { account, mrrCents, currency = 'USD' }: Business,
