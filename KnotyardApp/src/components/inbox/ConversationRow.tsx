@@ -1,13 +1,13 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Conversation } from '@knotyard/contract/api/inbox';
-import { themedStyles } from '../../styles/theme';
 import { formatAgo } from '../../utils/formatDate';
 import { Logo } from '../Logo';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { Text } from '../Text';
+import { UnreadDot } from '../UnreadDot';
 import { InvestorBadge } from './InvestorBadge';
 import { otherPartyName } from './otherPartyName';
 
@@ -21,7 +21,6 @@ export const ConversationRow: React.FC<ConversationRowProps> = ({
   onPress,
 }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { otherParty, productName, lastMessage, unreadCount } = conversation;
   const name = otherPartyName(conversation);
   const body = lastMessage.body.replace(/\s+/g, ' ');
@@ -45,12 +44,7 @@ export const ConversationRow: React.FC<ConversationRowProps> = ({
       leading={<Logo round name={name} url={otherParty?.avatarUrl} />}
       trailing={
         unreadCount > 0 && (
-          <View
-            accessible
-            role="img"
-            aria-label={t('inbox.unread', { count: unreadCount })}
-            style={styles.dot}
-          />
+          <UnreadDot label={t('inbox.unread', { count: unreadCount })} />
         )
       }
       onPress={() => onPress(conversation.id)}>
@@ -68,7 +62,4 @@ export const ConversationRow: React.FC<ConversationRowProps> = ({
   );
 };
 
-const useStyles = themedStyles(colors => ({
-  dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.link },
-  facts: { marginTop: 2 },
-}));
+const styles = StyleSheet.create({ facts: { marginTop: 2 } });

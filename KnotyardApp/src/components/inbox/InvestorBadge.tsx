@@ -7,11 +7,13 @@ interface InvestorBadgeProps {
   of: { role: Role } | null;
 }
 
+export const isInvestor = (person: InvestorBadgeProps['of']): boolean =>
+  person !== null && person.role !== 'founder';
+
 export const InvestorBadge: React.FC<InvestorBadgeProps> = ({ of: person }) => {
   const { t } = useTranslation();
   return (
-    person &&
-    person.role !== 'founder' && (
+    isInvestor(person) && (
       <Pill
         tone="rising"
         icon="circle-check"

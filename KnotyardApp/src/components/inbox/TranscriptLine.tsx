@@ -1,6 +1,6 @@
 import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { brand, radius, space } from '@knotyard/contract/tokens';
 import { themedStyles } from '../../styles/theme';
 import { Text } from '../Text';
@@ -66,10 +66,13 @@ const useStyles = themedStyles(colors => ({
     maxWidth: '80%',
     paddingHorizontal: space.sm + 2,
     paddingVertical: space.xs + 2,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
   ownBubble: {
+    borderColor: brand.ownMessage,
     borderBottomRightRadius: space.xxs,
     backgroundColor: brand.ownMessage,
   },

@@ -13,7 +13,7 @@ export const inbox = {
   ownPreview: 'You: {{body}}',
   unread: '{{count, number}} unread',
   reported: 'Reported',
-  reportedDetail: 'Only you can see this.',
+  reportedDetail: 'They aren’t told.',
   viewProfile: 'View profile',
   viewProduct: 'View product',
 

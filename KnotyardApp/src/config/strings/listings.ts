@@ -30,7 +30,7 @@ export const listings = {
   checks: '{{range}} checks',
   watchingSince: 'Watching since {{date}}',
   noWatchersTitle: 'Nobody is watching yet',
-  noWatchersBody: 'Verified investors who watch it are named here.',
+  noWatchersBody: 'Investors are named here as soon as they start to.',
   watchersShown: '{{shown, number}} of {{total, number}} watching',
   moreWatchers: 'Show more',
 
@@ -59,7 +59,7 @@ export const listings = {
 
   launches: 'Launches',
   status: { scheduled: 'Scheduled', live: 'Live' },
-  opensAt: 'Opens {{date}} at {{time}}, your time',
+  opensAt: 'Opens {{date}} at {{time}}',
   upvotes_one: '{{count, number}} upvote',
   upvotes_other: '{{count, number}} upvotes',
   rank: '#{{rank}}',

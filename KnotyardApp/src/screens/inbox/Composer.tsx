@@ -69,7 +69,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'flex-end',
     padding: 3,
     borderWidth: 1,
-    borderColor: colors.card,
+    borderColor: colors.hairline,
     borderRadius: size.button / 2,
     backgroundColor: colors.card,
     boxShadow: brand.cardShadow,

@@ -2,10 +2,14 @@ import React from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Conversation } from '@knotyard/contract/api/inbox';
-import { InvestorBadge } from '../../components/inbox/InvestorBadge';
+import {
+  InvestorBadge,
+  isInvestor,
+} from '../../components/inbox/InvestorBadge';
 import { otherPartyName } from '../../components/inbox/otherPartyName';
 import type { MenuItem } from '../../components/Menu/MenuPopover';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { ReportMenu } from '../shared/ReportMenu/ReportMenu';
 
 interface ConversationHeaderProps {
@@ -17,12 +21,17 @@ export const ConversationHeader: React.FC<ConversationHeaderProps> = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   if (!conversation) {
     return <ScreenHeader back title={t('inbox.conversation')} />;
   }
 
   const { id, otherParty, productId, productName } = conversation;
   const name = otherPartyName(conversation);
+  const facts = [
+    isNarrow && isInvestor(otherParty) && t('inbox.investor'),
+    productName && t('inbox.about', { name: productName }),
+  ];
   const links: MenuItem[] = [];
   if (otherParty) {
     links.push({
@@ -43,10 +52,8 @@ export const ConversationHeader: React.FC<ConversationHeaderProps> = ({
     <ScreenHeader
       back
       title={name}
-      subtitle={
-        productName ? t('inbox.about', { name: productName }) : undefined
-      }
-      badge={<InvestorBadge of={otherParty} />}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      badge={!isNarrow && <InvestorBadge of={otherParty} />}
       actions={
         <ReportMenu
           targetType="conversation"

@@ -1,12 +1,14 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Block } from '@knotyard/contract/api/blocks';
+import { space } from '@knotyard/contract/tokens';
 import { Chip } from '../../components/Chip';
 import { ItemList } from '../../components/ItemList/ItemList';
 import { Logo } from '../../components/Logo';
 import { Row } from '../../components/Row';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { useBlocks, useUnblock } from '../../hooks/useBlocks';
 import { layout } from '../../styles/layout';
 import { formatDate } from '../../utils/formatDate';
@@ -16,7 +18,16 @@ import { SignedInOnly } from '../shared/SignedInOnly';
 const BlockedRow: React.FC<Block> = ({ blockedId, createdAt, person }) => {
   const { t } = useTranslation();
   const unblock = useUnblock();
+  const isNarrow = useIsNarrow();
   const name = person.displayName;
+  const unblockChip = (
+    <Chip
+      label={t('reports.unblock')}
+      aria-label={t('reports.unblockNamed', { name })}
+      disabled={unblock.disabled}
+      onPress={() => unblock.mutate({ blockedId })}
+    />
+  );
 
   return (
     <Row
@@ -24,21 +35,17 @@ const BlockedRow: React.FC<Block> = ({ blockedId, createdAt, person }) => {
       subtitle={t('reports.blockedSince', { date: formatDate(createdAt) })}
       leading={<Logo round name={name} url={person.avatarUrl} />}
       action={
-        <ReportMenu
-          plain
-          targetType="person"
-          targetId={blockedId}
-          name={name}
-        />
+        <View style={styles.actions}>
+          {!isNarrow && unblockChip}
+          <ReportMenu
+            plain
+            targetType="person"
+            targetId={blockedId}
+            name={name}
+          />
+        </View>
       }>
-      <View style={layout.row}>
-        <Chip
-          label={t('reports.unblock')}
-          aria-label={t('reports.unblockNamed', { name })}
-          disabled={unblock.disabled}
-          onPress={() => unblock.mutate({ blockedId })}
-        />
-      </View>
+      {isNarrow && <View style={layout.row}>{unblockChip}</View>}
     </Row>
   );
 };
@@ -68,3 +75,7 @@ export const BlockedUsersScreen: React.FC = () => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', marginRight: -space.sm },
+});

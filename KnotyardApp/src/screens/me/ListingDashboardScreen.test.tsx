@@ -96,9 +96,7 @@ it('moves an ended launch’s count with each vote, but not its rank', async () 
 
   expect(screen.getByText('99 upvotes')).toBeOnTheScreen();
   expect(screen.getByText('#4')).toBeOnTheScreen();
-  expect(
-    screen.getByText('Opens Jan 31, 2026 at 4:00 PM, your time'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Opens Jan 31, 2026 at 4:00 PM')).toBeOnTheScreen();
   expect(screen.queryByText(/today’s board/)).toBeNull();
 });
 

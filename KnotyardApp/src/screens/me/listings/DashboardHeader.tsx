@@ -6,11 +6,13 @@ import type { Launch } from '@knotyard/contract/api/products';
 import { websitePaths } from '@knotyard/contract/website';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { Masthead } from '../../../components/Masthead';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useWebsite } from '../../../hooks/useWebsite';
 import { layout } from '../../../styles/layout';
-import { formatMoney, formatPercent } from '../../../utils/formatNumber';
+import { formatRoundMoney, formatPercent } from '../../../utils/formatNumber';
 
 interface DashboardHeaderProps {
   listing: Listing | undefined;
@@ -23,12 +25,17 @@ export const DashboardHeader: React.FC<DashboardHeaderProps> = ({
 }) => {
   const { t } = useTranslation();
   const { openWebsite } = useWebsite();
+  const isNarrow = useIsNarrow();
   if (!listing) {
     return <Masthead back title={t('listings.dashboard')} />;
   }
 
   const { id, name, verifiedMrr, mrrGrowthPct: growth } = listing;
   const rank = launches?.find(({ status }) => status === 'live')?.rank;
+  const edit = {
+    label: t('listings.edit'),
+    onPress: () => openWebsite(websitePaths.editProduct(id)),
+  };
   const facts = [
     growth !== null && t('common.growth', { percent: formatPercent(growth) }),
     rank && t('listings.rankToday', { rank }),
@@ -39,17 +46,14 @@ export const DashboardHeader: React.FC<DashboardHeaderProps> = ({
       back
       title={name}
       actions={
-        <Chip
-          label={t('listings.edit')}
-          onPress={() => openWebsite(websitePaths.editProduct(id))}
-        />
+        isNarrow ? <IconButton icon="pen" {...edit} /> : <Chip {...edit} />
       }>
       <View accessible>
         <Text>{t('listings.verifiedMrr')}</Text>
         {verifiedMrr === null ? (
           <Text variant="title">{t('listings.unverified')}</Text>
         ) : (
-          <Text variant="figure">{formatMoney(verifiedMrr)}</Text>
+          <Text variant="figure">{formatRoundMoney(verifiedMrr)}</Text>
         )}
         {facts.length > 0 && (
           <View style={layout.row}>
