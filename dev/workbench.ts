@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { runCommand } from '@knotyard/server/config/production';
 import { startWorker } from '@knotyard/server/jobs/worker';
-import { type Backend, OPERATOR_EMAIL, startBackend } from './backend';
-import { SAMPLE_FOUNDER } from './sample/addSample';
+import { type Backend, startBackend } from './backend';
+import { choosePorts } from './ports';
+import { LOGINS } from './sample/content/people';
 import { openSampleDatabase } from './sampleDatabase';
 
 /** What shows the app: the browser preview, or Metro for a phone. */
@@ -20,19 +21,20 @@ export const runWorkbench = (
     const { values } = parseArgs({
       options: { fresh: { type: 'boolean', default: false } },
     });
-    const port = Number(process.env.PORT || 4100);
+    // First, so that a second start can't refill the database of a running one.
+    const ports = await choosePorts();
 
     const database = await openSampleDatabase(
-      `knotyard_dev_${port}`,
+      `knotyard_dev_${ports.server}`,
       values.fresh,
     );
     const backend = await startBackend({
       databaseUrl: database.url,
-      ports: { server: port, mailbox: port + 2, firstIssuer: port + 3 },
+      ports,
       report: console.log,
     });
     const worker = await startWorker(backend.context);
-    const frontend = await startFrontend(backend, port + 1);
+    const frontend = await startFrontend(backend, ports.app);
 
     console.log(`
 Knotyard is running. Ctrl-C stops it.
@@ -43,8 +45,9 @@ Knotyard is running. Ctrl-C stops it.
 
 Sign in with any address: its code shows here and in the mailbox.
 
-  A founder        ${SAMPLE_FOUNDER}
-  The operator     ${OPERATOR_EMAIL}
+  A founder        ${LOGINS.founder.email}
+  An investor      ${LOGINS.investor.email}
+  The operator     ${LOGINS.operator.email}
 `);
 
     await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
