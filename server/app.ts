@@ -3,10 +3,12 @@ import { API_ROOT } from '@knotyard/contract/endpoint';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
+import { drain } from './httpServer';
 import { accessLog } from './middleware/accessLog';
+import { answerError, presentAsJson } from './middleware/answerError';
 import { createAnswerCache } from './routes/answerCache';
 import { createApiRouter } from './routes/apiRouter';
-import { BILLING_PATH, createBillingRouter } from './routes/billing';
+import { BILLING_PATH, serveBilling } from './routes/billing';
 import { createPictureRouter } from './routes/pictures';
 import { createProviderCallbackRouter } from './routes/providerCallback';
 import { PROVIDER_CALLBACK_ROOT } from './services/accounts/openId';
@@ -36,11 +38,13 @@ export const serveKnotyard = async (
   const app = express();
   app.set('trust proxy', context.settings.TRUST_PROXY);
   app.use(accessLog(context.logger), helmet(), compression());
-  app.use(BILLING_PATH, createBillingRouter(context));
+  app.post(BILLING_PATH, ...serveBilling(context));
   app.use(API_ROOT, createApiRouter(context, answerCache));
   app.use('/pictures', createPictureRouter(context));
   app.use(PROVIDER_CALLBACK_ROOT, createProviderCallbackRouter(context));
   app.use(createWebsiteRouter(context, answerCache));
+  // Express's own last handler would show the stack.
+  app.use(answerError(context, presentAsJson));
   httpServer.on('request', app);
   const closeSockets = await serveSockets(httpServer, context);
 
@@ -48,7 +52,7 @@ export const serveKnotyard = async (
     context,
     close: async () => {
       await closeSockets();
-      await new Promise(resolve => httpServer.close(resolve));
+      await drain(httpServer);
       await closeContext(context);
     },
   };

@@ -1,24 +1,32 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { serveKnotyard } from './app';
+import { outliveOutages, untilToldToStop } from './config/lifetime';
 import { connectDependencies, runCommand } from './config/production';
 import { readSettings } from './config/settings';
+import { requireMigrated } from './db/migrate';
+import { createHttpServer } from './httpServer';
 import { startWorker } from './jobs/worker';
+import { serveMetrics } from './metrics';
 
 runCommand(async () => {
   const settings = readSettings(process.env);
-  const httpServer = createServer();
-  const knotyard = await serveKnotyard(
+  await requireMigrated(settings.DATABASE_URL);
+
+  const httpServer = createHttpServer();
+  const { context, close } = await serveKnotyard(
     httpServer,
     connectDependencies(settings),
   );
-  const worker = await startWorker(knotyard.context);
+  outliveOutages(context.logger);
+  const worker = await startWorker(context);
+  const metricsServer = await serveMetrics(httpServer, context);
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
-  knotyard.context.logger.info(
-    `Listening on ${settings.HOST}:${settings.PORT}`,
-  );
+  const { port } = httpServer.address() as AddressInfo;
+  context.logger.info(`Listening on ${settings.HOST}:${port}`);
 
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await untilToldToStop(context.logger);
+  metricsServer?.close();
   await worker.stop();
-  await knotyard.close();
+  await close();
 });

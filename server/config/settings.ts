@@ -13,6 +13,8 @@ const webAddress = z
   .url({ protocol: /^https?$/, abort: true })
   .refine(isSafeOnTheWire, 'must be https, unless it is on loopback');
 
+const port = z.coerce.number().int().min(0).max(65_535);
+
 const slug = z.string().regex(/^[\w-]+$/, 'takes letters, digits, - and _');
 
 const jsonList = <Entry extends { id: string }>(
@@ -65,13 +67,16 @@ const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().regex(/^.*\S@\S.*$/, 'must hold a mail address'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4100),
+  PORT: port.default(4100),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
   TRUST_PROXY: z.coerce.number().int().nonnegative().default(0),
   OPERATOR_EMAILS: z
     .string()
     .default('')
     .transform(list => list.split(',').filter(entry => entry.trim()))
     .pipe(z.array(email)),
+  CONTACT_EMAIL: email.optional(),
   PUSH_RELAY_URL: webAddress.optional(),
   IDENTITY_PROVIDERS: jsonList(identityProvider),
   BILLING_SOURCES: jsonList(billingSource),

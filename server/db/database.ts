@@ -2,10 +2,13 @@ import { dayOf } from '@knotyard/contract/calendar';
 import pg from 'pg';
 import { QueryTypes, Sequelize } from 'sequelize';
 import { defineModels, type Models } from './models';
+import { watchForStalls } from './stallWatch';
 import type { JsonText, Statement } from './statement';
 import { afterCommit, inTransaction } from './transactionScope';
 
 const CONNECT_TIMEOUT_MS = 3_000;
+// Frees the rows that a process had locked when it fell off the network.
+const IDLE_TRANSACTION_MS = 60_000;
 
 export interface Database {
   models: Models;
@@ -38,10 +41,13 @@ export interface DatabaseOptions {
   onConnectionError: (error: Error) => void;
 }
 
-export const connectSequelize = (url: string): Sequelize =>
+export const connectSequelize = (
+  url: string,
+  options: pg.ClientConfig = {},
+): Sequelize =>
   new Sequelize(url, {
     dialectModule: pg,
-    dialectOptions: { connectionTimeoutMillis: CONNECT_TIMEOUT_MS },
+    dialectOptions: { connectionTimeoutMillis: CONNECT_TIMEOUT_MS, ...options },
     pool: { max: 8 },
     define: { timestamps: false, underscored: true },
     logging: false,
@@ -53,10 +59,12 @@ export const openDatabase = ({
   clock,
   onConnectionError,
 }: DatabaseOptions): Database => {
+  const stallWatch = watchForStalls(url);
   const openPool = (max: number): pg.Pool =>
     new pg.Pool({
       connectionString: url,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      stream: stallWatch.openSocket,
       max,
       // The default suits spinning disks, and makes a prepared list sort all of
       // a busy thread's rows instead of reading one page off its index.
@@ -65,7 +73,10 @@ export const openDatabase = ({
       .on('error', onConnectionError)
       .on('connect', client => client.on('error', onConnectionError));
 
-  const sequelize = connectSequelize(url);
+  const sequelize = connectSequelize(url, {
+    stream: stallWatch.openSocket,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_MS,
+  });
   const readPool = openPool(8);
   const sidePool = openPool(6);
 
@@ -103,6 +114,7 @@ export const openDatabase = ({
     afterCommit,
     close: async () => {
       await Promise.all([sequelize.close(), readPool.end(), sidePool.end()]);
+      await stallWatch.stop();
     },
   };
 };

@@ -3,6 +3,7 @@ import type { ErrorRequestHandler, Request, Response } from 'express';
 import type { Context } from '../services/context';
 import { explainFailure } from '../services/failures';
 import type { Refusal } from '../services/refusal';
+import { REQUEST_ID } from './accessLog';
 
 type Present = (refusal: Refusal, response: Response, request: Request) => void;
 
@@ -13,7 +14,10 @@ export const answerError =
     const refusal = explainFailure(err);
     const status = ERROR_STATUS[refusal.code];
     if (status >= 500) {
-      logger[status === 500 ? 'error' : 'warn']({ err }, 'Request failed');
+      logger[status === 500 ? 'error' : 'warn'](
+        { err, requestId: response.getHeader(REQUEST_ID) },
+        'Request failed',
+      );
     }
     const { retryAfterSeconds } = refusal.details;
     if (retryAfterSeconds) {

@@ -9,16 +9,15 @@ import cors from 'cors';
 import express, { type Request, type RequestHandler, Router } from 'express';
 import { answerError, presentAsJson } from '../middleware/answerError';
 import { identifyCaller } from '../middleware/identifyCaller';
+import { limitNesting, MAX_JSON_BYTES } from '../services/bodyLimits';
 import type { Context } from '../services/context';
 import { notFound, parseInput, Refusal } from '../services/refusal';
 import { routes } from '.';
 import type { AnswerCache } from './answerCache';
 import type { Call, Route } from './route';
 
-const MAX_BODY = '64kb';
-
 const readInput = (endpoint: Endpoint, request: Request): object => {
-  const fields = hasBody(endpoint) ? request.body : request.query;
+  const fields = hasBody(endpoint) ? limitNesting(request.body) : request.query;
   try {
     return parseInput(endpoint.input, { ...fields, ...request.params });
   } catch (error) {
@@ -75,7 +74,7 @@ export const createApiRouter = (
   // Any origin may call: the API reads a bearer token, and never a cookie.
   router.use(cors({ exposedHeaders: ['Retry-After'], maxAge: 86_400 }));
 
-  const readBody = express.json({ limit: MAX_BODY });
+  const readBody = express.json({ limit: MAX_JSON_BYTES });
   for (const name of Object.keys(endpoints) as EndpointName[]) {
     const endpoint: Endpoint = endpoints[name];
     const method = endpoint.method.toLowerCase() as Lowercase<

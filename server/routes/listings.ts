@@ -5,6 +5,7 @@ import {
   readWatchers,
 } from '../services/dashboard/dashboard';
 import { limitViewsFrom, recordView } from '../services/dashboard/views';
+import { networkOf } from '../services/networkOf';
 import type { Routes } from './route';
 
 export const listingRoutes: Routes<typeof listingEndpoints> = {
@@ -14,7 +15,7 @@ export const listingRoutes: Routes<typeof listingEndpoints> = {
     request,
     input: { id, installId },
   }) => {
-    await limitViewsFrom(context, request.ip ?? '');
+    await limitViewsFrom(context, networkOf(request.ip));
     const viewer = caller ? { userId: caller.userId } : { installId };
     await recordView(context, id, viewer);
   },

@@ -3,23 +3,26 @@ import { notFound, Refusal } from './refusal';
 
 // PostgreSQL's classes for lost connections, exhausted resources and shutdown,
 // then the operating system's.
-const OUTAGE_CODE = /^(08|53|57P|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND))/;
+const OUTAGE_CODE =
+  /^(08|53|57P|E(CONN|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN))/;
 // pg reports these with no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered)/;
 
 interface Failure extends Error {
   code?: string;
+  syscall?: string;
   /** Set by Express and its body parsers. */
   status?: number;
   /** What Sequelize wrapped. */
   original?: Failure;
 }
 
-const isOutage = (failure: Failure): boolean => {
-  const { code = '', message } = failure.original ?? failure;
+export const isOutage = (failure: Failure): boolean => {
+  const { code = '', message, syscall } = failure.original ?? failure;
   return (
     failure instanceof ConnectionError ||
+    syscall === 'connect' ||
     OUTAGE_CODE.test(code) ||
     OUTAGE_MESSAGE.test(message)
   );

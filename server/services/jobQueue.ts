@@ -1,4 +1,13 @@
-import { addJob, addJobSoon, addUnhurriedJobs } from '../db/queries/jobQueue';
+import {
+  addJob,
+  addJobSoon,
+  addUnhurriedJobs,
+  type Backlog,
+  backlog,
+  deleteSpentJobs,
+  hastenRetries,
+  unlockAbandonedJobs,
+} from '../db/queries/jobQueue';
 import type { Context } from './context';
 
 export interface JobPayloads {
@@ -51,3 +60,14 @@ export const queueUnhurriedJobs = async <Name extends keyof JobPayloads>(
     payloads: JSON.stringify(payloads),
   });
 };
+
+/** Frees the jobs of a process that died, and keeps retries coming. */
+export const tendJobQueue = async ({ db }: Context): Promise<void> => {
+  await db.query(unlockAbandonedJobs, {});
+  await db.query(hastenRetries, {});
+  await db.query(deleteSpentJobs, {});
+};
+
+export const readBacklog = async ({
+  db,
+}: Context): Promise<Backlog | undefined> => (await db.query(backlog, {}))[0];

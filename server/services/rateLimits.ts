@@ -18,6 +18,7 @@ export const RATE_LIMITS = {
   newListings: { points: 30, duration: HOUR },
   posts: { points: 120, duration: HOUR },
   reports: { points: 30, duration: HOUR },
+  exports: { points: 10, duration: HOUR },
 };
 
 export interface RateLimiter {

@@ -144,6 +144,7 @@ describe('when an account is deleted', () => {
 
   it('leaves the other person their own messages, and nothing unread', async () => {
     await reply(ada, id, 'From Ada');
+    server.clock.advance({ hours: 1 });
     await reply(bo, id, 'From Bo again');
     await deleteAccount(bo);
 
@@ -155,6 +156,7 @@ describe('when an account is deleted', () => {
           canReply: false,
           unreadCount: 0,
           lastMessage: { body: 'From Ada' },
+          lastMessageAt: START_OF_TEST,
         },
       ],
     });

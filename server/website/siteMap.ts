@@ -14,6 +14,9 @@ import { stackRoutes } from './routes/listings/stack';
 import { timelineRoutes } from './routes/listings/timeline';
 import { updateRoutes } from './routes/listings/updates';
 import { mailLinkRoutes } from './routes/mailLinks';
+import { operatorRoutes } from './routes/operator/operator';
+import { ownDataRoutes } from './routes/privacy/ownData';
+import { policyRoutes } from './routes/privacy/policies';
 import { productRoutes } from './routes/product/product';
 import { deviceRoutes } from './routes/settings/devices';
 import { profileRoutes } from './routes/settings/profile';
@@ -50,4 +53,7 @@ export const siteMap: WebsiteRoute[] = [
   ...securityRoutes,
   ...deviceRoutes,
   ...mailLinkRoutes,
+  ...ownDataRoutes,
+  ...policyRoutes,
+  ...operatorRoutes,
 ];

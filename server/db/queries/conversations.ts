@@ -17,8 +17,8 @@ const ENTRIES = `inbox_entries entry
 const IN_INBOX = `entry.user_id = $userId
   and not ${eitherBlocks('$userId', 'entry.other_id')}`;
 
-const latest = (expression: string): string => `(
-  select ${expression} from messages message
+const LAST_MESSAGE = `(
+  select ${messageJson} from messages message
   where message.conversation_id = entry.conversation_id
   order by message.id desc limit 1)`;
 
@@ -27,7 +27,7 @@ const conversationJson = jsonObject<Conversation>({
   participantIds: 'array[entry.user_id, entry.other_id]::text[]',
   productId: 'product.id::text',
   productName: 'product.name',
-  lastMessageAt: latest(isoInstant('message.sent_at')),
+  lastMessageAt: isoInstant('entry.last_message_at'),
   state: `coalesce((
     select 'reported' from reports
     where target_type = 'conversation' and target_id = entry.conversation_id
@@ -37,7 +37,7 @@ const conversationJson = jsonObject<Conversation>({
     role: roleOf('other'),
   })} end`,
   canReply: 'other.id is not null and other.suspended_at is null',
-  lastMessage: latest(messageJson),
+  lastMessage: LAST_MESSAGE,
   unreadCount: `(select count(*) from messages
     where ${UNREAD} and conversation_id = entry.conversation_id)`,
 });

@@ -26,3 +26,37 @@ export const addUnhurriedJobs = statement<
       null::graphile_worker.job_spec,
       json_build_object('identifier', $name::text, 'payload', payload, 'priority', 1))
     from json_array_elements($payloads::json) payload))`);
+
+// Only a whole worker can be unlocked, so one with a recent job is left alone.
+export const unlockAbandonedJobs = statement<object, object>(`
+  select graphile_worker.force_unlock_workers(array[locked_by])
+  from graphile_worker.jobs
+  group by locked_by
+  having max(locked_at) < now() - interval '1 minute'`);
+
+// Left alone, the waits would grow to six hours and end after 25 tries.
+export const hastenRetries = statement<object, object>(`
+  select count(*)
+  from (select now() + interval '5 minutes' as latest) retry,
+    graphile_worker.reschedule_jobs(
+      array(
+        select id from graphile_worker.jobs
+        where run_at > latest and attempts between 1 and max_attempts - 1),
+      run_at => latest, max_attempts => 1000)`);
+
+export const deleteSpentJobs = statement<object, object>(`
+  select count(*) from graphile_worker.complete_jobs(array(
+    select id from graphile_worker.jobs
+    where attempts >= max_attempts and run_at < now() - interval '7 days'))`);
+
+export interface Backlog {
+  due: number;
+  failing: number;
+}
+
+export const backlog = statement<object, Backlog>(`
+  select
+    count(*) filter (where run_at <= now() and locked_at is null)::int as due,
+    count(last_error)::int as failing
+  from graphile_worker.jobs
+  where attempts < max_attempts`);

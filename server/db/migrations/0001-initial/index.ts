@@ -4,6 +4,7 @@ import { community } from './community';
 import { directory } from './directory';
 import { inbox } from './inbox';
 import { listings } from './listings';
+import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { reports } from './reports';
 import { revenue } from './revenue';
@@ -30,4 +31,5 @@ export const initial = [
   notifications,
   submissions,
   search,
+  moderation,
 ].join('\n');

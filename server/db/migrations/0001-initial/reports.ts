@@ -37,6 +37,9 @@ export const reports = `
       delete from conversations
       where id = old.conversation_id
         and not exists (select from messages where conversation_id = old.conversation_id);
+      update inbox_entries set last_message_at = (
+        select max(sent_at) from messages where conversation_id = old.conversation_id
+      ) where conversation_id = old.conversation_id;
     end if;
     return null;
   end $$;

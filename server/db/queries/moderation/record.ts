@@ -1,0 +1,65 @@
+import type { ReportTargetType } from '@knotyard/contract/api/reports';
+import type { Page } from '@knotyard/contract/fields';
+import { NOW, statement } from '../../statement';
+import { isoInstant, jsonObject } from '../json';
+import { pageQuery } from '../page';
+import type { ContentKind } from './content';
+
+export type SubjectType =
+  ContentKind | ReportTargetType | 'investor' | 'tool' | 'price' | 'bar';
+
+export interface Deed {
+  action:
+    | 'review'
+    | 'read'
+    | 'remove'
+    | 'restore'
+    | 'suspend'
+    | 'reinstate'
+    | 'approve'
+    | 'decline'
+    | 'save'
+    | 'delete';
+  subjectType: SubjectType;
+  /** For a price change, its tool's. */
+  subjectId?: string;
+  /** What it was called at the time. */
+  subject?: string;
+  /** Whose words `subject` holds, so that they go with that account. */
+  personId?: string | null;
+  note?: string;
+}
+
+export const insertDeed = statement<Deed & { operatorEmail: string | null }>(`
+  insert into operator_actions
+    (operator_email, action, subject_type, subject_id, subject, person_id, note, created_at)
+  values ($operatorEmail, $action, $subjectType, $subjectId, $subject, $personId,
+    nullif($note, ''), ${NOW})`);
+
+export interface RecordEntry extends Pick<Deed, 'action' | 'subjectType'> {
+  id: string;
+  operatorEmail: string;
+  subjectId: string | null;
+  subject: string | null;
+  personId: string | null;
+  note: string | null;
+  createdAt: string;
+}
+
+export const recordPages = pageQuery<{ personId?: string }, Page<RecordEntry>>({
+  item: jsonObject<RecordEntry>({
+    id: 'id::text',
+    operatorEmail: 'operator_email',
+    action: 'action',
+    subjectType: 'subject_type',
+    subjectId: 'subject_id::text',
+    subject: 'subject',
+    personId: 'person_id::text',
+    note: 'note',
+    createdAt: isoInstant('created_at'),
+  }),
+  from: 'operator_actions',
+  where: '$personId::bigint is null or person_id = $personId',
+  key: { id: 'bigint' },
+  direction: 'desc',
+});

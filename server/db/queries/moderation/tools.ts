@@ -1,0 +1,14 @@
+import type { Tool } from '@knotyard/contract/api/tools';
+import type { Page } from '@knotyard/contract/fields';
+import { jsonObject } from '../json';
+import { pageQuery } from '../page';
+import { toolFields } from '../tools';
+
+/** Also the tools that the public list leaves out. */
+export const catalogPages = pageQuery<{ wanted: string }, Page<Tool>>({
+  item: jsonObject(toolFields('tool')),
+  from: 'tools tool',
+  where: "strpos(lower(name || ' ' || category), lower($wanted)) > 0",
+  key: { '-tool.product_count': 'bigint', 'lower(tool.name)': 'text' },
+  direction: 'asc',
+});

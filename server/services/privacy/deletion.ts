@@ -1,0 +1,24 @@
+import { deleteRateLimits } from '../../db/queries/personalData';
+import { requireConfirmation } from '../accounts/confirmation';
+import type { Caller } from '../accounts/sessions';
+import type { Context } from '../context';
+import { closeEndedBoards } from '../launches/board';
+import { RATE_LIMITS } from '../rateLimits';
+
+/** The schema's cascades and triggers do the rest, and keep every count true. */
+export const eraseAccount = (context: Context, userId: string): Promise<void> =>
+  context.db.transaction(async () => {
+    await closeEndedBoards(context);
+    await context.db.models.User.destroy({ where: { id: userId } });
+    await context.db.query(deleteRateLimits, {
+      keys: Object.keys(RATE_LIMITS).map(limit => `${limit}:${userId}`),
+    });
+  });
+
+export const deleteOwnAccount = async (
+  context: Context,
+  caller: Caller,
+): Promise<void> => {
+  await requireConfirmation(context, caller);
+  await eraseAccount(context, caller.userId);
+};

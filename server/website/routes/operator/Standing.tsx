@@ -1,0 +1,64 @@
+import type React from 'react';
+import type { Account } from '../../../services/moderation/lookUp';
+import { Card } from '../../components/Card';
+import { DeleteForm } from '../../components/DeleteForm';
+import { Tag } from '../../components/Tag';
+import { writeDay } from '../../format';
+import { DecisionForm } from './DecisionForm';
+import { operatorPaths } from './operatorPaths';
+
+interface StandingProps {
+  account: Account;
+  isOperator: boolean;
+}
+
+export const Standing: React.FC<StandingProps> = ({ account, isOperator }) => {
+  const { id, createdAt, suspendedAt, timesReported } = account;
+  const path = operatorPaths.person(id);
+  return (
+    <Card>
+      <div className="cluster">
+        {suspendedAt ? (
+          <Tag tone="bad">Suspended {writeDay(suspendedAt)}</Tag>
+        ) : (
+          <Tag tone="good">{isOperator ? 'Operator' : 'Active'}</Tag>
+        )}
+      </div>
+      <dl className="pair">
+        <div>
+          <dt className="caption">Joined</dt>
+          <dd className="price">{writeDay(createdAt)}</dd>
+        </div>
+        <div>
+          <dt className="caption">Reports about them</dt>
+          <dd className="price">{timesReported}</dd>
+        </div>
+      </dl>
+      {suspendedAt && (
+        <div className="cluster">
+          <DecisionForm
+            action={`${path}/reinstate`}
+            verb="Reinstate"
+            noun="account">
+            They can sign in again, and all that you haven’t removed comes back.
+            Their votes don’t.
+          </DecisionForm>
+          <DeleteForm action={`${path}/delete`} noun="account">
+            Do this when they ask for it. All their data goes, and they stay
+            barred from signing in.
+          </DeleteForm>
+        </div>
+      )}
+      {!suspendedAt && !isOperator && (
+        <DecisionForm
+          action={`${path}/suspend`}
+          verb="Suspend"
+          noun="account"
+          isHarsh>
+          They are signed out everywhere and can’t sign in. All they’ve
+          published is hidden, and their votes are taken back for good.
+        </DecisionForm>
+      )}
+    </Card>
+  );
+};

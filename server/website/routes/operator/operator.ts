@@ -1,0 +1,21 @@
+import { contentRoutes } from './content';
+import { investorRoutes } from './investors';
+import { peopleRoutes } from './people';
+import { personRoutes } from './person';
+import { priceRoutes } from './prices';
+import { queueRoutes } from './queue';
+import { recordRoutes } from './record';
+import { reportRoutes } from './reports';
+import { toolRoutes } from './tools';
+
+export const operatorRoutes = [
+  ...queueRoutes,
+  ...reportRoutes,
+  ...contentRoutes,
+  ...peopleRoutes,
+  ...personRoutes,
+  ...investorRoutes,
+  ...toolRoutes,
+  ...priceRoutes,
+  ...recordRoutes,
+];

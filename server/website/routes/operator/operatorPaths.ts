@@ -1,0 +1,20 @@
+import type { ContentKind } from '../../../services/moderation/content';
+import { paths } from '../../paths';
+
+const ROOT = paths.operator;
+
+export const operatorPaths = {
+  queue: ROOT,
+  people: `${ROOT}/people`,
+  investors: `${ROOT}/investors`,
+  tools: `${ROOT}/tools`,
+  record: `${ROOT}/record`,
+  liftBar: `${ROOT}/bars/lift`,
+  report: (id: string): string => `${ROOT}/reports/${id}`,
+  conversation: (id: string): string => `${ROOT}/conversations/${id}`,
+  content: (kind: ContentKind, id: string): string => `${ROOT}/${kind}s/${id}`,
+  person: (id: string): string => `${ROOT}/people/${id}`,
+  investor: (id: string): string => `${ROOT}/investors/${id}`,
+  tool: (id: string): string => `${ROOT}/tools/${id}`,
+  price: (id: string): string => `${ROOT}/prices/${id}`,
+};
