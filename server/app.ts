@@ -3,12 +3,13 @@ import { API_ROOT } from '@knotyard/contract/endpoint';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
-import { drain } from './httpServer';
-import { accessLog } from './middleware/accessLog';
-import { answerError, presentAsJson } from './middleware/answerError';
+import { drainHttpServer } from './httpServer';
+import { createAccessLog } from './middleware/accessLog';
+import { createErrorHandler, sendJsonError } from './middleware/errorHandler';
 import { createAnswerCache } from './routes/answerCache';
 import { createApiRouter } from './routes/apiRouter';
 import { BILLING_PATH, serveBilling } from './routes/billing';
+import { createOpenApiRouter } from './routes/openApi';
 import { createPictureRouter } from './routes/pictures';
 import { createProviderCallbackRouter } from './routes/providerCallback';
 import { PROVIDER_CALLBACK_ROOT } from './services/accounts/openId';
@@ -37,14 +38,15 @@ export const serveKnotyard = async (
 
   const app = express();
   app.set('trust proxy', context.settings.TRUST_PROXY);
-  app.use(accessLog(context.logger), helmet(), compression());
+  app.use(createAccessLog(context.logger), helmet(), compression());
   app.post(BILLING_PATH, ...serveBilling(context));
   app.use(API_ROOT, createApiRouter(context, answerCache));
   app.use('/pictures', createPictureRouter(context));
+  app.use('/openapi.json', createOpenApiRouter(context.settings.PUBLIC_URL));
   app.use(PROVIDER_CALLBACK_ROOT, createProviderCallbackRouter(context));
   app.use(createWebsiteRouter(context, answerCache));
   // Express's own last handler would show the stack.
-  app.use(answerError(context, presentAsJson));
+  app.use(createErrorHandler(context, sendJsonError));
   httpServer.on('request', app);
   const closeSockets = await serveSockets(httpServer, context);
 
@@ -52,7 +54,7 @@ export const serveKnotyard = async (
     context,
     close: async () => {
       await closeSockets();
-      await drain(httpServer);
+      await drainHttpServer(httpServer);
       await closeContext(context);
     },
   };
