@@ -1,7 +1,10 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { serveKnotyard } from './app';
-import { outliveOutages, untilToldToStop } from './config/lifetime';
+import {
+  handleConnectionRejections,
+  waitForShutdownSignal,
+} from './config/lifecycle';
 import { connectDependencies, runCommand } from './config/production';
 import { readSettings } from './config/settings';
 import { requireMigrated } from './db/migrate';
@@ -18,14 +21,14 @@ runCommand(async () => {
     httpServer,
     connectDependencies(settings),
   );
-  outliveOutages(context.logger);
+  handleConnectionRejections(context.logger);
   const worker = await startWorker(context);
   const metricsServer = await serveMetrics(httpServer, context);
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   const { port } = httpServer.address() as AddressInfo;
   context.logger.info(`Listening on ${settings.HOST}:${port}`);
 
-  await untilToldToStop(context.logger);
+  await waitForShutdownSignal(context.logger);
   metricsServer?.close();
   await worker.stop();
   await close();

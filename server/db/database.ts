@@ -2,7 +2,7 @@ import { dayOf } from '@knotyard/contract/calendar';
 import pg from 'pg';
 import { QueryTypes, Sequelize } from 'sequelize';
 import { defineModels, type Models } from './models';
-import { watchForStalls } from './stallWatch';
+import { startWatchdog } from './watchdog';
 import type { JsonText, Statement } from './statement';
 import { afterCommit, inTransaction } from './transactionScope';
 
@@ -59,12 +59,12 @@ export const openDatabase = ({
   clock,
   onConnectionError,
 }: DatabaseOptions): Database => {
-  const stallWatch = watchForStalls(url);
+  const watchdog = startWatchdog(url);
   const openPool = (max: number): pg.Pool =>
     new pg.Pool({
       connectionString: url,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      stream: stallWatch.openSocket,
+      stream: watchdog.createSocket,
       max,
       // The default suits spinning disks, and makes a prepared list sort all of
       // a busy thread's rows instead of reading one page off its index.
@@ -74,7 +74,7 @@ export const openDatabase = ({
       .on('connect', client => client.on('error', onConnectionError));
 
   const sequelize = connectSequelize(url, {
-    stream: stallWatch.openSocket,
+    stream: watchdog.createSocket,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_MS,
   });
   const readPool = openPool(8);
@@ -114,7 +114,7 @@ export const openDatabase = ({
     afterCommit,
     close: async () => {
       await Promise.all([sequelize.close(), readPool.end(), sidePool.end()]);
-      await stallWatch.stop();
+      await watchdog.stop();
     },
   };
 };

@@ -4,16 +4,16 @@ import { SequelizeStorage, Umzug } from 'umzug';
 import { connectSequelize } from './database';
 import { migrations } from './migrations';
 
-const TABLE = 'migrations';
+const MIGRATIONS_TABLE = 'migrations';
 
-const readApplied = async (url: string): Promise<string[]> => {
+const readAppliedMigrations = async (url: string): Promise<string[]> => {
   const sequelize = connectSequelize(url);
   try {
-    if (!(await sequelize.getQueryInterface().tableExists(TABLE))) {
+    if (!(await sequelize.getQueryInterface().tableExists(MIGRATIONS_TABLE))) {
       return [];
     }
     const rows = await sequelize.query<{ name: string }>(
-      `select name from ${TABLE}`,
+      `select name from ${MIGRATIONS_TABLE}`,
       { type: QueryTypes.SELECT },
     );
     return rows.map(({ name }) => name);
@@ -22,24 +22,24 @@ const readApplied = async (url: string): Promise<string[]> => {
   }
 };
 
-/** Migrations that it doesn't know are allowed, for a deploy that is rolling. */
+/** Throws if a migration is pending. Newer ones are allowed, for rolling deploys. */
 export const requireMigrated = async (url: string): Promise<void> => {
-  const applied = await readApplied(url).catch((error: Error) => {
+  const applied = await readAppliedMigrations(url).catch((error: Error) => {
     throw new Error(
-      `The database in DATABASE_URL can’t be read: ${error.message || error.name}`,
+      `Cannot read the database in DATABASE_URL: ${error.message || error.name}`,
     );
   });
-  const missing = Object.keys(migrations).filter(
+  const pending = Object.keys(migrations).filter(
     name => !applied.includes(name),
   );
-  if (missing.length > 0) {
+  if (pending.length > 0) {
     throw new Error(
-      `The database lacks ${missing.join(', ')}. Run "npm run migrate" first.`,
+      `Pending migrations: ${pending.join(', ')}. Run "npm run migrate" first.`,
     );
   }
 };
 
-/** Brings a database up to date, and names the migrations that it needed. */
+/** Applies the pending migrations, and returns their names. */
 export const migrate = async (url: string): Promise<string[]> => {
   const sequelize = connectSequelize(url);
   const umzug = new Umzug({
@@ -47,12 +47,12 @@ export const migrate = async (url: string): Promise<string[]> => {
       name,
       up: () => sequelize.query(sql),
     })),
-    storage: new SequelizeStorage({ sequelize, tableName: TABLE }),
+    storage: new SequelizeStorage({ sequelize, tableName: MIGRATIONS_TABLE }),
     logger: undefined,
   });
   try {
     return await sequelize.transaction(async () => {
-      // Two deployments that migrate at once take turns.
+      // Serializes concurrent runs.
       await sequelize.query(
         "select pg_advisory_xact_lock(hashtext('migrate'))",
       );

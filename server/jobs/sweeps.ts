@@ -1,6 +1,6 @@
 import { deleteLapsedSignIns } from '../services/accounts/sweep';
 import type { Context } from '../services/context';
-import { tendJobQueue } from '../services/jobQueue';
+import { maintainJobQueue } from '../services/jobQueue';
 import { announceDueLaunches } from '../services/launches/announce';
 import { closeEndedBoards } from '../services/launches/board';
 import { dropAbandonedLinks } from '../services/revenue/connecting';
@@ -12,7 +12,7 @@ import { forgetOldSubmissions } from '../services/submissions';
 // Each does whatever the clock has made due, so it catches up after downtime
 // and is safe to repeat.
 const SWEEPS = [
-  tendJobQueue,
+  maintainJobQueue,
   closeEndedBoards,
   announceDueLaunches,
   deleteLapsedSignIns,

@@ -3,24 +3,25 @@ import type { Request, RequestHandler } from 'express';
 import morgan from 'morgan';
 import type { Logger } from 'pino';
 
-export const REQUEST_ID = 'X-Request-Id';
+export const REQUEST_ID_HEADER = 'X-Request-Id';
 
-// Never the query string, which is where tickets and codes travel.
+// Omits the query string, which can contain tickets and authorization codes.
 morgan.token<Request>('path', ({ originalUrl }) => originalUrl.split('?')[0]);
 
-const describe = morgan.compile(':method :path :status :response-time[1] ms');
+const formatLine = morgan.compile(':method :path :status :response-time[1] ms');
 
-/** Gives each request an id, and a line in the log once it is answered. */
-export const accessLog = (logger: Logger): RequestHandler => {
-  const logAnswer = morgan((tokens, request, response) => {
+/** Assigns each request an id, and logs one line when its response ends. */
+export const createAccessLog = (logger: Logger): RequestHandler => {
+  const logResponse = morgan((tokens, request, response) => {
     logger.info(
-      { requestId: response.getHeader(REQUEST_ID) },
-      describe(tokens, request, response) ?? '',
+      { requestId: response.getHeader(REQUEST_ID_HEADER) },
+      formatLine(tokens, request, response) ?? '',
     );
+    // Tells morgan not to write the line to stdout as well.
     return undefined;
   });
   return (request, response, next) => {
-    response.setHeader(REQUEST_ID, randomUUID());
-    logAnswer(request, response, next);
+    response.setHeader(REQUEST_ID_HEADER, randomUUID());
+    logResponse(request, response, next);
   };
 };

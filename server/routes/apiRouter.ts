@@ -7,9 +7,9 @@ import {
 import { type EndpointName, endpoints } from '@knotyard/contract/endpoints';
 import cors from 'cors';
 import express, { type Request, type RequestHandler, Router } from 'express';
-import { answerError, presentAsJson } from '../middleware/answerError';
+import { createErrorHandler, sendJsonError } from '../middleware/errorHandler';
 import { identifyCaller } from '../middleware/identifyCaller';
-import { limitNesting, MAX_JSON_BYTES } from '../services/bodyLimits';
+import { enforceMaxDepth, MAX_JSON_BYTES } from '../services/bodyLimits';
 import type { Context } from '../services/context';
 import { notFound, parseInput, Refusal } from '../services/refusal';
 import { routes } from '.';
@@ -17,7 +17,9 @@ import type { AnswerCache } from './answerCache';
 import type { Call, Route } from './route';
 
 const readInput = (endpoint: Endpoint, request: Request): object => {
-  const fields = hasBody(endpoint) ? limitNesting(request.body) : request.query;
+  const fields = hasBody(endpoint)
+    ? enforceMaxDepth(request.body)
+    : request.query;
   try {
     return parseInput(endpoint.input, { ...fields, ...request.params });
   } catch (error) {
@@ -90,6 +92,6 @@ export const createApiRouter = (
   router.use(() => {
     throw notFound('address');
   });
-  router.use(answerError(context, presentAsJson));
+  router.use(createErrorHandler(context, sendJsonError));
   return router;
 };

@@ -1,5 +1,5 @@
 import type { authEndpoints } from '@knotyard/contract/api/auth';
-import { clientOf } from '../middleware/clientOf';
+import { identifyClient } from '../middleware/identifyClient';
 import { SIGN_IN } from '../services/accounts/attempts';
 import { requestCode } from '../services/accounts/codes';
 import { createHandoff } from '../services/accounts/handoffs';
@@ -13,7 +13,7 @@ import type { Routes } from './route';
 
 export const authRoutes: Routes<typeof authEndpoints> = {
   requestCode: ({ context, input, request }) =>
-    requestCode(context, SIGN_IN, input, clientOf(request, 'app')),
+    requestCode(context, SIGN_IN, input, identifyClient(request, 'app')),
   listProviders: async ({ context }) => ({
     items: listProviders(context),
     nextCursor: null,
@@ -23,10 +23,10 @@ export const authRoutes: Routes<typeof authEndpoints> = {
       context,
       SIGN_IN,
       input.provider,
-      clientOf(request, 'app'),
+      identifyClient(request, 'app'),
     ),
   signIn: ({ context, input, request }) =>
-    signIn(context, input, clientOf(request, 'app')),
+    signIn(context, input, identifyClient(request, 'app')),
   signOut: ({ context, caller }) => endSession(context, caller),
   createHandoff: ({ context, caller, input }) =>
     createHandoff(context, caller, input.path),

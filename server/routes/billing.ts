@@ -4,7 +4,7 @@ import express, {
   type ErrorRequestHandler,
   type RequestHandler,
 } from 'express';
-import { answerError, presentAsJson } from '../middleware/answerError';
+import { createErrorHandler, sendJsonError } from '../middleware/errorHandler';
 import { MAX_JSON_BYTES } from '../services/bodyLimits';
 import type { Context } from '../services/context';
 import { Refusal } from '../services/refusal';
@@ -32,7 +32,7 @@ export const serveBilling = (
     const event = readSignedEvent(context, params.sourceId, headers, body);
     response.json(await receiveEvent(context, params.sourceId, event));
   },
-  answerError(context, (refusal, ...exchange) =>
-    presentAsJson(namingField(refusal), ...exchange),
+  createErrorHandler(context, (refusal, ...exchange) =>
+    sendJsonError(namingField(refusal), ...exchange),
   ),
 ];

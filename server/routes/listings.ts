@@ -5,7 +5,7 @@ import {
   readWatchers,
 } from '../services/dashboard/dashboard';
 import { limitViewsFrom, recordView } from '../services/dashboard/views';
-import { networkOf } from '../services/networkOf';
+import { normalizeClientIp } from '../services/clientIp';
 import type { Routes } from './route';
 
 export const listingRoutes: Routes<typeof listingEndpoints> = {
@@ -15,7 +15,7 @@ export const listingRoutes: Routes<typeof listingEndpoints> = {
     request,
     input: { id, installId },
   }) => {
-    await limitViewsFrom(context, networkOf(request.ip));
+    await limitViewsFrom(context, normalizeClientIp(request.ip));
     const viewer = caller ? { userId: caller.userId } : { installId };
     await recordView(context, id, viewer);
   },

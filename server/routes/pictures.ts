@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { answerError, presentAsJson } from '../middleware/answerError';
+import { createErrorHandler, sendJsonError } from '../middleware/errorHandler';
 import type { Context } from '../services/context';
 import { readPicture } from '../services/pictures';
 import { found } from '../services/refusal';
@@ -18,4 +18,4 @@ export const createPictureRouter = (context: Context): Router =>
         .type('webp')
         .send(webp);
     })
-    .use(answerError(context, presentAsJson));
+    .use(createErrorHandler(context, sendJsonError));

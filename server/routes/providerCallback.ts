@@ -1,5 +1,5 @@
 import express, { type RequestHandler, Router } from 'express';
-import { answerError, presentAsJson } from '../middleware/answerError';
+import { createErrorHandler, sendJsonError } from '../middleware/errorHandler';
 import { onwardAddress } from '../services/accounts/providers';
 import type { Context } from '../services/context';
 
@@ -15,4 +15,4 @@ export const createProviderCallbackRouter = (context: Context): Router =>
   Router()
     .get('/:provider', sendOn)
     .post('/:provider', express.urlencoded({ limit: '16kb' }), sendOn)
-    .use(answerError(context, presentAsJson));
+    .use(createErrorHandler(context, sendJsonError));

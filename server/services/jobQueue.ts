@@ -1,11 +1,11 @@
 import {
   addJob,
-  addJobSoon,
-  addUnhurriedJobs,
+  addThrottledJob,
+  addLowPriorityJobs,
   type Backlog,
-  backlog,
-  deleteSpentJobs,
-  hastenRetries,
+  countBacklog,
+  deleteExhaustedJobs,
+  capRetryDelays,
   unlockAbandonedJobs,
 } from '../db/queries/jobQueue';
 import type { Context } from './context';
@@ -19,8 +19,8 @@ export interface JobPayloads {
 }
 
 /**
- * Queues a job with the open transaction, to be retried until it succeeds.
- * Waiting jobs of one name and `key` run once.
+ * Queues a job in the current transaction; it is retried until it succeeds.
+ * Pending jobs with the same `name` and `key` are deduplicated.
  */
 export const queueJob = async <Name extends keyof JobPayloads>(
   { db }: Context,
@@ -35,39 +35,40 @@ export const queueJob = async <Name extends keyof JobPayloads>(
   });
 };
 
-/** Queues a job for the next whole second, so that a burst of calls is one run. */
-export const queueJobSoon = async <Name extends keyof JobPayloads>(
+/** Queues at most one job per second and payload, due after `delayMs`. */
+export const queueThrottledJob = async <Name extends keyof JobPayloads>(
   { db }: Context,
   name: Name,
   payload: JobPayloads[Name],
-  waitMs = 0,
+  delayMs = 0,
 ): Promise<void> => {
-  await db.query(addJobSoon, {
+  await db.query(addThrottledJob, {
     name,
     payload: JSON.stringify(payload),
-    waitMs,
+    delayMs,
   });
 };
 
-/** Queues jobs that run only while no other is waiting. */
-export const queueUnhurriedJobs = async <Name extends keyof JobPayloads>(
+/** Queues jobs that run only when no default-priority job is due. */
+export const queueLowPriorityJobs = async <Name extends keyof JobPayloads>(
   { db }: Context,
   name: Name,
   payloads: JobPayloads[Name][],
 ): Promise<void> => {
-  await db.query(addUnhurriedJobs, {
+  await db.query(addLowPriorityJobs, {
     name,
     payloads: JSON.stringify(payloads),
   });
 };
 
-/** Frees the jobs of a process that died, and keeps retries coming. */
-export const tendJobQueue = async ({ db }: Context): Promise<void> => {
+/** Unlocks the jobs of crashed workers, caps backoff and prunes dead jobs. */
+export const maintainJobQueue = async ({ db }: Context): Promise<void> => {
   await db.query(unlockAbandonedJobs, {});
-  await db.query(hastenRetries, {});
-  await db.query(deleteSpentJobs, {});
+  await db.query(capRetryDelays, {});
+  await db.query(deleteExhaustedJobs, {});
 };
 
 export const readBacklog = async ({
   db,
-}: Context): Promise<Backlog | undefined> => (await db.query(backlog, {}))[0];
+}: Context): Promise<Backlog | undefined> =>
+  (await db.query(countBacklog, {}))[0];

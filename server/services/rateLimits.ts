@@ -5,7 +5,8 @@ import { Refusal } from './refusal';
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;
 
-// How many in how many seconds. A network address may be a whole office.
+// `points` requests per `duration` seconds. The per-IP limits are high because
+// a whole office can share one address.
 export const RATE_LIMITS = {
   codesForEmail: { points: 10, duration: HOUR },
   codesFromAddress: { points: 300, duration: HOUR },
@@ -22,12 +23,12 @@ export const RATE_LIMITS = {
 };
 
 export interface RateLimiter {
-  /** Counts one use by `who` across all processes, refusing one too many. */
-  spend(limit: keyof typeof RATE_LIMITS, who: string): Promise<void>;
+  /** Counts a request for `key` across all processes; throws over the limit. */
+  consume(limit: keyof typeof RATE_LIMITS, key: string): Promise<void>;
 }
 
 export const createRateLimiter = ({ sidePool }: Database): RateLimiter => ({
-  spend: async (limit, who) => {
+  consume: async (limit, key) => {
     const limiter = new RateLimiterPostgres({
       ...RATE_LIMITS[limit],
       keyPrefix: limit,
@@ -38,14 +39,14 @@ export const createRateLimiter = ({ sidePool }: Database): RateLimiter => ({
       clearExpiredByTimeout: false,
     });
     try {
-      await limiter.consume(who);
-    } catch (outcome) {
-      if (outcome instanceof RateLimiterRes) {
+      await limiter.consume(key);
+    } catch (rejection) {
+      if (rejection instanceof RateLimiterRes) {
         throw new Refusal('rate_limited', 'That’s too many in a short time.', {
-          retryAfterSeconds: Math.ceil(outcome.msBeforeNext / 1000),
+          retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000),
         });
       }
-      throw outcome;
+      throw rejection;
     }
   },
 });

@@ -28,7 +28,7 @@ export const setVote = async (
   voted: boolean,
 ): Promise<AnswerOf<'castVote'>> => {
   const { db, live, rateLimiter } = context;
-  await rateLimiter.spend('votes', userId);
+  await rateLimiter.consume('votes', userId);
   const { ownerId, awaitsClosing } = await readTarget(context, target);
   if (target.targetType === 'launch' && ownerId === userId) {
     throw new Refusal('own_launch', 'You can’t upvote your own launch.');

@@ -7,7 +7,7 @@ import addressOf from 'proxy-addr';
 import type { Caller } from '../services/accounts/sessions';
 import { spendTicket } from '../services/accounts/tickets';
 import type { Context } from '../services/context';
-import { networkOf } from '../services/networkOf';
+import { normalizeClientIp } from '../services/clientIp';
 import { notFound, Refusal } from '../services/refusal';
 import { SOCKET_LIMITS } from './limits';
 import { createQuota } from './quota';
@@ -28,7 +28,10 @@ export const createAdmission = (context: Context): Admit => {
     if (!PATHS.includes(path)) {
       throw notFound('address');
     }
-    countForAddress(networkOf(addressOf(request, isOurProxy)), request.socket);
+    countForAddress(
+      normalizeClientIp(addressOf(request, isOurProxy)),
+      request.socket,
+    );
 
     const ticket = new URLSearchParams(query).get('token');
     if (!ticket) {

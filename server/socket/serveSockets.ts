@@ -3,7 +3,7 @@ import type { Duplex } from 'node:stream';
 import { HEARTBEAT_MS } from '@knotyard/contract/api/live';
 import { WebSocketServer } from 'ws';
 import type { Context } from '../services/context';
-import { explainFailure } from '../services/failures';
+import { toRefusal } from '../services/errors';
 import { listenToLiveBus } from '../services/live/listen';
 import { createAdmission, turnAway } from './admission';
 import { createAudience } from './audience';
@@ -53,7 +53,7 @@ export const serveSockets = async (
   httpServer.on('upgrade', (request, connection, head) => {
     connection.on('error', () => connection.destroy());
     upgrade(request, connection, head).catch(err => {
-      const refusal = explainFailure(err);
+      const refusal = toRefusal(err);
       if (refusal.code === 'internal') {
         context.logger.error({ err }, 'A socket failed to open');
       }

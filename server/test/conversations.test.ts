@@ -83,7 +83,7 @@ describe('starting a conversation', () => {
   it('limits new conversations, but not writing again in an old one', async () => {
     await converse(server, bo, ada);
     for (let spent = 1; spent < RATE_LIMITS.newConversations.points; spent++) {
-      await server.context.rateLimiter.spend('newConversations', bo.id);
+      await server.context.rateLimiter.consume('newConversations', bo.id);
     }
 
     await expect(

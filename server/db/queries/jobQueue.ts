@@ -6,18 +6,18 @@ export const addJob = statement<
 >(`
   select id from graphile_worker.add_job($name, $payload::json, job_key => $key)`);
 
-// A key for each second: were there one, a stream of calls would keep its row
-// locked, and workers skip what is locked.
-export const addJobSoon = statement<
-  { name: string; payload: string; waitMs: number },
+// The job key includes the second. With a constant key, a stream of calls would
+// keep the row locked, and workers skip locked rows.
+export const addThrottledJob = statement<
+  { name: string; payload: string; delayMs: number },
   object
 >(`
   select graphile_worker.add_job($name, $payload::json, run_at => due, job_key => slot)
-  from date_trunc('second', now() + ($waitMs + 1000) * interval '1 ms') due,
+  from date_trunc('second', now() + ($delayMs + 1000) * interval '1 ms') due,
     concat_ws(':', $name::text, $payload::json, extract(epoch from due)) slot
   where not exists (select from graphile_worker.jobs where key = slot)`);
 
-export const addUnhurriedJobs = statement<
+export const addLowPriorityJobs = statement<
   { name: string; payloads: string },
   object
 >(`
@@ -27,15 +27,15 @@ export const addUnhurriedJobs = statement<
       json_build_object('identifier', $name::text, 'payload', payload, 'priority', 1))
     from json_array_elements($payloads::json) payload))`);
 
-// Only a whole worker can be unlocked, so one with a recent job is left alone.
+// Unlocking is per worker pool, so a pool that locked a job recently is skipped.
 export const unlockAbandonedJobs = statement<object, object>(`
   select graphile_worker.force_unlock_workers(array[locked_by])
   from graphile_worker.jobs
   group by locked_by
   having max(locked_at) < now() - interval '1 minute'`);
 
-// Left alone, the waits would grow to six hours and end after 25 tries.
-export const hastenRetries = statement<object, object>(`
+// By default the backoff grows to six hours, and retries stop after 25 attempts.
+export const capRetryDelays = statement<object, object>(`
   select count(*)
   from (select now() + interval '5 minutes' as latest) retry,
     graphile_worker.reschedule_jobs(
@@ -44,7 +44,7 @@ export const hastenRetries = statement<object, object>(`
         where run_at > latest and attempts between 1 and max_attempts - 1),
       run_at => latest, max_attempts => 1000)`);
 
-export const deleteSpentJobs = statement<object, object>(`
+export const deleteExhaustedJobs = statement<object, object>(`
   select count(*) from graphile_worker.complete_jobs(array(
     select id from graphile_worker.jobs
     where attempts >= max_attempts and run_at < now() - interval '7 days'))`);
@@ -54,7 +54,7 @@ export interface Backlog {
   failing: number;
 }
 
-export const backlog = statement<object, Backlog>(`
+export const countBacklog = statement<object, Backlog>(`
   select
     count(*) filter (where run_at <= now() and locked_at is null)::int as due,
     count(last_error)::int as failing

@@ -31,8 +31,8 @@ export const requestCode = async (
   client: Client,
 ): Promise<{ attempt: string }> => {
   const { email } = parseInput(codeRequest, input);
-  await context.rateLimiter.spend('codesFromAddress', client.address);
-  await context.rateLimiter.spend('codesForEmail', hashEmail(context, email));
+  await context.rateLimiter.consume('codesFromAddress', client.address);
+  await context.rateLimiter.consume('codesForEmail', hashEmail(context, email));
 
   const attempt = newToken();
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');

@@ -56,7 +56,7 @@ export const startProviderAttempt = async (
   providerId: string,
   client: Client,
 ): Promise<ProviderAttempt> => {
-  await context.rateLimiter.spend('signInsFromAddress', client.address);
+  await context.rateLimiter.consume('signInsFromAddress', client.address);
   const attempt = newToken();
   const url = await authorizationAddress(
     context,

@@ -55,7 +55,7 @@ export const signIn = async (
   proof: CodeProof | ProviderProof,
   client: Client,
 ): Promise<SignedIn> => {
-  await context.rateLimiter.spend('signInsFromAddress', client.address);
+  await context.rateLimiter.consume('signInsFromAddress', client.address);
   const credential =
     'provider' in proof
       ? await proveIdentity(context, SIGN_IN, proof, client)

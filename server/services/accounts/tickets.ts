@@ -16,7 +16,7 @@ export const issueTicket = async (
   purpose: Purpose,
   subject = '',
 ): Promise<string> => {
-  await rateLimiter.spend('tickets', userId);
+  await rateLimiter.consume('tickets', userId);
   const ticket = newToken();
   await db.models.Ticket.create({
     tokenHash: hashToken(ticket),

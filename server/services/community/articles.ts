@@ -28,7 +28,7 @@ export const publishArticle = async (
   input: ArticleInput,
 ): Promise<ArticleRow> => {
   const { db, clock, rateLimiter } = context;
-  await rateLimiter.spend('posts', authorId);
+  await rateLimiter.consume('posts', authorId);
   const fields = parseInput(articleInput, input);
   return db.transaction(async () => {
     const article = await db.models.Article.create({
@@ -56,7 +56,7 @@ export const editArticle = async (
   ref: WritingRef,
   input: ArticleInput,
 ): Promise<ArticleRow> => {
-  await context.rateLimiter.spend('posts', ref.userId);
+  await context.rateLimiter.consume('posts', ref.userId);
   const article = await findOwnArticle(context, ref);
   return article.update(parseInput(articleInput, input));
 };

@@ -24,7 +24,7 @@ export const replyToThread = async (
   input: z.input<typeof postInput>,
 ): Promise<PostRow> => {
   const { db, clock, rateLimiter } = context;
-  await rateLimiter.spend('posts', userId);
+  await rateLimiter.consume('posts', userId);
   const { body } = parseInput(postInput, input);
   return db.transaction(async () => {
     const [held] = await db.query(holdThreadForReply, { id });

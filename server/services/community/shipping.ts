@@ -29,7 +29,7 @@ export const postShipUpdate = async (
   input: ShipUpdateInput,
 ): Promise<ShipEvent> => {
   const { db, clock, live, rateLimiter } = context;
-  await rateLimiter.spend('posts', listing.userId);
+  await rateLimiter.consume('posts', listing.userId);
   return changeListing(context, listing, async product => {
     if (product.hiddenBy) {
       throw new Refusal(
@@ -72,7 +72,7 @@ export const editShipUpdate = async (
   id: string,
   input: ShipUpdateInput,
 ): Promise<ShipEventRow> => {
-  await context.rateLimiter.spend('posts', listing.userId);
+  await context.rateLimiter.consume('posts', listing.userId);
   const update = await findOwnShipUpdate(context, listing, id);
   return update.update(parseInput(shipUpdateInput, input));
 };

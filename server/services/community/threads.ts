@@ -29,7 +29,7 @@ export const startThread = async (
   authorId: string,
   input: ThreadInput,
 ): Promise<ThreadRow> => {
-  await rateLimiter.spend('posts', authorId);
+  await rateLimiter.consume('posts', authorId);
   return db.models.Thread.create({
     ...parseInput(threadInput, input),
     authorId,

@@ -8,7 +8,7 @@ export const limitViewsFrom = (
   context: Context,
   networkAddress: string,
 ): Promise<void> =>
-  context.rateLimiter.spend(
+  context.rateLimiter.consume(
     'viewsFromAddress',
     keyedHash(context, 'viewer', networkAddress),
   );

@@ -111,7 +111,7 @@ export const postJob = async (
 ): Promise<JobRow> => {
   const { db, clock, rateLimiter } = context;
   const fields = parseInput(jobInput, input);
-  await rateLimiter.spend('posts', listing.userId);
+  await rateLimiter.consume('posts', listing.userId);
 
   return changeListing(context, listing, async ({ id: productId }) => {
     const [known] = await db.query(knownJob, fields);

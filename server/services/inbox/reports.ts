@@ -33,7 +33,7 @@ export const fileReport = async (
   input: ReportInput,
 ): Promise<Report> => {
   const { targetType, targetId } = targetOf(input);
-  await rateLimiter.spend('reports', reporterId);
+  await rateLimiter.consume('reports', reporterId);
 
   return db.transaction(async () => {
     const [target] = await db.query(accusedOf[targetType], {

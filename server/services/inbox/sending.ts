@@ -73,7 +73,7 @@ export const sendMessage = async (
 ): Promise<Message> => {
   const { db, rateLimiter } = context;
   const outgoing = parseInput(outgoingMessage, input);
-  await rateLimiter.spend('messages', conversation.userId);
+  await rateLimiter.consume('messages', conversation.userId);
   const [entry] = await db.query(otherPartyIn, conversation);
   const { otherId } = found(entry, 'conversation');
   const letter = { ...conversation, ...outgoing, otherId };
@@ -109,7 +109,7 @@ export const startConversation = async (
   const pair = { userId, otherId: to };
   const topic = [...[userId, to].sort(), productId].join();
   const [existing] = await db.query(conversationOnTopic, { topic });
-  await rateLimiter.spend(existing ? 'messages' : 'newConversations', userId);
+  await rateLimiter.consume(existing ? 'messages' : 'newConversations', userId);
 
   return db.transaction(async () => {
     const { senderName } = await requireContact(context, pair);

@@ -80,7 +80,7 @@ export const listProduct = async (
   ownerId: string,
   input: ListingInput,
 ): Promise<ProductRow> => {
-  await context.rateLimiter.spend('newListings', ownerId);
+  await context.rateLimiter.consume('newListings', ownerId);
   return createListing(context, ownerId, input);
 };
 

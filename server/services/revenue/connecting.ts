@@ -43,7 +43,7 @@ export const beginConnecting = async (
   const source = requireSource(context, sourceId);
   await findOwnListing(context, { productId, userId: caller.userId });
   await requireConfirmation(context, caller);
-  await context.rateLimiter.spend('tickets', caller.userId);
+  await context.rateLimiter.consume('tickets', caller.userId);
 
   const linkToken = newToken();
   await context.db.models.BillingLink.create({

@@ -5,7 +5,7 @@ import {
 } from '@knotyard/contract/api/billing';
 import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
-import { limitNesting } from '../bodyLimits';
+import { enforceMaxDepth } from '../bodyLimits';
 import type { Context } from '../context';
 import { currencyCode } from '../currency';
 import { found, parseInput, Refusal } from '../refusal';
@@ -48,7 +48,7 @@ export const readSignedEvent = (
 ): Delivery => {
   const { secret } = found(findSource(context, sourceId), 'billing source');
   const { webhookId, payload } = verify(secret, headers, body);
-  const event = parseInput(billingEvent, limitNesting(payload));
+  const event = parseInput(billingEvent, enforceMaxDepth(payload));
   parseInput(knownCurrency, event);
   return { ...event, webhookId };
 };

@@ -6,7 +6,7 @@ import {
   type Storing,
 } from '../../db/queries/billing';
 import type { Context } from '../context';
-import { queueJobSoon } from '../jobQueue';
+import { queueThrottledJob } from '../jobQueue';
 import { found } from '../refusal';
 import { costInCents, monthlyCents } from './amounts';
 
@@ -69,6 +69,6 @@ export const storeMoneyEvents = async (
   }));
   const { productId } = await store(context, account, rows);
   if (productId) {
-    await queueJobSoon(context, 'refreshRevenue', { productId });
+    await queueThrottledJob(context, 'refreshRevenue', { productId });
   }
 };

@@ -1,7 +1,7 @@
 import { min } from 'date-fns/min';
 import { claimDueRefreshes, scheduleRefresh } from '../../db/queries/revenue';
 import type { Context } from '../context';
-import { queueJobSoon, queueUnhurriedJobs } from '../jobQueue';
+import { queueThrottledJob, queueLowPriorityJobs } from '../jobQueue';
 
 const BETWEEN_SWEEPS_MS = 60_000;
 const BATCH_SIZE = 2_000;
@@ -19,7 +19,7 @@ export const planNextRefresh = async (
   // A source whose clock is a little fast shouldn't have to wait for the sweep.
   const waitMs = dueAt.getTime() - now.getTime();
   if (waitMs < BETWEEN_SWEEPS_MS) {
-    await queueJobSoon(context, 'refreshRevenue', { productId }, waitMs);
+    await queueThrottledJob(context, 'refreshRevenue', { productId }, waitMs);
   }
 };
 
@@ -29,7 +29,7 @@ export const queueDueRefreshes = async (context: Context): Promise<void> => {
   const queued = await db.transaction(async () => {
     const due = await db.query(claimDueRefreshes, { limit: BATCH_SIZE });
     if (due.length > 0) {
-      await queueUnhurriedJobs(context, 'refreshRevenue', due);
+      await queueLowPriorityJobs(context, 'refreshRevenue', due);
     }
     return due.length;
   });

@@ -72,7 +72,7 @@ test.each([
 
 test('limits how fast a founder lists', async () => {
   for (let used = 0; used < RATE_LIMITS.newListings.points; used++) {
-    await server.context.rateLimiter.spend('newListings', ada.id);
+    await server.context.rateLimiter.consume('newListings', ada.id);
   }
   expect(await list()).toMatchObject({
     status: 429,

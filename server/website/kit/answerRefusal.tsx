@@ -1,5 +1,5 @@
 import type { ErrorRequestHandler } from 'express';
-import { answerError } from '../../middleware/answerError';
+import { createErrorHandler } from '../../middleware/errorHandler';
 import { ErrorPage } from '../components/ErrorPage';
 import { paths, withQuery } from '../paths';
 import { answer } from './answer';
@@ -7,7 +7,7 @@ import type { Outcome } from './route';
 import type { Site } from './site';
 
 export const answerRefusal = (site: Site): ErrorRequestHandler =>
-  answerError(site.context, (refusal, response, request) => {
+  createErrorHandler(site.context, (refusal, response, request) => {
     const detour = (path: string): Outcome => ({
       to: withQuery(path, { next: request.url }),
     });

@@ -2,7 +2,7 @@ import { ERROR_STATUS } from '@knotyard/contract/errors';
 import type { Request, RequestHandler, Response } from 'express';
 import { z } from 'zod';
 import { toOwnPath } from '../../services/accounts/handoffs';
-import { explainFailure } from '../../services/failures';
+import { toRefusal } from '../../services/errors';
 import { parseInput, Refusal } from '../../services/refusal';
 import { submitOnce } from '../../services/submissions';
 import { answer, isRedirect } from './answer';
@@ -59,7 +59,7 @@ export const serveForm =
       const resolved = resolveAgainst(outcome, pageOf(site, request));
       answer(site, resolved, request, response);
     } catch (error) {
-      const refusal = explainFailure(error as Error);
+      const refusal = toRefusal(error as Error);
       const ownPage = pageOf(site, request);
       response.locals.refused = { refusal, typed: readTyped(request.body) };
       request.url = ownPage ?? '/';

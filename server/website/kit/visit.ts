@@ -1,6 +1,6 @@
 import type { User } from '@knotyard/contract/api/people';
 import type { Request, RequestHandler, Response } from 'express';
-import { clientOf } from '../../middleware/clientOf';
+import { identifyClient } from '../../middleware/identifyClient';
 import { requireConfirmation } from '../../services/accounts/confirmation';
 import { toOwnPath } from '../../services/accounts/handoffs';
 import { isOperator, readAccount } from '../../services/accounts/profile';
@@ -50,7 +50,7 @@ export const admit = async (
 ): Promise<Visit> => {
   const visit: Visit = {
     context,
-    client: clientOf(request, 'website'),
+    client: identifyClient(request, 'website'),
     id: String(request.params.id ?? ''),
     query: textsIn(request.query),
     cookies: readCookies(context, request),

@@ -1,21 +1,25 @@
 import { ERROR_STATUS, type ErrorAnswer } from '@knotyard/contract/errors';
 import type { ErrorRequestHandler, Request, Response } from 'express';
 import type { Context } from '../services/context';
-import { explainFailure } from '../services/failures';
+import { toRefusal } from '../services/errors';
 import type { Refusal } from '../services/refusal';
-import { REQUEST_ID } from './accessLog';
+import { REQUEST_ID_HEADER } from './accessLog';
 
-type Present = (refusal: Refusal, response: Response, request: Request) => void;
+type SendErrorBody = (
+  refusal: Refusal,
+  response: Response,
+  request: Request,
+) => void;
 
-/** Sets the status and headers for any error, then has `present` send a body. */
-export const answerError =
-  ({ logger }: Context, present: Present): ErrorRequestHandler =>
+/** Logs a 5xx error, sets the status and headers, then calls `sendBody`. */
+export const createErrorHandler =
+  ({ logger }: Context, sendBody: SendErrorBody): ErrorRequestHandler =>
   (err, request, response, _next) => {
-    const refusal = explainFailure(err);
+    const refusal = toRefusal(err);
     const status = ERROR_STATUS[refusal.code];
     if (status >= 500) {
       logger[status === 500 ? 'error' : 'warn'](
-        { err, requestId: response.getHeader(REQUEST_ID) },
+        { err, requestId: response.getHeader(REQUEST_ID_HEADER) },
         'Request failed',
       );
     }
@@ -24,14 +28,14 @@ export const answerError =
       response.set('Retry-After', String(retryAfterSeconds));
     }
     response.status(status).set('Cache-Control', 'no-store');
-    present(refusal, response, request);
+    sendBody(refusal, response, request);
   };
 
-export const presentAsJson: Present = (
+export const sendJsonError: SendErrorBody = (
   { message, code, details },
   response,
 ) => {
   const [field] = Object.keys(details.faults ?? {});
-  const answer: ErrorAnswer = { error: message, code, field };
-  response.json(answer);
+  const body: ErrorAnswer = { error: message, code, field };
+  response.json(body);
 };
