@@ -15,7 +15,7 @@ import { timelineRoutes } from './routes/listings/timeline';
 import { updateRoutes } from './routes/listings/updates';
 import { mailLinkRoutes } from './routes/mailLinks';
 import { operatorRoutes } from './routes/operator/operator';
-import { ownDataRoutes } from './routes/privacy/ownData';
+import { personalDataRoutes } from './routes/privacy/personalData';
 import { policyRoutes } from './routes/privacy/policies';
 import { productRoutes } from './routes/product/product';
 import { deviceRoutes } from './routes/settings/devices';
@@ -53,7 +53,7 @@ export const siteMap: WebsiteRoute[] = [
   ...securityRoutes,
   ...deviceRoutes,
   ...mailLinkRoutes,
-  ...ownDataRoutes,
+  ...personalDataRoutes,
   ...policyRoutes,
   ...operatorRoutes,
 ];

@@ -28,8 +28,9 @@ const mayReach = (actorId: string, userId: string): string => `(
   or ${actorId} in (select id from users where suspended_at is not null)
 ) is not true`;
 
-const IN_VIEW = mayReach('notice.actor_id', 'notice.user_id');
-const MINE_IN_VIEW = `notice.user_id = $userId::bigint
+const IN_VIEW = `not notice.hidden
+  and ${mayReach('notice.actor_id', 'notice.user_id')}`;
+const MINE_IN_VIEW = `notice.user_id = $userId::bigint and not notice.hidden
   and ${mayReach('notice.actor_id', '$userId::bigint')}`;
 const WANTS_PUSH = wants('push', 'notice.user_id', 'notice.kind');
 const WANTS_MAIL = wants('email', 'notice.user_id', 'notice.kind');

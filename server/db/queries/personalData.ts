@@ -8,10 +8,10 @@ const OWNED = 'owner_id = $userId';
 const OF_PRODUCT = `product_id in (select id from products where ${OWNED})`;
 const OF_INVESTOR = `investor_id in (select id from investors where ${OWN})`;
 
-const notHiddenByBlock = (other: string): string =>
+const isNotBlocked = (other: string): string =>
   `(${eitherBlocks('$userId', other)}) is not true`;
 
-// Columns are named one by one, so that a new secret can't leak.
+// Columns are allowlisted, so a new column is never exported by accident.
 const SECTIONS: Record<string, [where: string, columns: string]> = {
   users: [
     'id = $userId',
@@ -90,11 +90,11 @@ const SECTIONS: Record<string, [where: string, columns: string]> = {
   inbox_entries: [OWN, 'conversation_id, other_id, last_message_at'],
   messages: [
     `conversation_id in (select conversation_id from inbox_entries where ${OWN})
-    and ${notHiddenByBlock('sender_id')}`,
+    and ${isNotBlocked('sender_id')}`,
     'conversation_id, id, sender_id, recipient_id, body, sent_at, read_at',
   ],
   notifications: [
-    `${OWN} and ${notHiddenByBlock('actor_id')}`,
+    `${OWN} and ${isNotBlocked('actor_id')}`,
     'id, kind, title, detail, target_ref, created_at, read_at',
   ],
   notification_prefs: [OWN, 'kind, push, email'],
@@ -104,7 +104,7 @@ const SECTIONS: Record<string, [where: string, columns: string]> = {
     'reporter_id = $userId',
     'id, target_type, target_id, reason, note, status, created_at',
   ],
-  // A review or a reading would tell them that they had been reported.
+  // 'review' and 'read' entries would disclose that the user was reported.
   operator_actions: [
     "person_id = $userId and action not in ('review', 'read')",
     'created_at, action, subject_type, subject_id, subject',
@@ -125,7 +125,7 @@ const sections = Object.entries(SECTIONS).map(([table, [where, columns]]) => [
   ),
 ]);
 
-/** One statement, so that its sections are all of one moment. */
+/** A single statement, so all sections come from one database snapshot. */
 export const personalData = statement<{ userId: string }, JsonText<object>>(
   `select ${jsonObject({ exported_at: isoInstant(NOW), ...Object.fromEntries(sections) })}`,
 );

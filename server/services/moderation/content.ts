@@ -10,17 +10,21 @@ import {
   type ContentSummary,
   setRemoved,
 } from '../../db/queries/moderation/content';
+import {
+  syncProductNotifications,
+  syncThreadNotifications,
+} from '../../db/queries/moderation/notifications';
 import { parseJson } from '../../db/statement';
 import type { Context } from '../context';
 import { queueJob } from '../jobQueue';
 import { closeEndedBoards } from '../launches/board';
 import { readPage } from '../paging';
 import { found, Refusal } from '../refusal';
-import { type Deed, onRecord, type Operator } from './record';
+import { type AuditEvent, runAudited, type Operator } from './auditLog';
 
 export { type Content, CONTENT_KINDS, type ContentKind, type ContentSummary };
 
-export const findContent = async (
+export const getContent = async (
   { db }: Context,
   ref: ContentRef,
 ): Promise<Content> => {
@@ -28,61 +32,51 @@ export const findContent = async (
   return found(row?.content, ref.kind);
 };
 
-/** All that a person has published, newest first, hidden or not. */
-export const listContentOf = async (
+/** Newest first. Includes removed and hidden content. */
+export const listContentByAuthor = async (
   context: Context,
   userId: string,
   cursor?: string,
 ): Promise<Page<ContentSummary>> =>
   parseJson(await readPage(context, contentPages, { userId, cursor }));
 
-/** A product reaches no milestone while it is hidden. */
-export const catchUpOnMilestones = (
+/** Records the milestones that were skipped while the product was hidden. */
+export const queueRevenueRefresh = (
   context: Context,
   productId: string,
 ): Promise<void> =>
   queueJob(context, 'refreshRevenue', { productId }, productId);
 
-const dropNotifications = async (
+/** Hides or unhides the notifications that refer to the content. */
+const syncNotifications = async (
   { db }: Context,
-  { kind, id, parentId, author }: Content,
+  { kind, id, parentId }: Content,
 ): Promise<void> => {
-  const { Notification, Post } = db.models;
   if (kind === 'product') {
-    await Notification.destroy({
-      where: {
-        userId: author.id,
-        targetRef: [sharedPaths.product(id), `/me/listings/${id}`],
-      },
+    await db.query(syncProductNotifications, {
+      productId: id,
+      targetRefs: [sharedPaths.product(id), `/me/listings/${id}`],
     });
-  } else if (kind === 'thread') {
-    await Notification.destroy({
-      where: { userId: author.id, targetRef: sharedPaths.thread(id) },
+  } else if (kind === 'thread' || kind === 'post') {
+    const threadId = parentId ?? id;
+    await db.query(syncThreadNotifications, {
+      threadId,
+      targetRef: sharedPaths.thread(threadId),
     });
-  } else if (kind === 'post' && parentId) {
-    // "Ada replied to your thread" stays true while any reply of hers is left.
-    const repliesLeft = await Post.count({
-      where: { threadId: parentId, authorId: author.id, hiddenBy: null },
-    });
-    if (repliesLeft === 0) {
-      await Notification.destroy({
-        where: { actorId: author.id, targetRef: sharedPaths.thread(parentId) },
-      });
-    }
   }
 };
 
-/** The database's triggers withhold or give back its Knots. */
+/** Database triggers update the Knots, reply counts and search index. */
 export const moderateContent = (
   context: Context,
   operator: Operator,
   action: 'remove' | 'restore',
   ref: ContentRef,
-): Promise<Deed> =>
-  onRecord(context, operator, async () => {
-    // Its lock also makes two operators take turns.
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () => {
+    // Its advisory lock also serializes concurrent operator actions.
     await closeEndedBoards(context);
-    const content = await findContent(context, ref);
+    const content = await getContent(context, ref);
     const isRemoved = action === 'remove';
     if (isRemoved === (content.state === 'removed')) {
       throw new Refusal(
@@ -92,10 +86,9 @@ export const moderateContent = (
     }
 
     await context.db.query(setRemoved, { ...ref, isRemoved });
-    if (isRemoved) {
-      await dropNotifications(context, content);
-    } else if (ref.kind === 'product') {
-      await catchUpOnMilestones(context, ref.id);
+    await syncNotifications(context, content);
+    if (action === 'restore' && ref.kind === 'product') {
+      await queueRevenueRefresh(context, ref.id);
     }
     return {
       action,

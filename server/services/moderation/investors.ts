@@ -5,27 +5,27 @@ import {
 } from '../directory/applications';
 import { removeInvestor } from '../directory/investors';
 import { found } from '../refusal';
-import { type Deed, onRecord, type Operator } from './record';
+import { type AuditEvent, runAudited, type Operator } from './auditLog';
 
-const DECISIONS = {
+const INVESTOR_ACTIONS = {
   approve: approveApplication,
   decline: declineApplication,
   remove: removeInvestor,
 };
 
-export type InvestorDecision = keyof typeof DECISIONS;
+export type InvestorAction = keyof typeof INVESTOR_ACTIONS;
 
-export const decideOnInvestor = (
+export const moderateInvestor = (
   context: Context,
   operator: Operator,
-  action: InvestorDecision,
+  action: InvestorAction,
   id: string,
-): Promise<Deed> =>
-  onRecord(context, operator, async () => {
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () => {
     const { name, userId } = found(
       await context.db.models.Investor.findByPk(id, { lock: true }),
       'investor',
     );
-    await DECISIONS[action](context, id);
+    await INVESTOR_ACTIONS[action](context, id);
     return { action, subjectType: 'investor', subject: name, personId: userId };
   });

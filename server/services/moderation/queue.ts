@@ -2,19 +2,19 @@ import type { Report } from '@knotyard/contract/api/reports';
 import type { Page } from '@knotyard/contract/fields';
 import {
   type Case,
-  caseOfReport,
+  caseByReportId,
   casePages,
   type CaseSummary,
   openReportOnConversation,
   type ReportedMessage,
   reportedMessagePages,
-  reviewThrough,
+  markReviewedUpTo,
 } from '../../db/queries/moderation/queue';
 import { parseJson } from '../../db/statement';
 import type { Context } from '../context';
 import { readPage } from '../paging';
 import { found, Refusal } from '../refusal';
-import { type Deed, onRecord, type Operator } from './record';
+import { type AuditEvent, runAudited, type Operator } from './auditLog';
 
 export type { Case, CaseSummary };
 
@@ -26,18 +26,18 @@ export const listCases = async (
 ): Promise<Page<CaseSummary>> =>
   parseJson(await readPage(context, casePages[status], { cursor }));
 
-export const findCase = async (
+export const getCase = async (
   { db }: Context,
   reportId: string,
 ): Promise<Case> => {
-  const [row] = await db.query(caseOfReport, { id: reportId });
-  return found(row, 'report').found;
+  const [row] = await db.query(caseByReportId, { id: reportId });
+  return found(row, 'report').reportCase;
 };
 
-const deedOn = (
-  action: Deed['action'],
+const toAuditEvent = (
+  action: AuditEvent['action'],
   { targetType, targetId, title, accused }: Case,
-): Deed => ({
+): AuditEvent => ({
   action,
   subjectType: targetType,
   ...(accused && {
@@ -47,22 +47,24 @@ const deedOn = (
   }),
 });
 
-/** Closes a report, and the earlier ones on the same target. */
+/** Marks `reportId` and all earlier open reports on its target as reviewed. */
 export const reviewCase = (
   context: Context,
   operator: Operator,
   reportId: string,
-): Promise<Deed> =>
-  onRecord(context, operator, async () => {
-    const reviewed = await findCase(context, reportId);
-    const closed = await context.db.query(reviewThrough, { id: reportId });
-    if (closed.length === 0) {
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () => {
+    const reportCase = await getCase(context, reportId);
+    const updatedRows = await context.db.query(markReviewedUpTo, {
+      id: reportId,
+    });
+    if (updatedRows.length === 0) {
       throw new Refusal('conflict', 'That report is already reviewed.');
     }
-    return deedOn('review', reviewed);
+    return toAuditEvent('review', reportCase);
   });
 
-/** Newest first. Each page that is read goes on the record. */
+/** Newest first. Requires an open report, and logs every page request. */
 export const readReportedConversation = (
   context: Context,
   operator: Operator,
@@ -76,8 +78,8 @@ export const readReportedConversation = (
         'A conversation can be read only while a report on it is open.',
       );
     }
-    await onRecord(context, operator, async () =>
-      deedOn('read', await findCase(context, report.id)),
+    await runAudited(context, operator, async () =>
+      toAuditEvent('read', await getCase(context, report.id)),
     );
     const messages = await readPage(context, reportedMessagePages, page);
     return { ...parseJson(messages), reportId: report.id };

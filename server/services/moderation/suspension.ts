@@ -2,30 +2,30 @@ import { email } from '@knotyard/contract/fields';
 import type { SignInBarRow } from '../../db/models/signInBar';
 import type { UserRow } from '../../db/models/user';
 import { setHiddenBySuspension } from '../../db/queries/moderation/content';
-import { deleteVotesOf } from '../../db/queries/moderation/people';
+import { deleteVotesByUser } from '../../db/queries/moderation/accounts';
 import { barCredentials, unbarCredentials } from '../accounts/bars';
 import { signOutEverywhere } from '../accounts/devices';
 import { isOperator } from '../accounts/profile';
 import { hashEmail } from '../accounts/tokens';
 import type { Context } from '../context';
 import { closeEndedBoards } from '../launches/board';
-import { eraseAccount } from '../privacy/deletion';
+import { deleteAccount } from '../privacy/deletion';
 import { found, Refusal } from '../refusal';
-import { catchUpOnMilestones } from './content';
-import { type Deed, onRecord, type Operator } from './record';
+import { queueRevenueRefresh } from './content';
+import { type AuditEvent, runAudited, type Operator } from './auditLog';
 
-/** Freezes past ranks, then holds off the person's writes until the commit. */
-const holdPerson = async (
+/** Freezes past ranks, then locks the user row to block writes until commit. */
+const lockUser = async (
   context: Context,
   userId: string,
-  expected: 'active' | 'suspended',
+  expectedStatus: 'active' | 'suspended',
 ): Promise<UserRow> => {
   await closeEndedBoards(context);
   const user = found(
     await context.db.models.User.findByPk(userId, { lock: true }),
     'person',
   );
-  if (Boolean(user.suspendedAt) !== (expected === 'suspended')) {
+  if (Boolean(user.suspendedAt) !== (expectedStatus === 'suspended')) {
     throw new Refusal(
       'conflict',
       user.suspendedAt
@@ -36,10 +36,10 @@ const holdPerson = async (
   return user;
 };
 
-const deedOn = (
-  action: Deed['action'],
+const toAuditEvent = (
+  action: AuditEvent['action'],
   { id, displayName }: UserRow,
-): Deed => ({
+): AuditEvent => ({
   action,
   subjectType: 'person',
   subjectId: id,
@@ -47,14 +47,14 @@ const deedOn = (
   personId: id,
 });
 
-export const suspendPerson = (
+export const suspendUser = (
   context: Context,
   operator: Operator,
   userId: string,
-): Promise<Deed> =>
-  onRecord(context, operator, async () => {
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () => {
     const { db, clock } = context;
-    const user = await holdPerson(context, userId, 'active');
+    const user = await lockUser(context, userId, 'active');
     if (isOperator(context, user)) {
       throw new Refusal('forbidden', 'An operator can’t be suspended.');
     }
@@ -62,64 +62,64 @@ export const suspendPerson = (
     await barCredentials(context, user);
     await signOutEverywhere(context, userId);
     await db.query(setHiddenBySuspension, { userId, isSuspended: true });
-    await db.query(deleteVotesOf, { userId });
-    return deedOn('suspend', user);
+    await db.query(deleteVotesByUser, { userId });
+    return toAuditEvent('suspend', user);
   });
 
-/** Their votes don't come back. */
-export const reinstatePerson = (
+/** Does not restore the votes that `suspendUser` deleted. */
+export const reinstateUser = (
   context: Context,
   operator: Operator,
   userId: string,
-): Promise<Deed> =>
-  onRecord(context, operator, async () => {
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () => {
     const { db } = context;
-    const user = await holdPerson(context, userId, 'suspended');
+    const user = await lockUser(context, userId, 'suspended');
     await user.update({ suspendedAt: null });
     await unbarCredentials(context, user);
     await db.query(setHiddenBySuspension, { userId, isSuspended: false });
     for (const { id } of await db.models.Product.findAll({
       where: { ownerId: userId },
     })) {
-      await catchUpOnMilestones(context, id);
+      await queueRevenueRefresh(context, id);
     }
-    return deedOn('reinstate', user);
+    return toAuditEvent('reinstate', user);
   });
 
-/** For someone who can't sign in to do it. Their credentials stay barred. */
+/** A suspended user cannot sign in to request deletion. Sign-in bars remain. */
 export const deleteSuspendedAccount = (
   context: Context,
   operator: Operator,
   userId: string,
-): Promise<Deed> =>
-  onRecord(context, operator, async () => {
-    await holdPerson(context, userId, 'suspended');
-    await eraseAccount(context, userId);
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () => {
+    await lockUser(context, userId, 'suspended');
+    await deleteAccount(context, userId);
     return { action: 'delete', subjectType: 'person' };
   });
 
-/** The bar on an address that has no suspended account left to reinstate. */
-export const findLeftoverBar = async (
+/** Finds the sign-in bar of `emailInput` if its suspended account was deleted. */
+export const findOrphanedBar = async (
   context: Context,
-  typed: string,
+  emailInput: string,
 ): Promise<SignInBarRow | null> => {
   const { SignInBar, User } = context.db.models;
-  const address = email.safeParse(typed).data;
+  const address = email.safeParse(emailInput).data;
   if (!address) {
     return null;
   }
-  const holder = await User.findOne({ where: { email: address } });
-  return holder?.suspendedAt
+  const user = await User.findOne({ where: { email: address } });
+  return user?.suspendedAt
     ? null
     : SignInBar.findByPk(hashEmail(context, address));
 };
 
-export const liftBar = (
+export const deleteOrphanedBar = (
   context: Context,
   operator: Operator,
   address: string,
-): Promise<Deed> =>
-  onRecord(context, operator, async () => {
-    await found(await findLeftoverBar(context, address), 'bar').destroy();
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () => {
+    await found(await findOrphanedBar(context, address), 'bar').destroy();
     return { action: 'remove', subjectType: 'bar' };
   });

@@ -1,96 +1,101 @@
 import type { ToolRow } from '../../db/models/tool';
 import type { ToolPriceChangeRow } from '../../db/models/toolPriceChange';
+import { toolsNamed } from '../../db/queries/listings';
 import type { Context } from '../context';
+import { parseInput, refuseField } from '../refusal';
 import * as catalog from '../stacks/catalog';
-import { type Deed, onRecord, type Operator } from './record';
+import { type AuditEvent, runAudited, type Operator } from './auditLog';
 
-const deedOnTool = (
-  action: Deed['action'],
+const toToolEvent = (
+  action: AuditEvent['action'],
   { id, name, category }: ToolRow,
-): Deed => ({
+): AuditEvent => ({
   action,
   subjectType: 'tool',
   subjectId: action === 'delete' ? undefined : id,
   subject: `${name} (${category})`,
 });
 
-const deedOnPrice = async (
+const toPriceEvent = async (
   context: Context,
-  action: Deed['action'],
+  action: AuditEvent['action'],
   { toolId, date }: ToolPriceChangeRow,
-): Promise<Deed> => ({
+): Promise<AuditEvent> => ({
   action,
   subjectType: 'price',
   subjectId: toolId,
   subject: `${(await catalog.findTool(context, toolId)).name}, ${date}`,
 });
 
-export const addTool = (
+export const createTool = (
   context: Context,
   operator: Operator,
   input: catalog.ToolInput,
-): Promise<Deed> =>
-  onRecord(context, operator, async () =>
-    deedOnTool('save', await catalog.saveTool(context, input)),
-  );
-
-export const editTool = (
-  context: Context,
-  operator: Operator,
-  id: string,
-  input: catalog.ToolInput,
-): Promise<Deed> =>
-  onRecord(context, operator, async () =>
-    deedOnTool('save', await catalog.updateTool(context, id, input)),
-  );
-
-export const dropTool = (
-  context: Context,
-  operator: Operator,
-  id: string,
-): Promise<Deed> =>
-  onRecord(context, operator, async () => {
-    const tool = await catalog.findTool(context, id);
-    await catalog.deleteTool(context, id);
-    return deedOnTool('delete', tool);
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () => {
+    // `saveTool` upserts, which would overwrite an existing tool's category.
+    const [duplicate] = await context.db.query(toolsNamed, {
+      names: [parseInput(catalog.toolInput, input).name],
+    });
+    if (duplicate) {
+      throw refuseField('name', 'Another tool has that name.', 'conflict');
+    }
+    return toToolEvent('create', await catalog.saveTool(context, input));
   });
 
-export const addPriceChange = (
+export const updateTool = (
+  context: Context,
+  operator: Operator,
+  id: string,
+  input: catalog.ToolInput,
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () =>
+    toToolEvent('update', await catalog.updateTool(context, id, input)),
+  );
+
+export const deleteTool = (
+  context: Context,
+  operator: Operator,
+  id: string,
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () => {
+    const tool = await catalog.findTool(context, id);
+    await catalog.deleteTool(context, id);
+    return toToolEvent('delete', tool);
+  });
+
+export const createPriceChange = (
   context: Context,
   operator: Operator,
   toolId: string,
   input: catalog.PriceChangeInput,
-): Promise<Deed> =>
-  onRecord(context, operator, async () => {
-    const { name } = await catalog.findTool(context, toolId);
-    const change = await catalog.savePriceChange(context, {
-      ...input,
-      tool: name,
-    });
-    return deedOnPrice(context, 'save', change);
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () => {
+    const change = await catalog.createPriceChange(context, toolId, input);
+    return toPriceEvent(context, 'create', change);
   });
 
-export const editPriceChange = (
+export const updatePriceChange = (
   context: Context,
   operator: Operator,
   id: string,
   input: catalog.PriceChangeInput,
-): Promise<Deed> =>
-  onRecord(context, operator, async () =>
-    deedOnPrice(
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () =>
+    toPriceEvent(
       context,
-      'save',
+      'update',
       await catalog.updatePriceChange(context, id, input),
     ),
   );
 
-export const dropPriceChange = (
+export const deletePriceChange = (
   context: Context,
   operator: Operator,
   id: string,
-): Promise<Deed> =>
-  onRecord(context, operator, async () => {
+): Promise<AuditEvent> =>
+  runAudited(context, operator, async () => {
     const change = await catalog.findPriceChange(context, id);
     await catalog.deletePriceChange(context, id);
-    return deedOnPrice(context, 'delete', change);
+    return toPriceEvent(context, 'delete', change);
   });

@@ -1,8 +1,8 @@
 import addressparser from 'nodemailer/lib/addressparser';
 import type { Context } from '../context';
 
-/** The sender's address is already on every mail, so showing it reveals nothing. */
-export const contactAddress = ({ settings }: Context): string => {
+/** Defaults to the `MAIL_FROM` address, which every recipient already sees. */
+export const getContactEmail = ({ settings }: Context): string => {
   const [sender] = addressparser(settings.MAIL_FROM, { flatten: true });
   return settings.CONTACT_EMAIL ?? sender?.address ?? settings.MAIL_FROM;
 };

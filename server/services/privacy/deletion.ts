@@ -5,8 +5,11 @@ import type { Context } from '../context';
 import { closeEndedBoards } from '../launches/board';
 import { RATE_LIMITS } from '../rateLimits';
 
-/** The schema's cascades and triggers do the rest, and keep every count true. */
-export const eraseAccount = (context: Context, userId: string): Promise<void> =>
+/** Foreign-key cascades delete the dependent rows; triggers update counters. */
+export const deleteAccount = (
+  context: Context,
+  userId: string,
+): Promise<void> =>
   context.db.transaction(async () => {
     await closeEndedBoards(context);
     await context.db.models.User.destroy({ where: { id: userId } });
@@ -20,5 +23,5 @@ export const deleteOwnAccount = async (
   caller: Caller,
 ): Promise<void> => {
   await requireConfirmation(context, caller);
-  await eraseAccount(context, caller.userId);
+  await deleteAccount(context, caller.userId);
 };

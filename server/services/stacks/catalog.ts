@@ -15,7 +15,7 @@ import { found, parseInput } from '../refusal';
 
 const toolName = line(MAX_LENGTH.toolName);
 
-const toolInput = z.object({
+export const toolInput = z.object({
   name: toolName,
   category: line(MAX_LENGTH.toolCategory),
 });
@@ -126,6 +126,26 @@ export const findPriceChange = async (
 ): Promise<ToolPriceChangeRow> =>
   found(await db.models.ToolPriceChange.findByPk(id), 'price change');
 
+const refuseDuplicateDate = refuseDuplicate(
+  'date',
+  'This tool already has a change that day.',
+);
+
+/** Unlike `savePriceChange`, never overwrites a change with the same date. */
+export const createPriceChange = async (
+  context: Context,
+  toolId: string,
+  input: PriceChangeInput,
+): Promise<ToolPriceChangeRow> => {
+  const { note = '', ...fields } = parseInput(priceChangeInput, input);
+  await findTool(context, toolId);
+  return context.db.models.ToolPriceChange.create({
+    ...fields,
+    toolId,
+    note,
+  }).catch(refuseDuplicateDate);
+};
+
 export const updatePriceChange = async (
   context: Context,
   id: string,
@@ -133,7 +153,7 @@ export const updatePriceChange = async (
 ): Promise<ToolPriceChangeRow> =>
   (await findPriceChange(context, id))
     .update(parseInput(priceChangeInput, input))
-    .catch(refuseDuplicate('date', 'This tool already has a change that day.'));
+    .catch(refuseDuplicateDate);
 
 export const deletePriceChange = async (
   context: Context,

@@ -10,11 +10,13 @@ export const notifications = `
     title text not null,
     detail text not null,
     target_ref text not null,
+    -- True while an operator has removed the content that it refers to.
+    hidden boolean not null default false,
     created_at timestamptz not null,
     read_at timestamptz
   );
   create index on notifications (user_id, created_at, id);
-  create index on notifications (user_id, target_ref) include (actor_id)
+  create index on notifications (user_id, target_ref) include (actor_id, hidden)
     where read_at is null;
   create index on notifications (actor_id) where actor_id is not null;
   create index suspended_users on users (id) where suspended_at is not null;

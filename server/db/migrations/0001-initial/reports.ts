@@ -3,7 +3,7 @@ import { ID } from './basics';
 export const reports = `
   create table reports (
     ${ID},
-    -- A report waits for review even if either person deletes their account.
+    -- An open report is kept when either user is deleted.
     reporter_id bigint references users on delete set null,
     accused_id bigint references users on delete set null,
     target_type text not null check (target_type in
@@ -22,8 +22,9 @@ export const reports = `
   create index on reports (reporter_id);
   create index on reports (accused_id);
 
-  -- Removes what a deleted account wrote, once no open report needs it.
-  create function tidy_conversation() returns trigger language plpgsql as $$
+  -- Deletes the messages of deleted users once the conversation has no open
+  -- report, and the conversation itself if that leaves it empty.
+  create function purge_orphaned_messages() returns trigger language plpgsql as $$
   begin
     perform from conversations where id = old.conversation_id for update;
     if not exists (
@@ -44,9 +45,9 @@ export const reports = `
     return null;
   end $$;
 
-  create constraint trigger tidy after delete on inbox_entries
-    initially deferred for each row execute function tidy_conversation();
-  create constraint trigger tidy after update of status or delete on reports
+  create constraint trigger purge_messages after delete on inbox_entries
+    initially deferred for each row execute function purge_orphaned_messages();
+  create constraint trigger purge_messages after update of status or delete on reports
     initially deferred for each row when (old.conversation_id is not null)
-    execute function tidy_conversation();
+    execute function purge_orphaned_messages();
 `;

@@ -4,7 +4,7 @@ import { statement } from '../../statement';
 import { type Fields, isoInstant, jsonObject } from '../json';
 import { pageQuery } from '../page';
 import { productFields } from '../presenters';
-import { personOrNull } from './people';
+import { selectPersonJson } from './accounts';
 
 const TABLES = {
   product: 'products',
@@ -27,7 +27,7 @@ export interface ContentSummary extends ContentRef {
   title: string;
   /** The thread of a post, or the product of a job or an update. */
   parentId: string | null;
-  /** `hidden` is out of view with its author, its thread or its product. */
+  /** `hidden`: the author is suspended, or the parent is not visible. */
   state: 'visible' | 'removed' | 'hidden';
   createdAt: string;
 }
@@ -38,17 +38,17 @@ export interface Content extends ContentSummary {
   author: Person;
 }
 
-const paragraphs = (...texts: string[]): string =>
+const joinParagraphs = (...texts: string[]): string =>
   `concat_ws(E'\\n\\n', ${texts})`;
 
-const PRODUCT_TEXT = paragraphs(
+const PRODUCT_TEXT = joinParagraphs(
   'tagline',
   'website_url',
   "(select string_agg(tier ->> 'name', ', ') from jsonb_array_elements(pricing) tier)",
   "(select string_agg(text, E'\\n' order by date) from timeline_notes where product_id = item.id)",
 );
 
-/** Everything that people publish, hidden or not, as one table. */
+/** All user-generated content, hidden rows included, as one derived table. */
 export const CONTENT = `(
   select 'product' as kind, id, owner_id as author_id, name as title,
     ${PRODUCT_TEXT} as body, created_at, hidden_by,
@@ -65,7 +65,7 @@ export const CONTENT = `(
     item.created_at, item.hidden_by, parent.id, parent.hidden_by, null
   from posts item join threads parent on parent.id = item.thread_id
   union all
-  select 'job', item.id, owner_id, title, ${paragraphs('name', 'location', 'apply_url')},
+  select 'job', item.id, owner_id, title, ${joinParagraphs('name', 'location', 'apply_url')},
     posted_at, item.hidden_by, parent.id, parent.hidden_by, null
   from jobs item join products parent on parent.id = item.product_id
   union all
@@ -86,18 +86,18 @@ const SUMMARY: Fields<ContentSummary> = {
   createdAt: isoInstant('content.created_at'),
 };
 
-/** A `Content`, or null, from SQL for its kind and its id. */
-export const contentOrNull = (kind: string, id: string): string => `(
+/** SQL for a `Content` or null. `kind` and `id` are SQL expressions. */
+export const selectContentJson = (kind: string, id: string): string => `(
   select ${jsonObject<Content>({
     ...SUMMARY,
     body: 'content.body',
     logoUrl: productFields('content').logoUrl,
-    author: personOrNull('content.author_id'),
+    author: selectPersonJson('content.author_id'),
   })}
   from ${CONTENT} where content.kind = ${kind} and content.id = ${id})`;
 
 export const contentById = statement<ContentRef, { content: Content | null }>(
-  `select ${contentOrNull('$kind', '$id')} as content`,
+  `select ${selectContentJson('$kind', '$id')} as content`,
 );
 
 export const contentPages = pageQuery<{ userId: string }, Page<ContentSummary>>(
@@ -114,11 +114,11 @@ export const contentPages = pageQuery<{ userId: string }, Page<ContentSummary>>(
   },
 );
 
-const inOneStatement = (updates: string[]): string =>
+const combineUpdates = (updates: string[]): string =>
   `with ${updates.map((update, index) => `step${index} as (${update})`)} select`;
 
 export const setRemoved = statement<ContentRef & { isRemoved: boolean }>(
-  inOneStatement(
+  combineUpdates(
     Object.entries(TABLES).map(
       ([kind, table]) => `
         update ${table} set hidden_by = case when $isRemoved then 'operator'::hidden_by end
@@ -127,12 +127,12 @@ export const setRemoved = statement<ContentRef & { isRemoved: boolean }>(
   ),
 );
 
-/** Jobs and updates follow their product. What an operator removed stays so. */
+/** Skips removed rows. Jobs and updates inherit their product's visibility. */
 export const setHiddenBySuspension = statement<{
   userId: string;
   isSuspended: boolean;
 }>(
-  inOneStatement(
+  combineUpdates(
     Object.entries({
       products: 'owner_id',
       threads: 'author_id',

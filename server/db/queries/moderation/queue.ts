@@ -4,11 +4,11 @@ import type { Page } from '@knotyard/contract/fields';
 import { statement } from '../../statement';
 import { type Fields, isoInstant, jsonArray, jsonObject } from '../json';
 import { type PageQuery, pageQuery } from '../page';
-import { type Content, CONTENT, contentOrNull } from './content';
-import { personOrNull } from './people';
+import { type Content, CONTENT, selectContentJson } from './content';
+import { selectPersonJson } from './accounts';
 
-/** The open reports on one target are one case. A reviewed one stands alone. */
-const OF_SAME_CASE = `from reports other where (other.id = report.id or (
+/** A case is all open reports on one target, or a single reviewed report. */
+const FROM_CASE_REPORTS = `from reports other where (other.id = report.id or (
   report.status = 'open' and other.status = 'open'
   and (other.target_type, other.target_id) = (report.target_type, report.target_id)))`;
 
@@ -22,7 +22,7 @@ export interface CaseSummary extends Pick<
   reportCount: number;
 }
 
-export interface Filing extends Pick<
+export interface CaseReport extends Pick<
   Report,
   'id' | 'reason' | 'note' | 'createdAt'
 > {
@@ -32,7 +32,7 @@ export interface Filing extends Pick<
 export interface Case extends CaseSummary {
   content: Content | null;
   /** Oldest first. */
-  filings: Filing[];
+  reports: CaseReport[];
 }
 
 const SUMMARY: Fields<CaseSummary> = {
@@ -44,11 +44,11 @@ const SUMMARY: Fields<CaseSummary> = {
   createdAt: isoInstant('report.created_at'),
   title: `(select title from ${CONTENT}
     where content.kind = report.target_type and content.id = report.target_id)`,
-  accused: personOrNull('report.accused_id'),
-  reportCount: `(select count(*) ${OF_SAME_CASE})`,
+  accused: selectPersonJson('report.accused_id'),
+  reportCount: `(select count(*) ${FROM_CASE_REPORTS})`,
 };
 
-const cases = (
+const buildCaseQuery = (
   where: string,
   direction: 'asc' | 'desc',
 ): PageQuery<object, Page<CaseSummary>> =>
@@ -61,38 +61,38 @@ const cases = (
   });
 
 export const casePages = {
-  open: cases(
-    `report.status = 'open' and report.id <= all (select other.id ${OF_SAME_CASE})`,
+  open: buildCaseQuery(
+    `report.status = 'open' and report.id <= all (select other.id ${FROM_CASE_REPORTS})`,
     'asc',
   ),
-  reviewed: cases("report.status = 'reviewed'", 'desc'),
+  reviewed: buildCaseQuery("report.status = 'reviewed'", 'desc'),
 };
 
-export const caseOfReport = statement<{ id: string }, { found: Case }>(`
+export const caseByReportId = statement<{ id: string }, { reportCase: Case }>(`
   select ${jsonObject<Case>({
     ...SUMMARY,
-    content: contentOrNull('report.target_type', 'report.target_id'),
-    filings: jsonArray(
-      jsonObject<Filing>({
+    content: selectContentJson('report.target_type', 'report.target_id'),
+    reports: jsonArray(
+      jsonObject<CaseReport>({
         id: 'other.id::text',
         reason: 'other.reason',
         note: 'other.note',
         createdAt: isoInstant('other.created_at'),
-        reporter: personOrNull('other.reporter_id'),
+        reporter: selectPersonJson('other.reporter_id'),
       }),
-      `${OF_SAME_CASE} order by other.id`,
+      `${FROM_CASE_REPORTS} order by other.id`,
     ),
-  })} as found
+  })} as "reportCase"
   from reports report where id = $id`);
 
-/** A report that came after `id` hasn't been seen, and stays open. */
-export const reviewThrough = statement<{ id: string }, object>(`
+/** Reports newer than `id` stay open, because the operator has not seen them. */
+export const markReviewedUpTo = statement<{ id: string }, object>(`
   update reports set status = 'reviewed'
   where status = 'open' and id <= $id
     and (target_type, target_id) = (select target_type, target_id from reports where id = $id)
   returning id`);
 
-/** The lock keeps it open until the reading is on record. */
+/** The share lock blocks a concurrent review until the read is logged. */
 export const openReportOnConversation = statement<
   { conversationId: string },
   { id: string }
@@ -114,7 +114,7 @@ export const reportedMessagePages = pageQuery<
 >({
   item: jsonObject<ReportedMessage>({
     id: 'message.id::text',
-    sender: personOrNull('message.sender_id'),
+    sender: selectPersonJson('message.sender_id'),
     body: 'message.body',
     sentAt: isoInstant('message.sent_at'),
   }),

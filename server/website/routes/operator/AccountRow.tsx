@@ -1,5 +1,5 @@
 import type React from 'react';
-import type { Account } from '../../../services/moderation/lookUp';
+import type { Account } from '../../../services/moderation/search';
 import { Tag } from '../../components/Tag';
 import { PersonRow } from './PersonRow';
 

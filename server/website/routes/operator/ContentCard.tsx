@@ -9,9 +9,9 @@ import { Logo } from '../../components/Picture';
 import { Tag } from '../../components/Tag';
 import { Writing } from '../../components/Writing';
 import { paths } from '../../paths';
-import { DecisionForm } from './DecisionForm';
+import { ActionForm } from './ActionForm';
 import { operatorPaths } from './operatorPaths';
-import { SUBJECTS, writeMoment } from './wording';
+import { SUBJECTS, formatTimestamp } from './labels';
 
 export const STATE_TAGS: Record<ContentSummary['state'], React.ReactNode> = {
   visible: null,
@@ -41,7 +41,7 @@ export const ContentCard: React.FC<ContentCardProps> = ({ content }) => {
   return (
     <Card>
       <div className="spread">
-        <span className="caption">{writeMoment(content.createdAt)}</span>
+        <span className="caption">{formatTimestamp(content.createdAt)}</span>
         {STATE_TAGS[state]}
       </div>
       {logoUrl && <Logo of={{ name: title, logoUrl }} />}
@@ -54,19 +54,19 @@ export const ContentCard: React.FC<ContentCardProps> = ({ content }) => {
           </a>
         )}
         {state === 'removed' ? (
-          <DecisionForm action={`${path}/restore`} verb="Restore" noun={noun}>
+          <ActionForm action={`${path}/restore`} verb="Restore" noun={noun}>
             It comes back with its votes and Knots, unless its author is
             suspended.
-          </DecisionForm>
+          </ActionForm>
         ) : (
-          <DecisionForm
+          <ActionForm
             action={`${path}/remove`}
             verb="Remove"
             noun={noun}
-            isHarsh>
+            isDestructive>
             It leaves the app and the website, and the Knots it earned are
             withheld. You can restore it later.
-          </DecisionForm>
+          </ActionForm>
         )}
       </div>
     </Card>

@@ -2,22 +2,22 @@ import type React from 'react';
 import { useFrame } from '../../kit/frame';
 
 interface FiltersProps {
-  /** Each filter's words, by the value of `show` that picks it. */
+  /** Labels, keyed by the value of the `show` query parameter. */
   options: Record<string, string>;
-  chosen: string;
+  selected: string;
 }
 
-export const Filters: React.FC<FiltersProps> = ({ options, chosen }) => {
-  const [here] = useFrame().path.split('?');
+export const Filters: React.FC<FiltersProps> = ({ options, selected }) => {
+  const [pathname] = useFrame().path.split('?');
   return (
     <nav className="cluster" aria-label="Show">
-      {Object.entries(options).map(([value, words]) => (
+      {Object.entries(options).map(([value, label]) => (
         <a
           key={value}
           className="chip"
-          href={`${here}?show=${value}`}
-          aria-current={value === chosen || undefined}>
-          {words}
+          href={`${pathname}?show=${value}`}
+          aria-current={value === selected || undefined}>
+          {label}
         </a>
       ))}
     </nav>

@@ -10,14 +10,14 @@ const TABS = {
   People: operatorPaths.people,
   Investors: operatorPaths.investors,
   Tools: operatorPaths.tools,
-  Record: operatorPaths.record,
+  Log: operatorPaths.auditLog,
 };
 
 interface OperatorPageProps {
   title: string;
   lead: string;
   picture?: React.ReactNode;
-  /** The page above this one. A page without one shows the tabs. */
+  /** A link to the parent page, rendered instead of the tabs. */
   back?: { label: string; href: string };
   children: React.ReactNode;
 }

@@ -6,26 +6,26 @@ import { Avatar } from '../../components/Picture';
 import { Row } from '../../components/Rows';
 import { Writing } from '../../components/Writing';
 import { operatorPaths } from './operatorPaths';
-import { nameOf } from './wording';
+import { getDisplayName } from './labels';
 
 interface PersonRowProps {
   person: Person | null;
   tag?: React.ReactNode;
   detail: string;
-  /** What they wrote. The row is then no link, so that it can be selected. */
-  words?: string | null;
+  /** Text by `person`. It disables the row link, so the text is selectable. */
+  body?: string | null;
 }
 
 export const PersonRow: React.FC<PersonRowProps> = ({
   person,
-  words,
+  body,
   ...row
 }) => (
   <Row
     {...row}
     picture={person ? <Avatar of={person} /> : <IconDisc of={faUserSlash} />}
-    title={nameOf(person)}
-    href={person && !words ? operatorPaths.person(person.id) : undefined}>
-    {words ? <Writing text={words} /> : undefined}
+    title={getDisplayName(person)}
+    href={person && !body ? operatorPaths.person(person.id) : undefined}>
+    {body ? <Writing text={body} /> : undefined}
   </Row>
 );

@@ -1,7 +1,7 @@
 import {
   CONTENT_KINDS,
   type ContentKind,
-  findContent,
+  getContent,
   moderateContent,
 } from '../../../services/moderation/content';
 import { text } from '../../kit/fields';
@@ -9,18 +9,18 @@ import { form, page, type WebsiteRoute } from '../../kit/route';
 import { ContentCard } from './ContentCard';
 import { OperatorPage } from './OperatorPage';
 import { operatorPaths } from './operatorPaths';
-import { labelOf } from './wording';
+import { getSubjectLabel } from './labels';
 
-const contentPage = (kind: ContentKind): WebsiteRoute =>
+const createContentPage = (kind: ContentKind): WebsiteRoute =>
   page({
     path: operatorPaths.content(kind, ':id'),
     access: 'operator',
     show: async ({ context, id }) => {
-      const content = await findContent(context, { kind, id });
+      const content = await getContent(context, { kind, id });
       const { author } = content;
       return (
         <OperatorPage
-          title={labelOf(kind)}
+          title={getSubjectLabel(kind)}
           lead={`By @${author.handle}`}
           back={{
             label: author.displayName,
@@ -32,7 +32,7 @@ const contentPage = (kind: ContentKind): WebsiteRoute =>
     },
   });
 
-const decision = (
+const createActionRoute = (
   kind: ContentKind,
   action: 'remove' | 'restore',
   notice: string,
@@ -48,7 +48,7 @@ const decision = (
   });
 
 export const contentRoutes = CONTENT_KINDS.flatMap(kind => [
-  contentPage(kind),
-  decision(kind, 'remove', 'Removed.'),
-  decision(kind, 'restore', 'Restored.'),
+  createContentPage(kind),
+  createActionRoute(kind, 'remove', 'Removed.'),
+  createActionRoute(kind, 'restore', 'Restored.'),
 ]);

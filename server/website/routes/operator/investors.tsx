@@ -7,8 +7,8 @@ import {
 import { readInvestors } from '../../../services/directory/investors';
 import { parseJson } from '../../../services/json';
 import {
-  decideOnInvestor,
-  type InvestorDecision,
+  moderateInvestor,
+  type InvestorAction,
 } from '../../../services/moderation/investors';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
@@ -21,11 +21,11 @@ import { Writing } from '../../components/Writing';
 import { writeShortDollars } from '../../format';
 import { text } from '../../kit/fields';
 import { form, page, type WebsiteRoute } from '../../kit/route';
-import { DecisionForm } from './DecisionForm';
+import { ActionForm } from './ActionForm';
 import { OperatorPage } from './OperatorPage';
 import { operatorPaths } from './operatorPaths';
 
-const pathTo = (action: InvestorDecision, id: string): string =>
+const getActionPath = (action: InvestorAction, id: string): string =>
   `${operatorPaths.investor(id)}/${action}`;
 
 const describeTerms = ({
@@ -35,7 +35,7 @@ const describeTerms = ({
 }: Pick<Application, 'type' | 'checkMinCents' | 'checkMaxCents'>): string =>
   `${type === 'fund' ? 'Fund' : 'Angel'} · ${writeShortDollars(checkMinCents)}–${writeShortDollars(checkMaxCents)}`;
 
-const applicationCard = (application: Application): ReactElement => {
+const renderApplication = (application: Application): ReactElement => {
   const { id, name, applicant, email, evidence, claimsListed } = application;
   return (
     <Card key={id}>
@@ -58,31 +58,34 @@ const applicationCard = (application: Application): ReactElement => {
         </Callout>
       )}
       <div className="cluster">
-        <DecisionForm
-          action={pathTo('approve', id)}
+        <ActionForm
+          action={getActionPath('approve', id)}
           verb="Approve"
           noun="investor">
           They join the directory, and founders see them as verified.
-        </DecisionForm>
-        <DecisionForm
-          action={pathTo('decline', id)}
+        </ActionForm>
+        <ActionForm
+          action={getActionPath('decline', id)}
           verb="Decline"
           noun="investor"
-          isHarsh>
+          isDestructive>
           The application is deleted. They can apply again.
-        </DecisionForm>
+        </ActionForm>
       </div>
     </Card>
   );
 };
 
-const decision = (action: InvestorDecision, notice: string): WebsiteRoute =>
+const createActionRoute = (
+  action: InvestorAction,
+  notice: string,
+): WebsiteRoute =>
   form({
-    path: pathTo(action, ':id'),
+    path: getActionPath(action, ':id'),
     access: 'operator',
     fields: { note: text },
     submit: async ({ context, id, user }, { note }) => {
-      await decideOnInvestor(context, { ...user, note }, action, id);
+      await moderateInvestor(context, { ...user, note }, action, id);
       return { notice };
     },
   });
@@ -92,7 +95,10 @@ export const investorRoutes = [
     path: operatorPaths.investors,
     access: 'operator',
     show: async ({ context, query }) => {
-      const waiting = await listApplications(context, query.waiting);
+      const applications = await listApplications(
+        context,
+        query.applicationsCursor,
+      );
       const listed = parseJson(
         await readInvestors(context, { cursor: query.cursor }),
       );
@@ -101,15 +107,18 @@ export const investorRoutes = [
           title="Investors"
           lead="Decide who founders see as verified.">
           <Section title="Applications">
-            {waiting.items.map(applicationCard)}
-            {waiting.items.length === 0 && (
+            {applications.items.map(renderApplication)}
+            {applications.items.length === 0 && (
               <Empty
                 icon={faCheck}
                 title="Nobody is waiting"
                 detail="People apply from the Investing page."
               />
             )}
-            <MoreLink cursor={waiting.nextCursor} name="waiting" />
+            <MoreLink
+              cursor={applications.nextCursor}
+              name="applicationsCursor"
+            />
           </Section>
           <Section title="In the directory">
             <Rows
@@ -128,14 +137,14 @@ export const investorRoutes = [
                   }
                   title={investor.name}
                   detail={describeTerms(investor)}>
-                  <DecisionForm
-                    action={pathTo('remove', investor.id)}
+                  <ActionForm
+                    action={getActionPath('remove', investor.id)}
                     verb="Remove"
                     noun="investor"
-                    isHarsh>
+                    isDestructive>
                     Their entry, portfolio and watches are deleted. Their
                     account stays.
-                  </DecisionForm>
+                  </ActionForm>
                 </Row>
               ))}
             </Rows>
@@ -145,7 +154,7 @@ export const investorRoutes = [
       );
     },
   }),
-  decision('approve', 'Approved.'),
-  decision('decline', 'Declined.'),
-  decision('remove', 'Removed from the directory.'),
+  createActionRoute('approve', 'Approved.'),
+  createActionRoute('decline', 'Declined.'),
+  createActionRoute('remove', 'Removed from the directory.'),
 ];

@@ -4,7 +4,7 @@ import { peopleRoutes } from './people';
 import { personRoutes } from './person';
 import { priceRoutes } from './prices';
 import { queueRoutes } from './queue';
-import { recordRoutes } from './record';
+import { auditLogRoutes } from './auditLog';
 import { reportRoutes } from './reports';
 import { toolRoutes } from './tools';
 
@@ -17,5 +17,5 @@ export const operatorRoutes = [
   ...investorRoutes,
   ...toolRoutes,
   ...priceRoutes,
-  ...recordRoutes,
+  ...auditLogRoutes,
 ];

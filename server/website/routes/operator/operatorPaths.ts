@@ -8,7 +8,7 @@ export const operatorPaths = {
   people: `${ROOT}/people`,
   investors: `${ROOT}/investors`,
   tools: `${ROOT}/tools`,
-  record: `${ROOT}/record`,
+  auditLog: `${ROOT}/audit-log`,
   liftBar: `${ROOT}/bars/lift`,
   report: (id: string): string => `${ROOT}/reports/${id}`,
   conversation: (id: string): string => `${ROOT}/conversations/${id}`,

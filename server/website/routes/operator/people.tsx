@@ -1,8 +1,8 @@
 import { faBan, faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons';
-import { lookUpPeople } from '../../../services/moderation/lookUp';
+import { searchAccounts } from '../../../services/moderation/search';
 import {
-  findLeftoverBar,
-  liftBar,
+  findOrphanedBar,
+  deleteOrphanedBar,
 } from '../../../services/moderation/suspension';
 import { Empty } from '../../components/Empty';
 import { Form } from '../../components/Form';
@@ -12,7 +12,7 @@ import { text } from '../../kit/fields';
 import { form, page } from '../../kit/route';
 import { AccountRow } from './AccountRow';
 import { Filters } from './Filters';
-import { LookUpForm } from './LookUpForm';
+import { SearchForm } from './SearchForm';
 import { OperatorPage } from './OperatorPage';
 import { operatorPaths } from './operatorPaths';
 
@@ -33,22 +33,22 @@ export const peopleRoutes = [
     access: 'operator',
     show: async ({ context, query: { q = '', show, cursor } }) => {
       const onlySuspended = show === 'suspended';
-      const chosen = onlySuspended ? 'suspended' : 'everyone';
-      const { items, nextCursor } = await lookUpPeople(context, {
+      const selected = onlySuspended ? 'suspended' : 'everyone';
+      const { items, nextCursor } = await searchAccounts(context, {
         q,
         cursor,
         onlySuspended,
       });
-      const bar = await findLeftoverBar(context, q);
+      const bar = await findOrphanedBar(context, q);
       return (
         <OperatorPage
           title="People"
           lead="Find someone, and all they’ve published.">
           <div className="stack">
-            <LookUpForm label="Name, handle or email" typed={q} />
+            <SearchForm label="Name, handle or email" query={q} />
             <Filters
               options={{ everyone: 'Everyone', suspended: 'Suspended' }}
-              chosen={chosen}
+              selected={selected}
             />
             {bar && (
               <Empty
@@ -65,7 +65,7 @@ export const peopleRoutes = [
             )}
             <Rows
               empty={
-                !bar && <Empty icon={faMagnifyingGlass} {...EMPTY[chosen]} />
+                !bar && <Empty icon={faMagnifyingGlass} {...EMPTY[selected]} />
               }>
               {items.map(account => (
                 <AccountRow key={account.id} account={account} />
@@ -82,7 +82,7 @@ export const peopleRoutes = [
     access: 'operator',
     fields: { email: text },
     submit: async ({ context, user }, { email }) => {
-      await liftBar(context, user, email);
+      await deleteOrphanedBar(context, user, email);
       return { notice: 'That address can sign in again.' };
     },
   }),

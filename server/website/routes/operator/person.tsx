@@ -1,13 +1,13 @@
 import { faFeather } from '@fortawesome/free-solid-svg-icons';
 import { requireConfirmation } from '../../../services/accounts/confirmation';
 import { isOperator } from '../../../services/accounts/profile';
-import { listContentOf } from '../../../services/moderation/content';
-import { lookUpPerson } from '../../../services/moderation/lookUp';
-import { readRecord } from '../../../services/moderation/record';
+import { listContentByAuthor } from '../../../services/moderation/content';
+import { getAccount } from '../../../services/moderation/search';
+import { listAuditLog } from '../../../services/moderation/auditLog';
 import {
   deleteSuspendedAccount,
-  reinstatePerson,
-  suspendPerson,
+  reinstateUser,
+  suspendUser,
 } from '../../../services/moderation/suspension';
 import { Empty } from '../../components/Empty';
 import { IconDisc } from '../../components/Icon';
@@ -22,9 +22,9 @@ import { describeAccount } from './AccountRow';
 import { STATE_TAGS } from './ContentCard';
 import { OperatorPage } from './OperatorPage';
 import { operatorPaths } from './operatorPaths';
-import { RecordRows } from './RecordRows';
-import { Standing } from './Standing';
-import { labelOf, SUBJECTS } from './wording';
+import { AuditLogRows } from './AuditLogRows';
+import { AccountStatusCard } from './AccountStatusCard';
+import { getSubjectLabel, SUBJECTS } from './labels';
 
 const PERSON = operatorPaths.person(':id');
 
@@ -33,11 +33,11 @@ export const personRoutes = [
     path: PERSON,
     access: 'operator',
     show: async ({ context, id, query }) => {
-      const account = await lookUpPerson(context, id);
-      const published = await listContentOf(context, id, query.cursor);
-      const record = await readRecord(context, {
+      const account = await getAccount(context, id);
+      const published = await listContentByAuthor(context, id, query.cursor);
+      const auditLog = await listAuditLog(context, {
         personId: id,
-        cursor: query.record,
+        cursor: query.auditCursor,
       });
       return (
         <OperatorPage
@@ -45,7 +45,7 @@ export const personRoutes = [
           lead={describeAccount(account)}
           picture={<Avatar of={account} />}
           back={{ label: 'People', href: operatorPaths.people }}>
-          <Standing
+          <AccountStatusCard
             account={account}
             isOperator={isOperator(context, account)}
           />
@@ -65,16 +65,16 @@ export const personRoutes = [
                   title={item.title}
                   href={operatorPaths.content(item.kind, item.id)}
                   tag={STATE_TAGS[item.state]}
-                  detail={`${labelOf(item.kind)} · ${writeDay(item.createdAt)}`}
+                  detail={`${getSubjectLabel(item.kind)} · ${writeDay(item.createdAt)}`}
                 />
               ))}
             </Rows>
             <MoreLink cursor={published.nextCursor} />
           </Section>
-          {record.items.length > 0 && (
-            <Section title="Record">
-              <RecordRows entries={record.items} />
-              <MoreLink cursor={record.nextCursor} name="record" />
+          {auditLog.items.length > 0 && (
+            <Section title="Audit log">
+              <AuditLogRows entries={auditLog.items} />
+              <MoreLink cursor={auditLog.nextCursor} name="auditCursor" />
             </Section>
           )}
         </OperatorPage>
@@ -86,7 +86,7 @@ export const personRoutes = [
     access: 'operator',
     fields: { note: text },
     submit: async ({ context, id, user }, { note }) => {
-      await suspendPerson(context, { ...user, note }, id);
+      await suspendUser(context, { ...user, note }, id);
       return { notice: 'Suspended.' };
     },
   }),
@@ -95,7 +95,7 @@ export const personRoutes = [
     access: 'operator',
     fields: { note: text },
     submit: async ({ context, id, user }, { note }) => {
-      await reinstatePerson(context, { ...user, note }, id);
+      await reinstateUser(context, { ...user, note }, id);
       return { notice: 'Reinstated.' };
     },
   }),

@@ -2,9 +2,9 @@ import { faTag } from '@fortawesome/free-solid-svg-icons';
 import type { ToolPage } from '@knotyard/contract/api/tools';
 import type React from 'react';
 import {
-  addPriceChange,
-  dropPriceChange,
-  editPriceChange,
+  createPriceChange,
+  deletePriceChange,
+  updatePriceChange,
 } from '../../../services/moderation/tools';
 import { Empty } from '../../components/Empty';
 import { Form } from '../../components/Form';
@@ -96,7 +96,7 @@ export const priceRoutes = [
     access: 'operator',
     fields: FIELDS,
     submit: async ({ context, id, user }, change) => {
-      await addPriceChange(context, user, id, change);
+      await createPriceChange(context, user, id, change);
       return { notice: 'Price change saved.' };
     },
   }),
@@ -105,7 +105,7 @@ export const priceRoutes = [
     access: 'operator',
     fields: FIELDS,
     submit: async ({ context, id, user }, change) => {
-      await editPriceChange(context, user, id, change);
+      await updatePriceChange(context, user, id, change);
       return { notice: 'Price change saved.' };
     },
   }),
@@ -114,7 +114,7 @@ export const priceRoutes = [
     access: 'operator',
     fields: {},
     submit: async ({ context, id, user }) => {
-      await dropPriceChange(context, user, id);
+      await deletePriceChange(context, user, id);
       return { notice: 'Price change deleted.' };
     },
   }),

@@ -14,7 +14,7 @@ import { page } from '../../kit/route';
 import { Filters } from './Filters';
 import { OperatorPage } from './OperatorPage';
 import { operatorPaths } from './operatorPaths';
-import { labelOf, nameOf, REASONS, SUBJECTS } from './wording';
+import { getSubjectLabel, getDisplayName, REASONS, SUBJECTS } from './labels';
 
 const EMPTY = {
   open: {
@@ -27,14 +27,14 @@ const EMPTY = {
   },
 };
 
-const caseRow = (report: CaseSummary, now: Date): ReactElement => {
+const renderCaseRow = (report: CaseSummary, now: Date): ReactElement => {
   const { id, targetType, title, accused, reason, reportCount } = report;
-  const author = title ? ` by ${nameOf(accused)}` : '';
+  const author = title ? ` by ${getDisplayName(accused)}` : '';
   return (
     <Row
       key={id}
       picture={<IconDisc of={SUBJECTS[targetType].icon} />}
-      title={title ?? nameOf(accused)}
+      title={title ?? getDisplayName(accused)}
       href={operatorPaths.report(id)}
       tag={
         <Tag tone={reason === 'abuse' ? 'bad' : 'kind'}>
@@ -42,7 +42,7 @@ const caseRow = (report: CaseSummary, now: Date): ReactElement => {
           {reportCount > 1 && ` · ${reportCount} reports`}
         </Tag>
       }
-      detail={`${labelOf(targetType)}${author} · ${writeAgo(new Date(report.createdAt), now)}`}
+      detail={`${getSubjectLabel(targetType)}${author} · ${writeAgo(new Date(report.createdAt), now)}`}
     />
   );
 };
@@ -65,10 +65,10 @@ export const queueRoutes = [
           <div className="stack">
             <Filters
               options={{ open: 'Open', reviewed: 'Reviewed' }}
-              chosen={status}
+              selected={status}
             />
             <Rows empty={<Empty icon={faCheck} {...EMPTY[status]} />}>
-              {items.map(report => caseRow(report, context.clock()))}
+              {items.map(report => renderCaseRow(report, context.clock()))}
             </Rows>
             <MoreLink cursor={nextCursor} />
           </div>

@@ -1,6 +1,6 @@
-import { lookUpPerson } from '../../../services/moderation/lookUp';
+import { getAccount } from '../../../services/moderation/search';
 import {
-  findCase,
+  getCase,
   readReportedConversation,
   reviewCase,
 } from '../../../services/moderation/queue';
@@ -10,11 +10,11 @@ import { Rows } from '../../components/Rows';
 import { Section } from '../../components/Section';
 import { form, page } from '../../kit/route';
 import { AccountRow } from './AccountRow';
-import { Evidence } from './Evidence';
+import { ReportedItem } from './ReportedItem';
 import { OperatorPage } from './OperatorPage';
 import { operatorPaths } from './operatorPaths';
 import { PersonRow } from './PersonRow';
-import { REASONS, SUBJECTS, writeMoment } from './wording';
+import { REASONS, SUBJECTS, formatTimestamp } from './labels';
 
 const LEADS = {
   open: 'Act on it if you need to, then mark it reviewed.',
@@ -26,15 +26,15 @@ export const reportRoutes = [
     path: operatorPaths.report(':id'),
     access: 'operator',
     show: async ({ context, id }) => {
-      const report = await findCase(context, id);
-      const { targetType, status, accused, filings } = report;
-      const account = accused && (await lookUpPerson(context, accused.id));
+      const report = await getCase(context, id);
+      const { targetType, status, accused, reports } = report;
+      const account = accused && (await getAccount(context, accused.id));
       return (
         <OperatorPage
           title={`Reported ${SUBJECTS[targetType].noun}`}
           lead={LEADS[status]}
           back={{ label: 'Reports', href: operatorPaths.queue }}>
-          <Evidence of={report} />
+          <ReportedItem report={report} />
           <Section
             title="About"
             hint={
@@ -54,19 +54,19 @@ export const reportRoutes = [
           </Section>
           <Section title="Reported by">
             <Rows>
-              {filings.map(filing => (
+              {reports.map(caseReport => (
                 <PersonRow
-                  key={filing.id}
-                  person={filing.reporter}
-                  detail={`${REASONS[filing.reason]} · ${writeMoment(filing.createdAt)}`}
-                  words={filing.note}
+                  key={caseReport.id}
+                  person={caseReport.reporter}
+                  detail={`${REASONS[caseReport.reason]} · ${formatTimestamp(caseReport.createdAt)}`}
+                  body={caseReport.note}
                 />
               ))}
             </Rows>
           </Section>
           {status === 'open' && (
             <Form
-              action={`${operatorPaths.report(filings.at(-1)?.id ?? id)}/review`}
+              action={`${operatorPaths.report(reports.at(-1)?.id ?? id)}/review`}
               submit="Mark reviewed"
             />
           )}
@@ -95,15 +95,15 @@ export const reportRoutes = [
       return (
         <OperatorPage
           title="Conversation"
-          lead="Newest first. This reading is on the record."
+          lead="Newest first. This reading is in the audit log."
           back={{ label: 'The report', href: operatorPaths.report(reportId) }}>
           <Rows>
             {items.map(message => (
               <PersonRow
                 key={message.id}
                 person={message.sender}
-                detail={writeMoment(message.sentAt)}
-                words={message.body}
+                detail={formatTimestamp(message.sentAt)}
+                body={message.body}
               />
             ))}
           </Rows>

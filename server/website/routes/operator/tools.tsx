@@ -1,11 +1,11 @@
 import { faWrench } from '@fortawesome/free-solid-svg-icons';
 import type { Tool } from '@knotyard/contract/api/tools';
 import { parseJson } from '../../../services/json';
-import { lookUpTools } from '../../../services/moderation/lookUp';
+import { searchTools } from '../../../services/moderation/search';
 import {
-  addTool,
-  dropTool,
-  editTool,
+  createTool,
+  deleteTool,
+  updateTool,
 } from '../../../services/moderation/tools';
 import { readTool } from '../../../services/stacks/tools';
 import { Card } from '../../components/Card';
@@ -18,7 +18,7 @@ import { Row, Rows } from '../../components/Rows';
 import { TextField } from '../../components/TextField';
 import { text } from '../../kit/fields';
 import { form, page } from '../../kit/route';
-import { LookUpForm } from './LookUpForm';
+import { SearchForm } from './SearchForm';
 import { OperatorPage } from './OperatorPage';
 import { operatorPaths } from './operatorPaths';
 import { PricesSection } from './prices';
@@ -44,13 +44,13 @@ export const toolRoutes = [
     path: operatorPaths.tools,
     access: 'operator',
     show: async ({ context, query: { q, cursor } }) => {
-      const { items, nextCursor } = await lookUpTools(context, { q, cursor });
+      const { items, nextCursor } = await searchTools(context, { q, cursor });
       return (
         <OperatorPage
           title="Tools"
           lead="Keep names, categories and prices right.">
           <div className="stack">
-            <LookUpForm label="Name or category" typed={q} />
+            <SearchForm label="Name or category" query={q} />
             <Form
               action={operatorPaths.tools}
               behind="Add a tool"
@@ -86,7 +86,7 @@ export const toolRoutes = [
     access: 'operator',
     fields: FIELDS,
     submit: async ({ context, user }, tool) => {
-      const { subjectId } = await addTool(context, user, tool);
+      const { subjectId } = await createTool(context, user, tool);
       return {
         to: subjectId && operatorPaths.tool(subjectId),
         notice: 'Tool saved.',
@@ -127,7 +127,7 @@ export const toolRoutes = [
     access: 'operator',
     fields: FIELDS,
     submit: async ({ context, id, user }, tool) => {
-      await editTool(context, user, id, tool);
+      await updateTool(context, user, id, tool);
       return { notice: 'Tool saved.' };
     },
   }),
@@ -136,7 +136,7 @@ export const toolRoutes = [
     access: 'operator',
     fields: {},
     submit: async ({ context, id, user }) => {
-      await dropTool(context, user, id);
+      await deleteTool(context, user, id);
       return { to: operatorPaths.tools, notice: 'Tool deleted.' };
     },
   }),

@@ -2,8 +2,8 @@ import type React from 'react';
 import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
 import { paths } from '../../paths';
-import { WHAT_STAYS } from './afterDeletion';
-import { STORED } from './stored';
+import { RetainedDataList } from './RetainedDataList';
+import { DATA_CATEGORIES } from './dataCategories';
 
 const LEAD = 'What Knotyard stores about you, who sees it, and for how long.';
 
@@ -28,13 +28,15 @@ export const PrivacyPage: React.FC = () => (
     </p>
     <Section title="What we store">
       <ul className="card rows">
-        {Object.entries(STORED).map(([heading, { what, howLong }]) => (
-          <li key={heading} className="row">
-            <h3>{heading}</h3>
-            <p className="whole">{what}</p>
-            <p className="whole muted">{howLong}</p>
-          </li>
-        ))}
+        {Object.entries(DATA_CATEGORIES).map(
+          ([heading, { description, retention }]) => (
+            <li key={heading} className="row">
+              <h3>{heading}</h3>
+              <p className="whole">{description}</p>
+              <p className="whole muted">{retention}</p>
+            </li>
+          ),
+        )}
       </ul>
     </Section>
     <div className="prose">
@@ -80,7 +82,7 @@ export const PrivacyPage: React.FC = () => (
 
       <h2 id="deletion">When you delete your account</h2>
       <p>Everything under “What we store” goes at once, except:</p>
-      {WHAT_STAYS}
+      <RetainedDataList />
       <p>
         A keyed hash lets us recognize a value if we meet it again, but can’t be
         read back. If you are suspended and can’t sign in,{' '}

@@ -5,7 +5,7 @@ import {
   faScaleBalanced,
   faTrash,
 } from '@fortawesome/free-solid-svg-icons';
-import { contactAddress } from '../../../services/privacy/contact';
+import { getContactEmail } from '../../../services/privacy/contact';
 import { Empty } from '../../components/Empty';
 import { IconDisc } from '../../components/Icon';
 import { Page } from '../../components/Page';
@@ -24,7 +24,7 @@ export const policyRoutes = [
     path: paths.contact,
     access: 'public',
     show: ({ context }) => {
-      const address = contactAddress(context);
+      const address = getContactEmail(context);
       return (
         <Page
           title="Contact"

@@ -1,18 +1,18 @@
 import type React from 'react';
 
-interface LookUpFormProps {
+interface SearchFormProps {
   label: string;
-  typed?: string;
+  query?: string;
 }
 
-export const LookUpForm: React.FC<LookUpFormProps> = ({ label, typed }) => (
+export const SearchForm: React.FC<SearchFormProps> = ({ label, query }) => (
   <form className="spread" role="search">
     <input
       name="q"
       type="search"
       aria-label={label}
       placeholder={label}
-      defaultValue={typed}
+      defaultValue={query}
       autoCapitalize="none"
     />
     <button className="chip filled">Find</button>

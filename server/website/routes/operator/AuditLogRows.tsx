@@ -1,13 +1,13 @@
 import { faClipboardList } from '@fortawesome/free-solid-svg-icons';
 import type React from 'react';
-import type { RecordEntry } from '../../../services/moderation/record';
+import type { AuditLogEntry } from '../../../services/moderation/auditLog';
 import { Empty } from '../../components/Empty';
 import { IconDisc } from '../../components/Icon';
 import { Row, Rows } from '../../components/Rows';
 import { operatorPaths } from './operatorPaths';
-import { SUBJECTS, writeMoment } from './wording';
+import { SUBJECTS, formatTimestamp } from './labels';
 
-const VERBS: Record<RecordEntry['action'], string> = {
+const VERBS: Record<AuditLogEntry['action'], string> = {
   review: 'Reviewed reported',
   read: 'Read reported',
   remove: 'Removed',
@@ -16,15 +16,16 @@ const VERBS: Record<RecordEntry['action'], string> = {
   reinstate: 'Reinstated',
   approve: 'Approved',
   decline: 'Declined',
-  save: 'Saved',
+  create: 'Added',
+  update: 'Edited',
   delete: 'Deleted',
 };
 
-const pageAbout = ({
+const getSubjectPath = ({
   subjectType,
   subjectId,
   personId,
-}: RecordEntry): string | null => {
+}: AuditLogEntry): string | null => {
   switch (subjectType) {
     case 'tool':
     case 'price':
@@ -39,16 +40,16 @@ const pageAbout = ({
   }
 };
 
-interface RecordRowsProps {
-  entries: RecordEntry[];
+interface AuditLogRowsProps {
+  entries: AuditLogEntry[];
 }
 
-export const RecordRows: React.FC<RecordRowsProps> = ({ entries }) => (
+export const AuditLogRows: React.FC<AuditLogRowsProps> = ({ entries }) => (
   <Rows
     empty={
       <Empty
         icon={faClipboardList}
-        title="Nothing on record"
+        title="No actions yet"
         detail="Each thing that an operator does is listed here."
       />
     }>
@@ -57,13 +58,13 @@ export const RecordRows: React.FC<RecordRowsProps> = ({ entries }) => (
         key={entry.id}
         picture={<IconDisc of={SUBJECTS[entry.subjectType].icon} />}
         title={`${VERBS[entry.action]} ${SUBJECTS[entry.subjectType].noun}`}
-        href={pageAbout(entry) ?? undefined}
+        href={getSubjectPath(entry) ?? undefined}
         detail={
           <>
             {entry.subject && <p dir="auto">{entry.subject}</p>}
             {entry.note && <q dir="auto">{entry.note}</q>}
             <p className="caption">
-              {entry.operatorEmail} · {writeMoment(entry.createdAt)}
+              {entry.operatorEmail} · {formatTimestamp(entry.createdAt)}
             </p>
           </>
         }

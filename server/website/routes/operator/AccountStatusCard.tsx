@@ -1,19 +1,22 @@
 import type React from 'react';
-import type { Account } from '../../../services/moderation/lookUp';
+import type { Account } from '../../../services/moderation/search';
 import { Card } from '../../components/Card';
 import { DeleteForm } from '../../components/DeleteForm';
 import { Tag } from '../../components/Tag';
 import { writeDay } from '../../format';
-import { DecisionForm } from './DecisionForm';
+import { ActionForm } from './ActionForm';
 import { operatorPaths } from './operatorPaths';
 
-interface StandingProps {
+interface AccountStatusCardProps {
   account: Account;
   isOperator: boolean;
 }
 
-export const Standing: React.FC<StandingProps> = ({ account, isOperator }) => {
-  const { id, createdAt, suspendedAt, timesReported } = account;
+export const AccountStatusCard: React.FC<AccountStatusCardProps> = ({
+  account,
+  isOperator,
+}) => {
+  const { id, createdAt, suspendedAt, reportCount } = account;
   const path = operatorPaths.person(id);
   return (
     <Card>
@@ -31,18 +34,18 @@ export const Standing: React.FC<StandingProps> = ({ account, isOperator }) => {
         </div>
         <div>
           <dt className="caption">Reports about them</dt>
-          <dd className="price">{timesReported}</dd>
+          <dd className="price">{reportCount}</dd>
         </div>
       </dl>
       {suspendedAt && (
         <div className="cluster">
-          <DecisionForm
+          <ActionForm
             action={`${path}/reinstate`}
             verb="Reinstate"
             noun="account">
             They can sign in again, and all that you haven’t removed comes back.
             Their votes don’t.
-          </DecisionForm>
+          </ActionForm>
           <DeleteForm action={`${path}/delete`} noun="account">
             Do this when they ask for it. All their data goes, and they stay
             barred from signing in.
@@ -50,14 +53,14 @@ export const Standing: React.FC<StandingProps> = ({ account, isOperator }) => {
         </div>
       )}
       {!suspendedAt && !isOperator && (
-        <DecisionForm
+        <ActionForm
           action={`${path}/suspend`}
           verb="Suspend"
           noun="account"
-          isHarsh>
+          isDestructive>
           They are signed out everywhere and can’t sign in. All they’ve
           published is hidden, and their votes are taken back for good.
-        </DecisionForm>
+        </ActionForm>
       )}
     </Card>
   );

@@ -8,7 +8,7 @@ import type { ContentKind } from './content';
 export type SubjectType =
   ContentKind | ReportTargetType | 'investor' | 'tool' | 'price' | 'bar';
 
-export interface Deed {
+export interface AuditEvent {
   action:
     | 'review'
     | 'read'
@@ -18,25 +18,31 @@ export interface Deed {
     | 'reinstate'
     | 'approve'
     | 'decline'
-    | 'save'
+    | 'create'
+    | 'update'
     | 'delete';
   subjectType: SubjectType;
-  /** For a price change, its tool's. */
+  /** For `subjectType: 'price'`, the id of the tool. */
   subjectId?: string;
-  /** What it was called at the time. */
+  /** The subject's name or title when the action was taken. */
   subject?: string;
-  /** Whose words `subject` holds, so that they go with that account. */
+  /** The affected user. Deleting that user clears `subject` and `note`. */
   personId?: string | null;
   note?: string;
 }
 
-export const insertDeed = statement<Deed & { operatorEmail: string | null }>(`
+export const insertAuditEvent = statement<
+  AuditEvent & { operatorEmail: string | null }
+>(`
   insert into operator_actions
     (operator_email, action, subject_type, subject_id, subject, person_id, note, created_at)
   values ($operatorEmail, $action, $subjectType, $subjectId, $subject, $personId,
     nullif($note, ''), ${NOW})`);
 
-export interface RecordEntry extends Pick<Deed, 'action' | 'subjectType'> {
+export interface AuditLogEntry extends Pick<
+  AuditEvent,
+  'action' | 'subjectType'
+> {
   id: string;
   operatorEmail: string;
   subjectId: string | null;
@@ -46,8 +52,11 @@ export interface RecordEntry extends Pick<Deed, 'action' | 'subjectType'> {
   createdAt: string;
 }
 
-export const recordPages = pageQuery<{ personId?: string }, Page<RecordEntry>>({
-  item: jsonObject<RecordEntry>({
+export const auditLogPages = pageQuery<
+  { personId?: string },
+  Page<AuditLogEntry>
+>({
+  item: jsonObject<AuditLogEntry>({
     id: 'id::text',
     operatorEmail: 'operator_email',
     action: 'action',

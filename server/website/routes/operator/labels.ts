@@ -15,7 +15,7 @@ import {
 } from '@fortawesome/free-solid-svg-icons';
 import type { Person } from '@knotyard/contract/api/people';
 import type { ReportReason } from '@knotyard/contract/api/reports';
-import type { SubjectType } from '../../../services/moderation/record';
+import type { SubjectType } from '../../../services/moderation/auditLog';
 import { writeDay } from '../../format';
 
 export const SUBJECTS: Record<
@@ -42,11 +42,11 @@ export const REASONS: Record<ReportReason, string> = {
   other: 'Other',
 };
 
-export const labelOf = (type: SubjectType): string =>
+export const getSubjectLabel = (type: SubjectType): string =>
   SUBJECTS[type].noun.replace(/^./, first => first.toUpperCase());
 
-export const nameOf = (person: Person | null): string =>
+export const getDisplayName = (person: Person | null): string =>
   person?.displayName ?? 'Deleted account';
 
-export const writeMoment = (instant: string): string =>
+export const formatTimestamp = (instant: string): string =>
   `${writeDay(instant)}, ${instant.slice(11, 16)} UTC`;

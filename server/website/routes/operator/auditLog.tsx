@@ -1,21 +1,21 @@
-import { readRecord } from '../../../services/moderation/record';
+import { listAuditLog } from '../../../services/moderation/auditLog';
 import { MoreLink } from '../../components/MoreLink';
 import { page } from '../../kit/route';
 import { OperatorPage } from './OperatorPage';
 import { operatorPaths } from './operatorPaths';
-import { RecordRows } from './RecordRows';
+import { AuditLogRows } from './AuditLogRows';
 
-export const recordRoutes = [
+export const auditLogRoutes = [
   page({
-    path: operatorPaths.record,
+    path: operatorPaths.auditLog,
     access: 'operator',
     show: async ({ context, query: { cursor } }) => {
-      const { items, nextCursor } = await readRecord(context, { cursor });
+      const { items, nextCursor } = await listAuditLog(context, { cursor });
       return (
         <OperatorPage
-          title="Record"
+          title="Audit log"
           lead="Everything operators have done, newest first.">
-          <RecordRows entries={items} />
+          <AuditLogRows entries={items} />
           <MoreLink cursor={nextCursor} />
         </OperatorPage>
       );

@@ -5,7 +5,7 @@ import {
   type Account,
   accountForOperator,
   accountPages,
-} from '../../db/queries/moderation/people';
+} from '../../db/queries/moderation/accounts';
 import { catalogPages } from '../../db/queries/moderation/tools';
 import { parseJson } from '../../db/statement';
 import type { Context } from '../context';
@@ -14,39 +14,39 @@ import { found, parseInput } from '../refusal';
 
 export type { Account };
 
-interface LookUp {
+interface SearchParameters {
   q?: string;
   cursor?: string;
 }
 
-const searchText = line(MAX_LENGTH.email, 0).default('');
+const searchTextSchema = line(MAX_LENGTH.email, 0).default('');
 
-/** By any part of a name, a handle or an address. Newest first. */
-export const lookUpPeople = async (
+/** Matches `q` as a substring of the name, handle or email. Newest first. */
+export const searchAccounts = async (
   context: Context,
-  { q, ...filter }: LookUp & { onlySuspended: boolean },
+  { q, ...filter }: SearchParameters & { onlySuspended: boolean },
 ): Promise<Page<Account>> =>
   parseJson(
     await readPage(context, accountPages, {
       ...filter,
-      wanted: parseInput(searchText, q),
+      searchText: parseInput(searchTextSchema, q),
     }),
   );
 
-export const lookUpPerson = async (
+export const getAccount = async (
   { db }: Context,
   userId: string,
 ): Promise<Account> =>
   parseJson(found(await db.read(accountForOperator, { userId }), 'person'));
 
-/** By any part of a name or a category. Most used first. */
-export const lookUpTools = async (
+/** Matches `q` as a substring of the name or category. Most used first. */
+export const searchTools = async (
   context: Context,
-  { q, cursor }: LookUp,
+  { q, cursor }: SearchParameters,
 ): Promise<Page<Tool>> =>
   parseJson(
     await readPage(context, catalogPages, {
       cursor,
-      wanted: parseInput(searchText, q),
+      searchText: parseInput(searchTextSchema, q),
     }),
   );

@@ -2,33 +2,33 @@ import type React from 'react';
 import { Form } from '../../components/Form';
 import { TextArea } from '../../components/TextArea';
 
-interface DecisionFormProps {
+interface ActionFormProps {
   action: string;
   /** Such as "Remove" and "thread". */
   verb: string;
   noun: string;
-  isHarsh?: boolean;
-  /** What will follow from it. */
+  isDestructive?: boolean;
+  /** A description of the action's effects. */
   children: React.ReactNode;
 }
 
-/** Says what an action does before it is taken, and asks why. */
-export const DecisionForm: React.FC<DecisionFormProps> = ({
+/** A collapsed confirmation form with an optional audit note. */
+export const ActionForm: React.FC<ActionFormProps> = ({
   action,
   verb,
   noun,
-  isHarsh,
+  isDestructive,
   children,
 }) => (
   <Form
     action={action}
     behind={verb}
     submit={`${verb} this ${noun}`}
-    look={isHarsh ? 'danger' : 'filled'}>
+    look={isDestructive ? 'danger' : 'filled'}>
     <p className="muted">{children}</p>
     <TextArea
       name="note"
-      label="Note for the record"
+      label="Note for the audit log"
       hint="Only operators see it."
       rows={2}
       isOptional

@@ -4,15 +4,15 @@ import { Callout } from '../../components/Callout';
 import { Empty } from '../../components/Empty';
 import { ContentCard } from './ContentCard';
 import { operatorPaths } from './operatorPaths';
-import { SUBJECTS } from './wording';
+import { SUBJECTS } from './labels';
 
-interface EvidenceProps {
-  of: Case;
+interface ReportedItemProps {
+  report: Case;
 }
 
-/** What was reported, as it stands now. */
-export const Evidence: React.FC<EvidenceProps> = ({
-  of: { content, targetType, targetId, status },
+/** The current state of the report's target. */
+export const ReportedItem: React.FC<ReportedItemProps> = ({
+  report: { content, targetType, targetId, status },
 }) => {
   const { noun, icon } = SUBJECTS[targetType];
   if (targetType === 'person') {
@@ -29,7 +29,7 @@ export const Evidence: React.FC<EvidenceProps> = ({
     <Empty
       icon={icon}
       title="These messages are private"
-      detail="You can read them while this report is open. Each reading goes on the record.">
+      detail="You can read them while this report is open. Each reading goes in the audit log.">
       <a
         className="button outlined"
         href={operatorPaths.conversation(targetId)}>

@@ -5,16 +5,16 @@ import { isoInstant, jsonObject } from '../json';
 import { pageQuery } from '../page';
 import { personFields } from '../presenters';
 
-/** Null once the account is deleted. */
-export const personOrNull = (userId: string): string =>
+/** SQL for a `Person`, or null if the `userId` expression matches no user. */
+export const selectPersonJson = (userId: string): string =>
   `(select ${jsonObject(personFields('person'))} from users person where person.id = ${userId})`;
 
-/** A person as an operator sees them. */
+/** A `Person` with the private fields that operators may read. */
 export interface Account extends Person {
   email: string | null;
   createdAt: string;
   suspendedAt: string | null;
-  timesReported: number;
+  reportCount: number;
 }
 
 const ACCOUNT = jsonObject<Account>({
@@ -22,7 +22,7 @@ const ACCOUNT = jsonObject<Account>({
   email: 'account.email',
   createdAt: isoInstant('account.created_at'),
   suspendedAt: isoInstant('account.suspended_at'),
-  timesReported: '(select count(*) from reports where accused_id = account.id)',
+  reportCount: '(select count(*) from reports where accused_id = account.id)',
 });
 
 export const accountForOperator = statement<
@@ -31,17 +31,17 @@ export const accountForOperator = statement<
 >(`select ${ACCOUNT} from users account where id = $userId`);
 
 export const accountPages = pageQuery<
-  { wanted: string; onlySuspended: boolean },
+  { searchText: string; onlySuspended: boolean },
   Page<Account>
 >({
   item: ACCOUNT,
   from: 'users account',
   where: `(suspended_at is not null or not $onlySuspended)
-    and strpos(lower(concat_ws(' ', display_name, '@' || handle, email)), lower($wanted)) > 0`,
+    and strpos(lower(concat_ws(' ', display_name, '@' || handle, email)), lower($searchText)) > 0`,
   key: { 'account.id': 'bigint' },
   direction: 'desc',
 });
 
-export const deleteVotesOf = statement<{ userId: string }>(
+export const deleteVotesByUser = statement<{ userId: string }>(
   'delete from votes where user_id = $userId',
 );

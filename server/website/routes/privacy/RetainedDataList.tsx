@@ -1,7 +1,8 @@
+import type React from 'react';
 import { FAILURE_WINDOW_HOURS } from '../../../services/accounts/codes';
 
-/** Said in the same words by the privacy page and before a deletion. */
-export const WHAT_STAYS = (
+/** The data retained after account deletion. */
+export const RetainedDataList: React.FC = () => (
   <ul>
     <li>
       <strong>What other people wrote,</strong> their messages to you included.

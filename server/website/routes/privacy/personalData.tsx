@@ -11,12 +11,12 @@ import { TextField } from '../../components/TextField';
 import { text } from '../../kit/fields';
 import { form, page } from '../../kit/route';
 import { paths } from '../../paths';
-import { WHAT_STAYS } from './afterDeletion';
+import { RetainedDataList } from './RetainedDataList';
 
-const FAREWELL = '/settings/deleted';
-const CONSENT = 'delete';
+const DELETED_PATH = '/settings/deleted';
+const CONFIRMATION_WORD = 'delete';
 
-export const ownDataRoutes = [
+export const personalDataRoutes = [
   page({
     path: paths.exportData,
     access: 'member',
@@ -86,15 +86,15 @@ export const ownDataRoutes = [
             submit="Delete my account"
             look="danger">
             <TextField
-              name="consent"
-              label={`Type “${CONSENT}” to confirm`}
+              name="confirmation"
+              label={`Type “${CONFIRMATION_WORD}” to confirm`}
               autoCapitalize="none"
             />
           </Form>
         </Card>
         <div className="prose">
           <h2>What stays</h2>
-          {WHAT_STAYS}
+          <RetainedDataList />
         </div>
       </Page>
     ),
@@ -102,17 +102,20 @@ export const ownDataRoutes = [
   form({
     path: paths.deleteAccount,
     access: 'confirmed',
-    fields: { consent: text },
-    submit: async ({ context, caller }, { consent }) => {
-      if (consent.trim().toLowerCase() !== CONSENT) {
-        throw refuseField('consent', `Type the word “${CONSENT}”.`);
+    fields: { confirmation: text },
+    submit: async ({ context, caller }, { confirmation }) => {
+      if (confirmation.trim().toLowerCase() !== CONFIRMATION_WORD) {
+        throw refuseField(
+          'confirmation',
+          `Type the word “${CONFIRMATION_WORD}”.`,
+        );
       }
       await deleteOwnAccount(context, caller);
-      return { to: FAREWELL, cookies: { session: null } };
+      return { to: DELETED_PATH, cookies: { session: null } };
     },
   }),
   page({
-    path: FAREWELL,
+    path: DELETED_PATH,
     access: 'public',
     show: ({ user }) =>
       user ? (
