@@ -3,14 +3,12 @@ import { articleRoutes } from './routes/community/articles';
 import { founderRoutes } from './routes/community/founders';
 import { threadRoutes } from './routes/community/threads';
 import { conversationRoutes } from './routes/conversations';
-import { frontRoutes } from './routes/front';
+import { frontRoutes } from './routes/front/front';
 import { homeRoutes } from './routes/home';
 import { investingRoutes } from './routes/investing/investing';
 import { jobRoutes } from './routes/listings/jobs';
 import { launchRoutes } from './routes/listings/launches';
 import { listingRoutes } from './routes/listings/listings';
-import { pricingRoutes } from './routes/listings/pricing';
-import { stackRoutes } from './routes/listings/stack';
 import { timelineRoutes } from './routes/listings/timeline';
 import { updateRoutes } from './routes/listings/updates';
 import { mailLinkRoutes } from './routes/mailLinks';
@@ -37,8 +35,6 @@ export const siteMap: WebsiteRoute[] = [
   ...homeRoutes,
   ...productRoutes,
   ...listingRoutes,
-  ...pricingRoutes,
-  ...stackRoutes,
   ...timelineRoutes,
   ...launchRoutes,
   ...updateRoutes,

@@ -1,4 +1,5 @@
 import { parse } from 'node-html-parser';
+import sharp from 'sharp';
 import request from 'supertest';
 import { mailedCode } from './accounts';
 
@@ -29,18 +30,24 @@ export const openBrowser = ({ url }) => {
 
   const get = async path => arrive(await agent.get(path.split('#')[0]), path);
 
-  /** A Buffer among the values is sent as a file, after the rest. */
-  const post = async (action, values) => {
-    const entries = Object.entries(values);
-    const file = entries.find(([, value]) => Buffer.isBuffer(value));
-    const texts = Object.fromEntries(entries.filter(entry => entry !== file));
-    const sending = file
-      ? agent
-          .post(action)
-          .field(texts)
-          .attach(...file, 'picture.png')
-      : agent.post(action).type('form').send(texts);
-    return arrive(await sending, action);
+  const post = async (action, values) =>
+    arrive(await agent.post(action).type('form').send(values), action);
+
+  /** Sends the parts in document order, as a browser does; a Buffer is a file. */
+  const postMultipart = async (form, values) => {
+    const action = form.getAttribute('action');
+    const controlNames = form
+      .querySelectorAll('[name]')
+      .map(control => control.getAttribute('name'));
+    const pending = agent.post(action);
+    for (const name of new Set([...controlNames, ...Object.keys(values)])) {
+      if (Buffer.isBuffer(values[name])) {
+        pending.attach(name, values[name], 'picture.png');
+      } else if (values[name] !== undefined) {
+        pending.field(name, values[name]);
+      }
+    }
+    return arrive(await pending, action);
   };
 
   const arrive = ({ status, headers, text }, path) => {
@@ -55,7 +62,11 @@ export const openBrowser = ({ url }) => {
       if (!form) {
         throw new Error(`No “${button}” at ${path}: ${wordsOf(html)}`);
       }
-      return { action: form.getAttribute('action'), values: valuesIn(form) };
+      return {
+        action: form.getAttribute('action'),
+        values: valuesIn(form),
+        element: form,
+      };
     };
     const faults = html
       .querySelectorAll('[aria-invalid]')
@@ -78,8 +89,10 @@ export const openBrowser = ({ url }) => {
       formWith,
       /** Presses the first button that begins with these words. */
       submit: (button, typed = {}) => {
-        const { action, values } = formWith(button);
-        return post(action, { ...values, ...typed });
+        const { action, values, element } = formWith(button);
+        return element.hasAttribute('enctype')
+          ? postMultipart(element, { ...values, ...typed })
+          : post(action, { ...values, ...typed });
       },
     };
   };
@@ -115,3 +128,8 @@ export const browseConfirmedAs = async (server, { email }) => {
   await passCodeStep(server, await browser.get('/signin'), { email });
   return browser;
 };
+
+export const createPng = () =>
+  sharp({ create: { width: 9, height: 9, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();

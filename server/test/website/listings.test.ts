@@ -1,9 +1,9 @@
-import sharp from 'sharp';
+import { MAX_TIERS } from '../../services/listings/listings';
+import { MAX_STACK_ENTRIES } from '../../services/listings/stack';
 import { MAX_PICTURE_BYTES } from '../../services/pictures';
 import { RATE_LIMITS } from '../../services/rateLimits';
-import { verifyRevenue } from '../support/revenue';
 import { serverForEachTest } from '../support/server';
-import { browseAs } from '../support/website';
+import { browseAs, createPng } from '../support/website';
 
 const server = serverForEachTest();
 
@@ -22,13 +22,9 @@ const list = typed =>
     websiteUrl: 'postloom.example',
     ...typed,
   });
-const png = () =>
-  sharp({ create: { width: 9, height: 9, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
 
 test('lists a product as people type it', async () => {
-  const page = await list({ name: '  Post  loom ', logo: await png() });
+  const page = await list({ name: '  Post  loom ', logo: await createPng() });
   const [listing] = (await ada.api.listMyListings({})).items;
   expect(listing).toMatchObject({
     name: 'Post loom',
@@ -40,7 +36,7 @@ test('lists a product as people type it', async () => {
 
 test('keeps what was typed, with the fault beside its field', async () => {
   const typed = { websiteUrl: 'no address', tagline: '"Quoted" <b>' };
-  const page = await list({ ...typed, logo: await png() });
+  const page = await list({ ...typed, logo: await createPng() });
   expect(page.status).toBe(400);
   expect(page.faults).toEqual({
     websiteUrl: 'Enter a web address, such as example.com.',
@@ -82,17 +78,17 @@ test('limits how fast a founder lists', async () => {
 });
 
 test('sets a cost and a logo, keeps them, and clears them', async () => {
-  await browser.submit(editPath, 'Save details', {
+  await browser.submit(editPath, 'Save listing', {
     statedCloudCost: ' $1,200.50',
-    logo: await png(),
+    logo: await createPng(),
   });
-  await browser.submit(editPath, 'Save details');
+  await browser.submit(editPath, 'Save listing');
   expect(await shown()).toMatchObject({
     cloudCostMonthly: 120_050,
     logoUrl: expect.any(String),
   });
 
-  await browser.submit(editPath, 'Save details', {
+  await browser.submit(editPath, 'Save listing', {
     statedCloudCost: '',
     dropPicture: 'on',
   });
@@ -103,7 +99,7 @@ test('sets a cost and a logo, keeps them, and clears them', async () => {
 });
 
 test('saves tiers past a blank row, and removes one', async () => {
-  await browser.submit(editPath, 'Save pricing', {
+  await browser.submit(editPath, 'Save listing', {
     'pricing.0.name': 'Team',
     'pricing.0.priceCents': '$1,200',
     'pricing.0.interval': 'year',
@@ -116,12 +112,12 @@ test('saves tiers past a blank row, and removes one', async () => {
     free,
   ]);
 
-  await browser.submit(editPath, 'Save pricing', { 'pricing.0.remove': 'on' });
+  await browser.submit(editPath, 'Save listing', { 'pricing.0.remove': 'on' });
   expect((await shown()).pricing).toEqual([free]);
 });
 
 test('points at the row of a stack that is at fault, and keeps its history', async () => {
-  const refused = await browser.submit(editPath, 'Save stack', {
+  const refused = await browser.submit(editPath, 'Save listing', {
     'stack.0.name': 'Redis',
     'stack.2.name': 'Harborhost',
     'stack.2.since': 'sept 2025',
@@ -131,15 +127,15 @@ test('points at the row of a stack that is at fault, and keeps its history', asy
     'stack.1.until': 'Use a month from 2025-09 to now.',
   });
 
-  const saved = await refused.submit('Save stack', {
+  const saved = await refused.submit('Save listing', {
     'stack.1.until': '1/2026',
   });
-  const resaved = await saved.submit('Save stack');
+  const resaved = await saved.submit('Save listing');
 
   expect((await shown()).stack).toMatchObject([
     { name: 'Redis', since: '2026-03' },
   ]);
-  expect(resaved.formWith('Save stack').values).toMatchObject({
+  expect(resaved.formWith('Save listing').values).toMatchObject({
     'stack.1.name': 'Harborhost',
     'stack.1.since': 'Sep 2025',
     'stack.1.until': 'Jan 2026',
@@ -147,7 +143,7 @@ test('points at the row of a stack that is at fault, and keeps its history', asy
 });
 
 test('adds a timeline entry and removes it', async () => {
-  const page = await browser.submit(editPath, 'Add to timeline', {
+  const page = await browser.submit(editPath, 'Save listing', {
     text: 'First sale',
   });
   expect((await shown()).timeline).toMatchObject([
@@ -156,6 +152,122 @@ test('adds a timeline entry and removes it', async () => {
   await page.submit('Remove this entry');
   expect((await shown()).timeline).toEqual([]);
 });
+
+describe('with every section of the editor filled in', () => {
+  const EDITS = {
+    tagline: 'Uptime checks',
+    'pricing.0.name': 'Solo',
+    'pricing.0.priceCents': '19',
+    'stack.0.name': 'Redis',
+    text: 'First sale',
+  };
+
+  test('saves them all at once', async () => {
+    await browser.submit(editPath, 'Save listing', EDITS);
+
+    expect(await shown()).toMatchObject({
+      tagline: 'Uptime checks',
+      pricing: [{ name: 'Solo', priceCents: 1900 }],
+      stack: [{ name: 'Redis' }],
+      timeline: expect.arrayContaining([
+        expect.objectContaining({ text: 'First sale' }),
+      ]),
+    });
+  });
+
+  test('saves none when the last is invalid', async () => {
+    const page = await browser.submit(editPath, 'Save listing', {
+      ...EDITS,
+      date: '2030-01-01',
+    });
+
+    expect(page.faults).toEqual({ date: 'That day hasn’t come yet.' });
+    expect(await shown()).toMatchObject({
+      tagline: '',
+      pricing: [],
+      stack: [],
+    });
+  });
+
+  test('keeps the fields that follow an oversized logo', async () => {
+    const page = await browser.submit(editPath, 'Save listing', {
+      ...EDITS,
+      logo: Buffer.alloc(MAX_PICTURE_BYTES + 2 ** 20),
+    });
+
+    expect(page.faults).toEqual({ logo: 'Choose a file of up to 8 MB.' });
+    expect(page.formWith('Save listing').values).toMatchObject(EDITS);
+  });
+
+  test('returns the input when the session has ended', async () => {
+    const editor = await browser.get(editPath);
+    await ada.api.signOut({});
+
+    const { status, html } = await editor.submit('Save listing', EDITS);
+
+    expect(status).toBe(401);
+    expect(html.querySelector('textarea').text.split('\n')).toEqual(
+      expect.arrayContaining(Object.values(EDITS)),
+    );
+    expect(html.querySelector('main a').getAttribute('href')).toBe(
+      `/signin?next=${encodeURIComponent(editPath)}`,
+    );
+  });
+
+  test('offers no partial form when the body can’t be parsed', async () => {
+    const page = await browser.submit(editPath, 'Save listing', {
+      ...EDITS,
+      tagline: 'x'.repeat(20_000),
+    });
+
+    expect(page.status).toBe(400);
+    expect(page.html.querySelector('main form')).toBeNull();
+  });
+});
+
+test('saves the maximum number of tiers and tools', async () => {
+  const fields = {};
+  for (let index = 0; index < MAX_TIERS; index++) {
+    fields[`pricing.${index}.name`] = `Tier ${index}`;
+    fields[`pricing.${index}.priceCents`] = '9';
+  }
+  for (let index = 0; index < MAX_STACK_ENTRIES; index++) {
+    fields[`stack.${index}.name`] = `Tool ${index}`;
+  }
+  const fullEditor = await browser.submit(editPath, 'Save listing', fields);
+
+  const { notice } = await fullEditor.submit('Save listing');
+
+  expect(notice).toBe('Listing saved.');
+  expect((await shown()).stack).toHaveLength(MAX_STACK_ENTRIES);
+});
+
+test.each([
+  [['2026-03-14'], '2026-04-13'],
+  [['2026-03-14', '2026-05-01'], '2026-05-31'],
+  [['2026-04-14'], '2026-03-15'],
+])('with launches on %j, suggests %s', async (dates, expected) => {
+  for (const date of dates) {
+    await server.launch(product, date);
+  }
+
+  const page = await browser.get(`/products/${product.id}/launches`);
+
+  expect(page.formWith('Schedule launch').values.launchDate).toBe(expected);
+  expect((await page.submit('Schedule launch')).status).toBe(200);
+});
+
+test.each([' 2026-04-20 ', 'April 20, 2026', '20 Apr 2026', '20.04.2026'])(
+  'parses the launch day “%s”',
+  async launchDate => {
+    const { notice } = await browser.submit(
+      `/products/${product.id}/launches`,
+      'Schedule launch',
+      { launchDate },
+    );
+    expect(notice).toBe('Launch scheduled for Apr 20, 2026.');
+  },
+);
 
 test('cancels a launch, but not once midnight has passed', async () => {
   const scheduled = await browser.submit(
@@ -219,15 +331,6 @@ test.each([
     expect(await board()).toEqual([]);
   },
 );
-
-test('says when a source was last heard, and disconnects it', async () => {
-  await verifyRevenue(server, product, { mrr: 500_000 });
-  server.clock.advance({ hours: 3 });
-  const page = await browser.get('/settings/revenue');
-  expect(page.text).toContain('Last heard 3 hours ago');
-  await page.submit('Disconnect Tillwright');
-  expect((await shown()).revenueVerified).toBe(false);
-});
 
 test('lets only its owner see a listing’s forms, or delete it', async () => {
   const other = await browseAs(server, await server.member('Bo'));

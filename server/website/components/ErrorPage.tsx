@@ -7,7 +7,7 @@ import type React from 'react';
 import type { Refusal } from '../../services/refusal';
 import { describeRefusal } from '../format';
 import { FrameContext, useFrame } from '../kit/frame';
-import { typedAt } from '../kit/typed';
+import { formatUserInput } from '../kit/typed';
 import { paths, withQuery } from '../paths';
 import { Empty } from './Empty';
 import { Page } from './Page';
@@ -20,9 +20,6 @@ const HEADINGS = new Map([
 ]);
 const ANY_OTHER = { title: 'That didn’t work', icon: faLifeRing };
 
-// The names of the fields that take time to write.
-const WRITING = ['title', 'body', 'text', 'evidence'];
-
 interface ErrorPageProps {
   refusal: Refusal;
 }
@@ -30,9 +27,7 @@ interface ErrorPageProps {
 export const ErrorPage: React.FC<ErrorPageProps> = ({ refusal }) => {
   const { refused, ...frame } = useFrame();
   const { title, icon } = HEADINGS.get(refusal.code) ?? ANY_OTHER;
-  const unsaved = WRITING.map(name => typedAt(refused?.typed ?? {}, name))
-    .filter(Boolean)
-    .join('\n\n');
+  const unsaved = refused && formatUserInput(refused.typed);
 
   return (
     // Signing in from the masthead mustn't lead back to the same error.

@@ -1,59 +1,94 @@
+import { faChevronDown, faPlus } from '@fortawesome/free-solid-svg-icons';
 import React from 'react';
+import type { Texts } from '../kit/typed';
 import { Checkbox } from './Checkbox';
 import { FormContext } from './Form';
+import { Icon } from './Icon';
 
-const FOLDED_ROWS = 9;
+const SPARE_ROW_COUNT = 9;
 
 interface FieldRowsProps {
   name: string;
   /** What one row is, such as "Tier". */
   noun: string;
-  /** How many to show while there are fewer. */
-  least: number;
-  most: number;
+  /** Blank rows pad the list to this length. */
+  minRows: number;
+  maxRows: number;
+  /** The line under a collapsed row's `name` column. */
+  summarizeRow: (values: Texts) => string;
   /** A row's fields, each named `${row}.column`. */
   children: (row: string) => React.ReactNode;
 }
 
-/** A list that is edited in place, with blank rows to unfold for more. */
+/** An editable list. A filled row is collapsed unless it has an error. */
 export const FieldRows: React.FC<FieldRowsProps> = ({
   name,
   noun,
-  least,
-  most,
+  minRows,
+  maxRows,
+  summarizeRow,
   children,
 }) => {
-  const { typed } = React.use(FormContext);
-  const filled = typed[name]?.length ?? 0;
-  const shown = Math.max(least, filled);
-  const rows = Array.from(
-    { length: Math.min(most, shown + FOLDED_ROWS) },
-    (_, index) => (
-      <fieldset
-        key={index}
-        className="field-row"
-        aria-label={`${noun} ${index + 1}`}>
-        {children(`${name}.${index}`)}
-        {index < filled && (
-          <Checkbox name={`${name}.${index}.remove`} label="Remove" />
-        )}
-      </fieldset>
-    ),
+  const { typed, faults } = React.use(FormContext);
+  const filledRows = Array.isArray(typed[name]) ? typed[name] : [];
+  const visibleCount = Math.max(minRows, filledRows.length);
+  const totalCount = Math.min(maxRows, visibleCount + SPARE_ROW_COUNT);
+
+  const renderFields = (index: number): React.ReactNode => (
+    <fieldset
+      key={index}
+      className="field-row"
+      aria-label={`${noun} ${index + 1}`}>
+      {children(`${name}.${index}`)}
+      {index < filledRows.length && (
+        <Checkbox name={`${name}.${index}.remove`} label="Remove" />
+      )}
+    </fieldset>
   );
-  const folded = rows.splice(shown).reduceRight<React.ReactNode>(
-    (later, row) => (
-      <details className="another">
-        <summary className="chip">Add another {noun.toLowerCase()}</summary>
-        {row}
-        {later}
+
+  const renderVisibleRow = (index: number): React.ReactNode => {
+    const values = filledRows[index];
+    if (!values) {
+      return renderFields(index);
+    }
+    const hasError = Object.keys(faults).some(field =>
+      field.startsWith(`${name}.${index}.`),
+    );
+    return (
+      <details key={index} className="filled-row" open={hasError}>
+        <summary className="row">
+          <span className="row-text">
+            <span className="row-title">
+              <bdi>{values.name}</bdi>
+            </span>
+            <span className="muted">{summarizeRow(values)}</span>
+          </span>
+          <Icon of={faChevronDown} />
+        </summary>
+        {renderFields(index)}
       </details>
-    ),
-    null,
-  );
+    );
+  };
+
+  // Each spare row holds the next, so they appear one at a time without script.
+  const renderSpareRows = (index: number): React.ReactNode =>
+    index < totalCount && (
+      <details className="another">
+        <summary className="chip">
+          <Icon of={faPlus} />
+          Add another {noun.toLowerCase()}
+        </summary>
+        {renderFields(index)}
+        {renderSpareRows(index + 1)}
+      </details>
+    );
+
   return (
-    <div>
-      {rows}
-      {folded}
+    <div className="field-rows">
+      {Array.from({ length: visibleCount }, (_, index) =>
+        renderVisibleRow(index),
+      )}
+      {renderSpareRows(visibleCount)}
     </div>
   );
 };

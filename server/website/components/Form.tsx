@@ -18,6 +18,8 @@ const BUTTONS = {
   outlined: 'button outlined',
   danger: 'button danger',
   chip: 'chip',
+  /** For a form of several sections: stays at the bottom of the viewport. */
+  sticky: 'button sticky',
 };
 
 interface FormProps {

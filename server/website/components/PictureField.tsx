@@ -11,7 +11,6 @@ interface PictureFieldProps {
   current?: React.ReactNode;
 }
 
-/** Put it last in its form: what follows a file that is too large goes unread. */
 export const PictureField: React.FC<PictureFieldProps> = ({
   name,
   label,

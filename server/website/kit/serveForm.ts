@@ -18,8 +18,9 @@ const submit = async (
   request: Request,
   response: Response,
 ): Promise<Outcome> => {
-  const visit = await admit(context, route.access, request, response);
+  // Parsed first, so that a signed-out user's input can be returned to them.
   const file = await readUpload(route, request, response);
+  const visit = await admit(context, route.access, request, response);
   if (!route.skipsCsrf && !csrf.validateRequest(request)) {
     throw new Refusal('forbidden', 'That page was out of date. Try again.');
   }

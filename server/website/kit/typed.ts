@@ -1,4 +1,4 @@
-type Texts = Record<string, string>;
+export type Texts = Record<string, string>;
 
 /** What a form's inputs hold. `stack.0.name` is in a row of the list `stack`. */
 export type Typed = Record<string, string | Texts[] | undefined>;
@@ -37,4 +37,15 @@ export const typedAt = (typed: Typed, name: string): string => {
   const [, key = name, index, column = ''] = ROW_FIELD.exec(name) ?? [];
   const value = typed[key];
   return (Array.isArray(value) ? value[Number(index)]?.[column] : value) ?? '';
+};
+
+/** The values of a submitted form's visible fields, one per line. */
+export const formatUserInput = (typed: Typed): string => {
+  const { _form = '', ...texts } = textsIn(typed);
+  const [, ...hiddenValues] = _form.split(' ');
+  return Object.entries(texts)
+    .filter(([name]) => !name.startsWith('_'))
+    .map(([, value]) => value.trim())
+    .filter(value => value && !hiddenValues.includes(value))
+    .join('\n');
 };

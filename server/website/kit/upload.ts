@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
-import multer from 'multer';
+import multer, { type StorageEngine } from 'multer';
 import { MAX_PICTURE_BYTES } from '../../services/pictures';
 import { Refusal, refuseField } from '../../services/refusal';
 import { upload } from './fields';
@@ -8,14 +8,32 @@ import type { FormRoute } from './route';
 
 export const UPLOAD_LIMIT = `${MAX_PICTURE_BYTES / 2 ** 20} MB`;
 
+/**
+ * Buffers up to `MAX_PICTURE_BYTES` and only counts the rest. Multer's own
+ * `fileSize` limit aborts parsing, which loses the fields after the file.
+ */
+const cappedMemoryStorage: StorageEngine = {
+  _handleFile: (_request, { stream }, done) => {
+    const chunks: Buffer[] = [];
+    let size = 0;
+    stream.on('data', (chunk: Buffer) => {
+      size += chunk.length;
+      if (size <= MAX_PICTURE_BYTES) {
+        chunks.push(chunk);
+      }
+    });
+    stream.on('end', () => done(null, { size, buffer: Buffer.concat(chunks) }));
+  },
+  _removeFile: (_request, _file, done) => done(null),
+};
+
 const multipart = multer({
   defParamCharset: 'utf8',
-  limits: {
-    fileSize: MAX_PICTURE_BYTES,
-    files: 1,
-    fields: 20,
-    fieldSize: 64 * 1024,
-  },
+  storage: cappedMemoryStorage,
+  fileFilter: (request, _file, accept) =>
+    accept(null, Boolean(request.res?.locals.member)),
+  // The listing editor sends four fields for each tier and each tool.
+  limits: { files: 1, fields: 300, fieldSize: 16 * 1024 },
 });
 
 /** Reads the body of a form that takes a file, and gives the file by name. */
@@ -28,16 +46,21 @@ export const readUpload = async (
   if (!name) {
     return {};
   }
-  await promisify(multipart.single(name))(request, response).catch(error => {
-    throw error.code === 'LIMIT_FILE_SIZE'
-      ? refuseField(
-          name,
-          `Choose a file of up to ${UPLOAD_LIMIT}.`,
-          'too_large',
-        )
-      : new Refusal('invalid', 'That form can’t be read. Try again.');
+  await promisify(multipart.single(name))(request, response).catch(() => {
+    // Without `_page` the form isn't rendered again from this partial body,
+    // where submitting it would erase the fields that weren't parsed.
+    delete request.body._page;
+    throw new Refusal('invalid', 'That form can’t be read. Try again.');
   });
+  const { file } = request;
   // Its name is all that a refused form can show again.
-  request.body = { ...request.body, [name]: request.file?.originalname };
-  return { [name]: request.file?.buffer };
+  request.body = { ...request.body, [name]: file?.originalname };
+  if (file && file.size > MAX_PICTURE_BYTES) {
+    throw refuseField(
+      name,
+      `Choose a file of up to ${UPLOAD_LIMIT}.`,
+      'too_large',
+    );
+  }
+  return { [name]: file?.buffer };
 };

@@ -10,6 +10,11 @@ export const forms = `
 }
 .button.outlined { border-color: var(--outline); background: none; color: var(--ink); }
 .button.danger { background: var(--falling); }
+.button.sticky {
+  position: sticky; bottom: var(--md); z-index: 1;
+  box-shadow: 0 0 0 2px var(--page), var(--brand-cardShadow);
+}
+form:has(> .sticky) { gap: inherit; }
 .chip {
   flex: none; max-width: 100%; min-height: var(--size-target); padding: 0 var(--md);
   border-radius: var(--radius-chip);
@@ -61,14 +66,18 @@ select {
   border-radius: var(--radius-chip); background: var(--well); color: var(--ink); font: var(--font-label);
 }
 
+.field-rows { margin-top: calc(-1 * var(--sm)); }
 .field-row {
   display: grid; grid-template-columns: 1fr 1fr; gap: var(--sm) var(--xs);
-  margin-bottom: var(--md); padding: 0 0 var(--gutter);
-  border: 0; border-bottom: 1px solid var(--hairline);
+  padding: var(--sm) 0 var(--gutter); border: 0;
 }
+.field-row, .filled-row:not([open]) { border-bottom: 1px solid var(--hairline); }
+.filled-row > .field-row { padding-top: 0; }
+.filled-row[open] > summary > .icon { rotate: 180deg; }
 .field-row > :first-child { grid-column: span 2; }
 .field-row > .check { grid-column: 1 / -1; justify-self: start; margin-block: calc(-1 * var(--xs)) calc(-1 * var(--md)); color: var(--muted); font: var(--font-body); }
-.field-row:has([type=checkbox]:checked) .field input { text-decoration: line-through; }
+.filled-row:has([type=checkbox]:checked) :is(.row-title, .field input) { text-decoration: line-through; }
+.another > summary { margin-top: var(--md); }
 .another[open] > summary { display: none; }
 
 .fold[open] { flex-basis: 100%; }

@@ -24,6 +24,19 @@ import { listingOf, listingPage } from './listingPage';
 const cancelPath = (productId: string): string =>
   `${paths.launches(productId)}/cancel`;
 
+/** The first day after `today` that is far enough from every other launch. */
+const suggestLaunchDate = (launches: Launch[], today: string): string => {
+  let suggestion = shiftDay(today, 1);
+  for (const date of launches.map(launch => launch.launchDate).sort()) {
+    const nextAllowed = shiftDay(date, DAYS_BETWEEN_LAUNCHES);
+    const lastAllowed = shiftDay(date, -DAYS_BETWEEN_LAUNCHES);
+    if (suggestion > lastAllowed && suggestion < nextAllowed) {
+      suggestion = nextAllowed;
+    }
+  }
+  return suggestion;
+};
+
 interface LaunchRowProps {
   launch: Launch;
 }
@@ -67,7 +80,9 @@ export const launchRoutes = [
             <Form
               action={paths.launches(listing.id)}
               submit="Schedule launch"
-              values={{ launchDate: shiftDay(today, 1) }}>
+              values={{
+                launchDate: suggestLaunchDate(listing.launches, today),
+              }}>
               <TextField
                 name="launchDate"
                 label="Launch day"

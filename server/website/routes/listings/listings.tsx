@@ -1,8 +1,9 @@
+import { dayOf, monthOf } from '@knotyard/contract/calendar';
 import { parseJson } from '../../../services/json';
+import { saveListingEdits } from '../../../services/listings/editor';
 import {
   deleteListing,
   listProduct,
-  updateListing,
 } from '../../../services/listings/listings';
 import { listOwnNotes } from '../../../services/listings/notes';
 import { findOwnListing } from '../../../services/listings/ownership';
@@ -21,6 +22,7 @@ import {
   optional,
   pictureChange,
   text,
+  typedDay,
   upload,
 } from '../../kit/fields';
 import { form, page } from '../../kit/route';
@@ -29,9 +31,9 @@ import { Connections } from '../settings/Connections';
 import { Completeness } from './Completeness';
 import { DetailFields } from './DetailFields';
 import { listingOf, listingPage } from './listingPage';
-import { PricingSection } from './pricing';
-import { StackSection } from './stack';
-import { TimelineSection } from './timeline';
+import { pricingField, PricingSection, serializeTier } from './PricingSection';
+import { serializeUsage, stackField, StackSection } from './StackSection';
+import { NewNoteSection, NotesSection } from './timeline';
 
 const deletePath = (id: string): string => `/products/${id}/delete`;
 
@@ -76,24 +78,30 @@ export const listingRoutes = [
     return (
       <>
         <Completeness listing={listing} />
-        <Section id="details" title="Details">
-          <Card>
-            <Form
-              action={paths.editProduct(id)}
-              submit="Save details"
-              values={{
-                name,
-                websiteUrl,
-                tagline,
-                statedCloudCost: typeMoney(statedCloudCost),
-              }}
-              hasUpload>
+        <Form
+          action={paths.editProduct(id)}
+          submit="Save listing"
+          look="sticky"
+          values={{
+            name,
+            websiteUrl,
+            tagline,
+            statedCloudCost: typeMoney(statedCloudCost),
+            pricing: listing.pricing.map(serializeTier),
+            stack: stack.map(serializeUsage),
+            date: dayOf(context.clock()),
+          }}
+          hasUpload>
+          <Section title="Details">
+            <Card>
               <DetailFields listing={listing} />
-            </Form>
-          </Card>
-        </Section>
-        <PricingSection productId={id} pricing={listing.pricing} />
-        <StackSection productId={id} stack={stack} popular={tools.items} />
+            </Card>
+          </Section>
+          <PricingSection />
+          <StackSection popularTools={tools.items} />
+          <NewNoteSection />
+        </Form>
+        <NotesSection productId={id} notes={notes} />
         <Section id="revenue" title="Revenue">
           <Connections
             product={listing}
@@ -101,7 +109,6 @@ export const listingRoutes = [
             now={context.clock()}
           />
         </Section>
-        <TimelineSection productId={id} notes={notes} now={context.clock()} />
         <DeleteForm action={deletePath(id)} noun="listing">
           Its launches, votes, revenue history, updates and jobs go with it.
         </DeleteForm>
@@ -115,13 +122,24 @@ export const listingRoutes = [
       ...DETAILS,
       statedCloudCost: optional(dollars),
       dropPicture: checkbox,
+      pricing: pricingField,
+      stack: stackField,
+      text,
+      date: typedDay,
     },
-    submit: async (visit, { logo, dropPicture, ...details }) => {
-      await updateListing(visit.context, listingOf(visit), {
-        ...details,
+    submit: async (visit, fields) => {
+      const { logo, dropPicture, stack, text: note, date, ...rest } = fields;
+      const currentMonth = monthOf(visit.context.clock());
+      await saveListingEdits(visit.context, listingOf(visit), {
+        ...rest,
         logo: pictureChange(logo, dropPicture),
+        stack: stack.map(usage => ({
+          ...usage,
+          since: usage.since ?? currentMonth,
+        })),
+        newNote: note.trim() ? { text: note, date } : undefined,
       });
-      return { to: '#details', notice: 'Details saved.' };
+      return { notice: 'Listing saved.' };
     },
   }),
   form({

@@ -1,0 +1,64 @@
+import { type PricingTier, pricingTier } from '@knotyard/contract/api/products';
+import type React from 'react';
+import { MAX_TIERS } from '../../../services/listings/listings';
+import { Card } from '../../components/Card';
+import { FieldRows } from '../../components/FieldRows';
+import { Section } from '../../components/Section';
+import { SelectField } from '../../components/SelectField';
+import { TextField } from '../../components/TextField';
+import { typeMoney } from '../../format';
+import { dollars, optional, rows, text } from '../../kit/fields';
+import type { Texts } from '../../kit/typed';
+
+// Monthly has no value, so that a row nobody touched is wholly blank.
+const INTERVALS: Texts = { '': 'Monthly', year: 'Yearly', once: 'Once' };
+
+export const pricingField = rows({
+  name: text,
+  priceCents: dollars,
+  interval: optional(pricingTier.shape.interval).transform(
+    interval => interval ?? 'month',
+  ),
+});
+
+export const serializeTier = (tier: PricingTier): Texts => ({
+  name: tier.name,
+  priceCents: `$${typeMoney(tier.priceCents)}`,
+  interval: tier.interval === 'month' ? '' : tier.interval,
+});
+
+const summarizeTier = ({ priceCents, interval = '' }: Texts): string =>
+  [priceCents, INTERVALS[interval]].filter(Boolean).join(' · ');
+
+export const PricingSection: React.FC = () => (
+  <Section
+    id="pricing"
+    title="Pricing"
+    hint="What each plan costs. A free one costs 0.">
+    <Card>
+      <FieldRows
+        name="pricing"
+        noun="Tier"
+        minRows={1}
+        maxRows={MAX_TIERS}
+        summarizeRow={summarizeTier}>
+        {row => (
+          <>
+            <TextField name={`${row}.name`} label="Tier" required={false} />
+            <TextField
+              name={`${row}.priceCents`}
+              label="Price in US$"
+              inputMode="decimal"
+              required={false}
+            />
+            <SelectField
+              name={`${row}.interval`}
+              label="Billed"
+              options={INTERVALS}
+            />
+          </>
+        )}
+      </FieldRows>
+    </Card>
+  </Section>
+);
