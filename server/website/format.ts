@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Refusal } from '../services/refusal';
-import { dated } from '../services/stacks/reportWords';
+import { dated, percent, signed } from '../services/stacks/reportWords';
 
 /** From a day or an ISO instant, by UTC. */
 export const writeDay = (when: string): string =>
@@ -22,6 +22,13 @@ export const writeMoney = (
     currency,
     trailingZeroDisplay: 'stripIfInteger',
   });
+
+/** Rounded to whole dollars from $100 up. */
+export const formatMrr = (cents: number): string =>
+  writeMoney(cents < 100_00 ? cents : Math.round(cents / 100) * 100);
+
+export const formatGrowth = (growthPct: number): string =>
+  `${signed(growthPct, percent)} in 3 months`;
 
 /** Such as $12.4K. */
 export const writeShortDollars = (cents: number): string =>

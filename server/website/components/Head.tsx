@@ -1,5 +1,5 @@
 import type React from 'react';
-import { favicon, stylesheet } from '../kit/assets';
+import { favicon, PNG_ICON_PATH, stylesheet } from '../kit/assets';
 import { useFrame } from '../kit/frame';
 
 const MAX_DESCRIPTION = 200;
@@ -44,9 +44,11 @@ export const Head: React.FC<HeadProps> = ({ title, preview }) => {
             property="og:description"
             content={shorten(preview.description)}
           />
-          {preview.imageUrl && (
-            <meta property="og:image" content={preview.imageUrl} />
-          )}
+          <meta
+            property="og:image"
+            content={preview.imageUrl ?? origin + PNG_ICON_PATH}
+          />
+          <meta name="twitter:card" content="summary" />
         </>
       ) : (
         <meta name="robots" content="noindex" />

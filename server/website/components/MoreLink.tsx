@@ -5,12 +5,14 @@ interface MoreLinkProps {
   cursor: string | null;
   /** The query parameter, where a page has more than one list. */
   name?: string;
+  label?: string;
 }
 
 /** Leads to the next page of a list, if there is one. */
 export const MoreLink: React.FC<MoreLinkProps> = ({
   cursor,
   name = 'cursor',
+  label = 'Next page',
 }) => {
   const { origin, path } = useFrame();
   if (!cursor) {
@@ -23,7 +25,7 @@ export const MoreLink: React.FC<MoreLinkProps> = ({
       className="button outlined"
       href={`${pathname}?${searchParams}`}
       rel="next">
-      Next page
+      {label}
     </a>
   );
 };

@@ -20,6 +20,12 @@ interface PageProps {
   preview?: Preview;
   /** For a page that is one short form or message. */
   isNarrow?: boolean;
+  /** Makes it a landing page, with a second column on a wide screen. */
+  landing?: {
+    /** Beside the title. A narrow screen omits it. */
+    feature: React.ReactNode;
+    sidebar: React.ReactNode;
+  };
   children: React.ReactNode;
 }
 
@@ -30,13 +36,14 @@ export const Page: React.FC<PageProps> = ({
   actions,
   preview,
   isNarrow,
+  landing,
   children,
 }) => {
   const { notice, refused } = useFrame();
   return (
     <html lang="en">
       <Head title={title} preview={preview} />
-      <body className={isNarrow ? 'narrow' : undefined}>
+      <body className={isNarrow ? 'narrow' : landing && 'landing'}>
         <header className="masthead">
           <div className="bar">
             <a className="brand" href={paths.front}>
@@ -47,15 +54,18 @@ export const Page: React.FC<PageProps> = ({
             </a>
             <AccountMenu />
           </div>
-          <div className="column stack">
-            <div className="heading">
-              {picture}
-              <div>
-                <h1 dir="auto">{title}</h1>
-                {lead && <p dir="auto">{lead}</p>}
+          <div className="column">
+            <div className="stack">
+              <div className="heading">
+                {picture}
+                <div>
+                  <h1 dir="auto">{title}</h1>
+                  {lead && <p dir="auto">{lead}</p>}
+                </div>
               </div>
+              {actions && <div className="cluster">{actions}</div>}
             </div>
-            {actions && <div className="cluster">{actions}</div>}
+            {landing && <div className="feature">{landing.feature}</div>}
           </div>
         </header>
         <main className="column">
@@ -70,7 +80,14 @@ export const Page: React.FC<PageProps> = ({
               {notice}
             </p>
           )}
-          {children}
+          {landing ? (
+            <>
+              <div className="beside-sidebar">{children}</div>
+              <div className="sidebar">{landing.sidebar}</div>
+            </>
+          ) : (
+            children
+          )}
         </main>
         <footer className="column">
           <a href={paths.terms}>Terms</a>

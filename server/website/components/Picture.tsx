@@ -3,6 +3,12 @@ import type { ProductSummary } from '@knotyard/contract/api/products';
 import { pastelFor } from '@knotyard/contract/pastelFor';
 import type React from 'react';
 
+const graphemes = new Intl.Segmenter();
+
+// A flag or a joined emoji spans several code points.
+const getInitial = (name: string): string | undefined =>
+  graphemes.segment(name).containing(0)?.segment.toUpperCase();
+
 interface PictureProps {
   name: string;
   url: string | null;
@@ -14,7 +20,7 @@ const Picture: React.FC<PictureProps> = ({ name, url, className }) =>
     <img className={className} src={url} alt="" />
   ) : (
     <span className={className} data-tint={pastelFor(name)} aria-hidden>
-      {[...name][0]?.toUpperCase()}
+      {getInitial(name)}
     </span>
   );
 

@@ -19,7 +19,7 @@ export const ProductRow: React.FC<ProductRowProps> = ({
   product,
   rank,
   href = paths.product(product.id),
-  detail = product.tagline,
+  detail = <bdi>{product.tagline}</bdi>,
   children,
 }) => (
   <Row

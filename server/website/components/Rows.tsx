@@ -1,6 +1,9 @@
-import { faChevronRight } from '@fortawesome/free-solid-svg-icons';
+import {
+  faChevronRight,
+  type IconDefinition,
+} from '@fortawesome/free-solid-svg-icons';
 import React from 'react';
-import { Icon } from './Icon';
+import { Icon, IconDisc } from './Icon';
 
 interface RowsProps {
   /** Shown instead when there is no row. */
@@ -51,4 +54,16 @@ export const Row: React.FC<RowProps> = ({
     </div>
     {children ?? (href && <Icon of={faChevronRight} />)}
   </li>
+);
+
+interface IconRowsProps {
+  items: { icon: IconDefinition; title: string; detail: string }[];
+}
+
+export const IconRows: React.FC<IconRowsProps> = ({ items }) => (
+  <Rows>
+    {items.map(({ icon, ...text }) => (
+      <Row key={text.title} picture={<IconDisc of={icon} />} {...text} />
+    ))}
+  </Rows>
 );

@@ -37,7 +37,16 @@ export const content = `
 .figure { font: var(--font-figure); }
 .price { font: var(--font-section); }
 .tiles { display: grid; grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr)); gap: var(--sm); }
-.chart { display: block; width: 100%; height: 7rem; margin-bottom: var(--xs); overflow: visible; }
+.chart { display: grid; grid-template-columns: auto 1fr; gap: var(--xs); margin-top: var(--xxs); }
+.chart svg { width: 100%; height: clamp(7rem, 25vw, 11rem); overflow: visible; }
+.chart :is(line, polyline) { vector-effect: non-scaling-stroke; }
+.chart line { stroke: var(--hairline); }
+.chart polyline {
+  fill: none; stroke: var(--brand-chartLine); stroke-width: 3;
+  stroke-linecap: round; stroke-linejoin: round;
+}
+.y-axis { display: grid; align-content: space-between; margin-block: -0.5rem; white-space: nowrap; }
+.x-axis { grid-column: 2; }
 
 progress { width: 100%; height: 6px; appearance: none; overflow: hidden; border: 0; border-radius: 3px; background: var(--well); }
 ::-webkit-progress-bar { background: var(--well); }

@@ -59,6 +59,7 @@ footer a:hover { text-decoration: underline; }
   background: var(--ink); color: var(--onInk); font: var(--font-body);
   pointer-events: none; animation: leave 0.3s 7s forwards;
 }
+main:has(.sticky) .toast { bottom: calc(var(--size-button) + var(--xl)); }
 @keyframes leave { to { opacity: 0; } }
 /* A fault that shows beside its field isn't said twice. */
 main:has(.fault) .refusal { display: none; }

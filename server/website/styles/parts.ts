@@ -8,6 +8,7 @@ export const parts = `
 }
 
 .rows { padding-block: var(--xxs); list-style: none; }
+.bare-rows { margin-block: calc(-1 * var(--sm)); padding: 0; }
 .row {
   position: relative; display: flex; flex-wrap: wrap; align-items: center;
   gap: var(--xs) var(--sm); padding-block: var(--sm);

@@ -1,9 +1,13 @@
-import { faBinoculars } from '@fortawesome/free-solid-svg-icons';
+import { faBinoculars, faRocket } from '@fortawesome/free-solid-svg-icons';
 import type { Product } from '@knotyard/contract/api/products';
+import { appLink } from '@knotyard/contract/website';
 import type { ReactElement } from 'react';
+import { recordView } from '../../../services/dashboard/views';
 import { isWatching } from '../../../services/directory/watches';
 import { parseJson } from '../../../services/json';
 import { readProduct } from '../../../services/products';
+import { counted } from '../../../services/stacks/reportWords';
+import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
 import { OpenInApp } from '../../components/OpenInApp';
 import { Page } from '../../components/Page';
@@ -14,7 +18,7 @@ import { page, type Visit } from '../../kit/route';
 import { paths } from '../../paths';
 import { WatchButton } from '../investing/watching';
 import { ProductStory } from './ProductStory';
-import { RevenueCard } from './RevenueCard';
+import { RevenueSummary } from './RevenueSummary';
 
 const summarise = ({ tagline, verifiedMrr, owner }: Product): string =>
   [
@@ -52,7 +56,11 @@ export const productRoutes = [
     show: async visit => {
       const { context, id, user } = visit;
       const product = parseJson(await readProduct(context, id));
-      const { owner } = product;
+      if (user) {
+        await recordView(context, id, { userId: user.id });
+      }
+      const { owner, launches } = product;
+      const liveLaunch = launches.find(({ status }) => status === 'live');
       return (
         <Page
           title={product.name}
@@ -73,8 +81,20 @@ export const productRoutes = [
               <OpenInApp path={paths.product(id)} />
             </>
           }>
-          <RevenueCard product={product} now={context.clock()} />
+          {product.revenueVerified && (
+            <Card>
+              <RevenueSummary product={product} now={context.clock()} />
+            </Card>
+          )}
           <Rows>
+            {liveLaunch && (
+              <Row
+                picture={<IconDisc of={faRocket} />}
+                title={`#${liveLaunch.rank} on today’s board`}
+                href={appLink(paths.product(id))}
+                detail={`${counted(liveLaunch.upvotes, 'upvote')} in the app`}
+              />
+            )}
             <Row
               picture={<Avatar of={owner} />}
               title={owner.displayName}

@@ -32,9 +32,7 @@ export const profileRoutes = [
     path: paths.profile,
     access: 'member',
     show: ({ user }) => (
-      <SettingsPage
-        title="Profile"
-        lead="How you appear to everyone on Knotyard.">
+      <SettingsPage title="Profile" lead="How you appear on Knotyard.">
         <Card>
           <Form
             action={paths.profile}

@@ -19,10 +19,9 @@ import {
 import { requireSource } from '../../../services/revenue/sources';
 import { Empty } from '../../components/Empty';
 import { Form } from '../../components/Form';
-import { IconDisc } from '../../components/Icon';
 import { MoreLink } from '../../components/MoreLink';
 import { Page } from '../../components/Page';
-import { Row, Rows } from '../../components/Rows';
+import { IconRows } from '../../components/Rows';
 import { Section } from '../../components/Section';
 import { SettingsPage } from '../../components/SettingsPage';
 import { text } from '../../kit/fields';
@@ -64,7 +63,7 @@ export const revenueRoutes = [
       return (
         <SettingsPage
           title="Revenue sources"
-          lead="Revenue on Knotyard comes straight from billing. Nobody types it in.">
+          lead="Straight from billing, never typed in.">
           {listings.items.length === 0 && <NoListings />}
           {listings.items.map(listing => (
             <Section key={listing.id} title={listing.name}>
@@ -88,15 +87,7 @@ export const revenueRoutes = [
       const sources = visit.context.settings.BILLING_SOURCES;
       return (
         <Page title="Connect revenue" lead={`For ${product.name}`} isNarrow>
-          <Rows>
-            {CONSEQUENCES.map(({ icon, ...words }) => (
-              <Row
-                key={words.title}
-                picture={<IconDisc of={icon} />}
-                {...words}
-              />
-            ))}
-          </Rows>
+          <IconRows items={CONSEQUENCES} />
           <div className="stack">
             {sources.length === 0 && (
               <Empty

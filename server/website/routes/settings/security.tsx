@@ -10,6 +10,7 @@ import {
   unlinkProvider,
 } from '../../../services/accounts/identities';
 import { Card } from '../../components/Card';
+import { EmailAddress } from '../../components/EmailAddress';
 import { Form } from '../../components/Form';
 import { IconDisc } from '../../components/Icon';
 import { Page } from '../../components/Page';
@@ -36,15 +37,19 @@ export const securityRoutes = [
       const providers = await listProviderLinks(context, user.id);
       const devices = await listSignedInDevices(context, caller);
       return (
-        <SettingsPage
-          title="Security"
-          lead="How you sign in, and where you’re signed in.">
+        <SettingsPage title="Security" lead="How and where you sign in.">
           <Section title="Ways to sign in">
             <Rows>
               <Row
                 picture={<IconDisc of={faEnvelope} />}
                 title="Email"
-                detail={user.email ?? 'No address yet'}>
+                detail={
+                  user.email ? (
+                    <EmailAddress address={user.email} />
+                  ) : (
+                    'No address yet'
+                  )
+                }>
                 <a className="chip" href={paths.email}>
                   {user.email ? 'Change' : 'Add'}
                   <span className="unseen"> email address</span>
