@@ -1,10 +1,10 @@
 import { runDueWork } from '@knotyard/server/jobs/worker';
 import type { Backend } from '../backend';
-import { setStage } from './stage';
+import { createSeedContext } from './seedContext';
 import { addConversations } from './steps/conversations';
 import { addInvestors, addJobs } from './steps/directory';
 import { addBoards } from './steps/launches';
-import { readOldNotifications } from './steps/notifications';
+import { markOldNotificationsRead } from './steps/notifications';
 import { addPeople } from './steps/people';
 import { addProducts } from './steps/products';
 import { addRevenue } from './steps/revenue';
@@ -24,22 +24,22 @@ const STEPS = [
   addShipUpdates,
   addConversations,
   addViews,
-  readOldNotifications,
+  markOldNotificationsRead,
 ];
 
 /**
- * Plays two years of a made-up community through the real services, up to the
- * moment on the clock, and leaves the clock stopped there.
+ * Seeds two years of fictional data through the real services, ending at
+ * `clock.now()`, and leaves the clock fixed at that instant.
  */
 export const addSample = async (
   backend: Pick<Backend, 'context' | 'clock'>,
 ): Promise<void> => {
-  const stage = setStage(backend);
-  const cast = await addPeople(stage);
-  const products = await addProducts(stage, cast);
+  const seed = createSeedContext(backend);
+  const users = await addPeople(seed);
+  const products = await addProducts(seed, users);
   for (const step of STEPS) {
-    await step({ ...stage, ...cast, products });
+    await step({ ...seed, ...users, products });
   }
-  stage.travelTo(stage.now);
-  await runDueWork(stage.context);
+  seed.setClock(seed.now);
+  await runDueWork(seed.context);
 };

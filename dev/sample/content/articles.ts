@@ -2,11 +2,11 @@ import { engineering } from './articles/engineering';
 import { growth } from './articles/growth';
 import { lessons } from './articles/lessons';
 import type { PersonKey } from './people';
-import type { When } from './types';
+import type { RelativeTime } from './types';
 
 export interface SampleArticle {
   by: PersonKey;
-  when: When;
+  when: RelativeTime;
   title: string;
   /** Markdown. Here and in threads, `{mrr:key}` is that product's MRR. */
   body: string;

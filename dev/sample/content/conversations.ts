@@ -1,9 +1,9 @@
 import type { Complaint } from '@knotyard/contract/api/reports';
 import type { PersonKey } from './people';
 import type { ProductKey } from './products';
-import type { When } from './types';
+import type { RelativeTime } from './types';
 
-type Line = [speaker: 'guest' | 'owner', when: When, body: string];
+type Line = [speaker: 'guest' | 'owner', when: RelativeTime, body: string];
 
 /** Someone writes to the owner of a product. */
 export interface SampleConversation {

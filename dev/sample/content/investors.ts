@@ -1,6 +1,6 @@
 import type { ApplicationInput } from '@knotyard/server/services/directory/applications';
 import type { ProductKey } from './products';
-import type { When } from './types';
+import type { RelativeTime } from './types';
 
 interface SampleInvestor {
   person: string;
@@ -8,7 +8,7 @@ interface SampleInvestor {
   fund?: string;
   checkDollars: [least: number, most: number];
   portfolio: ProductKey[];
-  watchingSince?: Partial<Record<ProductKey, When>>;
+  watchingSince?: Partial<Record<ProductKey, RelativeTime>>;
 }
 
 const byKey = {

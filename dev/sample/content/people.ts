@@ -9,18 +9,18 @@ export const LOGINS = {
   operator: { name: 'Robin Achterberg', email: OPERATOR_EMAIL },
 };
 
-/** People with a part to play, but no product and no place in the directory. */
-export const OTHERS = {
+/** Named users who are neither founders nor approved investors. */
+export const OTHER_PEOPLE = {
   operator: LOGINS.operator.name,
   applicant: 'Gideon Marsh',
   spammer: 'Rank Rocket',
 };
 
 /** A product's key stands for its founder, and a fund's for its partner. */
-export type PersonKey = ProductKey | InvestorKey | keyof typeof OTHERS;
+export type PersonKey = ProductKey | InvestorKey | keyof typeof OTHER_PEOPLE;
 
 /** The members who vote: each given name with each family name beside it. */
-export const CROWD: [given: string[], family: string[]][] = [
+export const VOTER_NAMES: [given: string[], family: string[]][] = [
   [
     ['Alice', 'Owen', 'Tessa', 'Miles'],
     ['Whitlock', 'Harding', 'Penrose'],

@@ -1,7 +1,11 @@
 import type { ProductKey } from './products';
-import type { When } from './types';
+import type { RelativeTime } from './types';
 
-export const SHIP_UPDATES: [product: ProductKey, when: When, text: string][] = [
+export const SHIP_UPDATES: [
+  product: ProductKey,
+  when: RelativeTime,
+  text: string,
+][] = [
   [
     'flakewatch',
     { minutes: 3 },

@@ -4,7 +4,7 @@ import type { PersonKey } from './people';
 import { amas } from './threads/amas';
 import { discussions } from './threads/discussions';
 import { questions } from './threads/questions';
-import type { When } from './types';
+import type { RelativeTime } from './types';
 
 /** A report is made by the thread's author, and waits for the operator. */
 export type SampleReply = [
@@ -16,7 +16,7 @@ export type SampleReply = [
 
 export interface SampleThread {
   by: PersonKey;
-  when: When;
+  when: RelativeTime;
   votes: number;
   title: string;
   body: string;

@@ -9,7 +9,7 @@ import type { ToolName } from './tools';
  * How long ago something happened. What must follow today's launches is placed
  * by `throughToday` instead: from 0, at midnight UTC, to 1, which is now.
  */
-export type When = Duration | { throughToday: number };
+export type RelativeTime = Duration | { throughToday: number };
 
 /** Money is in whole US dollars. */
 export interface SampleProduct {

@@ -6,19 +6,19 @@ import {
   CONVERSATIONS,
   type SampleConversation,
 } from '../content/conversations';
-import type { Scene } from '../stage';
+import type { SeedState } from '../seedContext';
 
 const addConversation = async (
-  scene: Scene,
+  seed: SeedState,
   { guest, about, lines, isUnread, report }: SampleConversation,
 ): Promise<void> => {
-  const { context, people, products } = scene;
+  const { context, people, products } = seed;
   for (const [index, [speaker, when, body]] of lines.entries()) {
     const from = people[speaker === 'guest' ? guest : about];
     const to = people[speaker === 'guest' ? about : guest];
     const isLast = index === lines.length - 1;
 
-    scene.travelTo(scene.momentOf(when));
+    seed.setClock(seed.getPastInstant(when));
     // After the first line, this finds the conversation that the two have.
     const { id, conversationId } = await startConversation(context, from, {
       to,
@@ -35,8 +35,8 @@ const addConversation = async (
   }
 };
 
-export const addConversations = async (scene: Scene): Promise<void> => {
+export const addConversations = async (seed: SeedState): Promise<void> => {
   for (const conversation of CONVERSATIONS) {
-    await addConversation(scene, conversation);
+    await addConversation(seed, conversation);
   }
 };

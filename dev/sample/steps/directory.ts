@@ -5,11 +5,16 @@ import { postJob } from '@knotyard/server/services/directory/jobs';
 import { watchProduct } from '@knotyard/server/services/directory/watches';
 import { APPLICATION, INVESTORS } from '../content/investors';
 import { JOBS } from '../content/jobs';
-import { asOwner, centsOf, entriesOf, type Scene } from '../stage';
+import {
+  toListingRef,
+  toCents,
+  getEntries,
+  type SeedState,
+} from '../seedContext';
 
-export const addInvestors = async (scene: Scene): Promise<void> => {
-  const { context, people, products } = scene;
-  for (const [key, investor] of entriesOf(INVESTORS)) {
+export const addInvestors = async (seed: SeedState): Promise<void> => {
+  const { context, people, products } = seed;
+  for (const [key, investor] of getEntries(INVESTORS)) {
     const {
       person,
       fund,
@@ -18,34 +23,34 @@ export const addInvestors = async (scene: Scene): Promise<void> => {
       watchingSince = {},
     } = investor;
     const userId = people[key];
-    scene.travelTo(scene.momentOf({ days: 45 }));
+    seed.setClock(seed.getPastInstant({ days: 45 }));
     await saveInvestor(context, {
       userId,
       name: fund ?? person,
       type: fund ? 'fund' : 'angel',
-      checkMinCents: centsOf(checkDollars[0]),
-      checkMaxCents: centsOf(checkDollars[1]),
+      checkMinCents: toCents(checkDollars[0]),
+      checkMaxCents: toCents(checkDollars[1]),
       portfolio: portfolio.map(product => products[product].id),
     });
-    for (const [product, since] of entriesOf(watchingSince)) {
-      scene.travelTo(scene.momentOf(since));
+    for (const [product, since] of getEntries(watchingSince)) {
+      seed.setClock(seed.getPastInstant(since));
       await watchProduct(context, { userId, productId: products[product].id });
     }
   }
 
-  scene.travelTo(scene.momentOf({ hours: 18 }));
+  seed.setClock(seed.getPastInstant({ hours: 18 }));
   await applyAsInvestor(context, people.applicant, APPLICATION);
 };
 
-export const addJobs = async (scene: Scene): Promise<void> => {
+export const addJobs = async (seed: SeedState): Promise<void> => {
   for (const { at, pay, daysAgo, ...job } of JOBS) {
-    const [least, most, currency, period] = pay;
+    const [minPay, maxPay, currency, period] = pay;
     const unit = 10 ** minorUnitDigits(currency);
-    scene.travelTo(scene.momentOf({ days: daysAgo }));
-    await postJob(scene.context, asOwner(scene.products[at]), {
+    seed.setClock(seed.getPastInstant({ days: daysAgo }));
+    await postJob(seed.context, toListingRef(seed.products[at]), {
       ...job,
-      payMinCents: least * unit,
-      payMaxCents: most * unit,
+      payMinCents: minPay * unit,
+      payMaxCents: maxPay * unit,
       currency,
       period,
       applyUrl: `https://${at}.example/jobs`,

@@ -10,48 +10,51 @@ import {
   VOTES_TODAY,
 } from '../content/launches';
 import type { ProductKey } from '../content/products';
-import { asOwner, entriesOf, type Scene } from '../stage';
+import { toListingRef, getEntries, type SeedState } from '../seedContext';
 import { addVotes } from './votes';
 
 const RECENT_DAYS = 14;
 
-type Tally = [product: ProductKey, votes: number];
+type VoteCount = [product: ProductKey, votes: number];
 
 const addBoard = async (
-  scene: Scene,
+  seed: SeedState,
   daysAgo: number,
-  tallies: Tally[],
+  voteCounts: VoteCount[],
 ): Promise<void> => {
-  const day = scene.daysAgo(daysAgo);
-  scene.travelTo(startOf(day));
-  for (const [key, votes] of tallies) {
-    const { id } = await addLaunch(scene.context, scene.products[key], day);
-    await addVotes(scene, { targetType: 'launch', targetId: id }, votes);
+  const day = seed.getPastDay(daysAgo);
+  seed.setClock(startOf(day));
+  for (const [key, votes] of voteCounts) {
+    const { id } = await addLaunch(seed.context, seed.products[key], day);
+    await addVotes(seed, { targetType: 'launch', targetId: id }, votes);
   }
 };
 
-/** Votes fall away down a board, and the community was smaller in the past. */
-const inventTallies = (keys: ProductKey[], daysAgo: number): Tally[] => {
-  const seed = `board ${daysAgo}`;
-  const random = seededRandom(seed);
-  const most = (daysAgo > RECENT_DAYS ? 36 : 56) * (1 + random() / 2);
-  return shuffled(keys, seed).map((key, place) => [
+/** Counts decrease with rank, and are lower on boards older than RECENT_DAYS. */
+const generateVoteCounts = (
+  keys: ProductKey[],
+  daysAgo: number,
+): VoteCount[] => {
+  const randomSeed = `board ${daysAgo}`;
+  const random = seededRandom(randomSeed);
+  const maxVotes = (daysAgo > RECENT_DAYS ? 36 : 56) * (1 + random() / 2);
+  return shuffled(keys, randomSeed).map((key, index) => [
     key,
-    Math.round(most / (1 + (place + random()) * 0.7)),
+    Math.round(maxVotes / (1 + (index + random()) * 0.7)),
   ]);
 };
 
-export const addBoards = async (scene: Scene): Promise<void> => {
-  const { context, products } = scene;
-  const keys = entriesOf(products).map(([key]) => key);
+export const addBoards = async (seed: SeedState): Promise<void> => {
+  const { context, products } = seed;
+  const keys = getEntries(products).map(([key]) => key);
 
-  const debutOf = (key: ProductKey): number | undefined =>
+  const findDebutDay = (key: ProductKey): number | undefined =>
     DEBUT_DAYS.find(
-      days => startOf(scene.daysAgo(days)) > products[key].createdAt,
+      days => startOf(seed.getPastDay(days)) > products[key].createdAt,
     );
   for (const days of DEBUT_DAYS) {
-    const board = keys.filter(key => debutOf(key) === days);
-    await addBoard(scene, days, inventTallies(board, days));
+    const board = keys.filter(key => findDebutDay(key) === days);
+    await addBoard(seed, days, generateVoteCounts(board, days));
   }
 
   const recent = keys.filter(
@@ -59,13 +62,13 @@ export const addBoards = async (scene: Scene): Promise<void> => {
   );
   for (let days = RECENT_DAYS; days > 0; days--) {
     const board = recent.filter((_, index) => index % RECENT_DAYS === days - 1);
-    await addBoard(scene, days, inventTallies(board, days));
+    await addBoard(seed, days, generateVoteCounts(board, days));
   }
 
-  await addBoard(scene, 0, entriesOf(VOTES_TODAY));
-  for (const [key, days] of entriesOf(DAYS_UNTIL_LAUNCH)) {
-    await scheduleLaunch(context, asOwner(products[key]), {
-      launchDate: scene.daysAgo(-days),
+  await addBoard(seed, 0, getEntries(VOTES_TODAY));
+  for (const [key, days] of getEntries(DAYS_UNTIL_LAUNCH)) {
+    await scheduleLaunch(context, toListingRef(products[key]), {
+      launchDate: seed.getPastDay(-days),
     });
   }
 };

@@ -3,14 +3,16 @@ import {
   markReadThrough,
   readNotifications,
 } from '@knotyard/server/services/notifications/centre';
-import type { Scene } from '../stage';
+import type { SeedState } from '../seedContext';
 
-/** Everyone has kept up with all but the last day. */
-export const readOldNotifications = async (scene: Scene): Promise<void> => {
-  const { context } = scene;
-  const lastVisit = scene.momentOf({ days: 1 });
-  scene.travelTo(lastVisit);
-  for (const userId of new Set(Object.values(scene.people))) {
+/** Marks each user's notifications older than one day as read. */
+export const markOldNotificationsRead = async (
+  seed: SeedState,
+): Promise<void> => {
+  const { context } = seed;
+  const lastVisit = seed.getPastInstant({ days: 1 });
+  seed.setClock(lastVisit);
+  for (const userId of new Set(Object.values(seed.people))) {
     const { items } = parseJson(await readNotifications(context, userId));
     const seen = items.find(({ createdAt }) => new Date(createdAt) < lastVisit);
     if (seen) {

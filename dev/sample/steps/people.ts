@@ -1,32 +1,35 @@
 import { updateProfile } from '@knotyard/server/services/accounts/profile';
 import { createUser } from '@knotyard/server/services/accounts/users';
 import { INVESTORS } from '../content/investors';
-import { CROWD, LOGINS, OTHERS } from '../content/people';
+import { VOTER_NAMES, LOGINS, OTHER_PEOPLE } from '../content/people';
 import { PRODUCTS } from '../content/products';
-import { type Cast, entriesOf, type Stage } from '../stage';
-import { listedAt } from './products';
+import { type SeededUsers, getEntries, type SeedContext } from '../seedContext';
+import { getListingDate } from './products';
 
-const lettersOf = (name: string): string =>
+const toAsciiLetters = (name: string): string =>
   name
     .normalize('NFD')
     .toLowerCase()
     .replace(/[^a-z]/g, '');
 
-export const addPeople = async (stage: Stage): Promise<Cast> => {
-  const { context } = stage;
-  const opening = stage.momentOf({ months: 25 });
+export const addPeople = async (seed: SeedContext): Promise<SeededUsers> => {
+  const { context } = seed;
+  const earliestSignUp = seed.getPastInstant({ months: 25 });
   const idsByName = new Map<string, string>();
   const handles = new Set<string>();
 
   const chooseHandle = (name: string): string => {
-    const short = lettersOf(name.replace(/ \S+$/, ''));
-    const handle = handles.has(short) ? lettersOf(name) : short;
+    const short = toAsciiLetters(name.replace(/ \S+$/, ''));
+    const handle = handles.has(short) ? toAsciiLetters(name) : short;
     handles.add(handle);
     return handle;
   };
 
-  const join = async (displayName: string, at = opening): Promise<string> => {
-    stage.travelTo(at);
+  const addUser = async (
+    displayName: string,
+    createdAt = earliestSignUp,
+  ): Promise<string> => {
+    seed.setClock(createdAt);
     const handle = chooseHandle(displayName);
     const login = Object.values(LOGINS).find(
       ({ name }) => name === displayName,
@@ -40,25 +43,26 @@ export const addPeople = async (stage: Stage): Promise<Cast> => {
     return id;
   };
 
-  const people = {} as Cast['people'];
-  for (const [key, { founder }] of entriesOf(PRODUCTS)) {
+  const people = {} as SeededUsers['people'];
+  for (const [key, { founder }] of getEntries(PRODUCTS)) {
     people[key] =
-      idsByName.get(founder) ?? (await join(founder, listedAt(stage, key)));
+      idsByName.get(founder) ??
+      (await addUser(founder, getListingDate(seed, key)));
   }
-  for (const [key, { person }] of entriesOf(INVESTORS)) {
-    people[key] = await join(person);
+  for (const [key, { person }] of getEntries(INVESTORS)) {
+    people[key] = await addUser(person);
   }
-  for (const [key, name] of entriesOf(OTHERS)) {
-    people[key] = await join(name);
+  for (const [key, name] of getEntries(OTHER_PEOPLE)) {
+    people[key] = await addUser(name);
   }
 
-  const crowd = [];
-  for (const [givenNames, familyNames] of CROWD) {
+  const voterIds = [];
+  for (const [givenNames, familyNames] of VOTER_NAMES) {
     for (const given of givenNames) {
       for (const family of familyNames) {
-        crowd.push(await join(`${given} ${family}`));
+        voterIds.push(await addUser(`${given} ${family}`));
       }
     }
   }
-  return { people, crowd };
+  return { people, voterIds };
 };

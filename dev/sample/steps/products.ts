@@ -7,53 +7,60 @@ import { type ProductKey, PRODUCTS } from '../content/products';
 import type { SampleProduct } from '../content/types';
 import { drawLogo } from '../drawLogo';
 import {
-  asOwner,
-  type Cast,
-  centsOf,
-  entriesOf,
-  type Scene,
-  type Stage,
-} from '../stage';
+  toListingRef,
+  type SeededUsers,
+  toCents,
+  getEntries,
+  type SeedState,
+  type SeedContext,
+} from '../seedContext';
 
 /** One of the first `days` days of a month. */
-const dayIn = (month: string, days: number, seed: string): string =>
-  shiftDay(`${month}-01`, Math.floor(seededRandom(seed)() * days));
+const pickDayInMonth = (
+  month: string,
+  days: number,
+  randomSeed: string,
+): string =>
+  shiftDay(`${month}-01`, Math.floor(seededRandom(randomSeed)() * days));
 
 /** Early in its month, so that even the newest listing is two weeks old. */
-export const listedAt = (stage: Stage, key: ProductKey): Date =>
-  startOf(dayIn(stage.monthsAgo(PRODUCTS[key].age), 14, key));
+export const getListingDate = (seed: SeedContext, key: ProductKey): Date =>
+  startOf(pickDayInMonth(seed.getPastMonth(PRODUCTS[key].age), 14, key));
 
-const tiersOf = ({ pricing = {} }: SampleProduct): PricingTier[] =>
-  entriesOf(pricing).flatMap(([interval, prices]) =>
-    entriesOf(prices).map(([name, dollars]) => ({
+const buildPricingTiers = ({ pricing = {} }: SampleProduct): PricingTier[] =>
+  getEntries(pricing).flatMap(([interval, prices]) =>
+    getEntries(prices).map(([name, dollars]) => ({
       name,
-      priceCents: centsOf(dollars),
+      priceCents: toCents(dollars),
       interval,
     })),
   );
 
 export const addProducts = async (
-  stage: Stage,
-  { people }: Cast,
-): Promise<Scene['products']> => {
-  const { context } = stage;
-  const products = {} as Scene['products'];
-  for (const [key, sample] of entriesOf(PRODUCTS)) {
+  seed: SeedContext,
+  { people }: SeededUsers,
+): Promise<SeedState['products']> => {
+  const { context } = seed;
+  const products = {} as SeedState['products'];
+  for (const [key, sample] of getEntries(PRODUCTS)) {
     const { name, tagline, logo, selfReportedCost = 0, notes = {} } = sample;
-    stage.travelTo(listedAt(stage, key));
+    seed.setClock(getListingDate(seed, key));
     products[key] = await createListing(context, people[key], {
       name,
       tagline,
       websiteUrl: `${key}.example`,
       logo: logo && (await drawLogo(...logo)),
-      pricing: tiersOf(sample),
-      statedCloudCost: centsOf(selfReportedCost),
+      pricing: buildPricingTiers(sample),
+      statedCloudCost: toCents(selfReportedCost),
     });
 
     for (const [months, text] of Object.entries(notes)) {
-      const date = dayIn(stage.monthsAgo(Number(months)), 28, text);
-      stage.travelTo(startOf(date));
-      await addTimelineNote(context, asOwner(products[key]), { date, text });
+      const date = pickDayInMonth(seed.getPastMonth(Number(months)), 28, text);
+      seed.setClock(startOf(date));
+      await addTimelineNote(context, toListingRef(products[key]), {
+        date,
+        text,
+      });
     }
   }
   return products;

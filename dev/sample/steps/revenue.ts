@@ -3,11 +3,11 @@ import { inventHistory } from '../../standIns/billingSource/history';
 import { loadRevenue } from '../../standIns/billingSource/loadRevenue';
 import { LOGINS } from '../content/people';
 import { PRODUCTS } from '../content/products';
-import { centsOf, entriesOf, type Scene } from '../stage';
+import { toCents, getEntries, type SeedState } from '../seedContext';
 
-export const addRevenue = async (scene: Scene): Promise<void> => {
-  const { context, now } = scene;
-  for (const [account, product] of entriesOf(scene.products)) {
+export const addRevenue = async (seed: SeedState): Promise<void> => {
+  const { context, now } = seed;
+  for (const [account, product] of getEntries(seed.products)) {
     const { billing, age, founder } = PRODUCTS[account];
     if (!billing) {
       continue;
@@ -18,23 +18,23 @@ export const addRevenue = async (scene: Scene): Promise<void> => {
         ...business,
         account,
         months: age,
-        mrrCents: centsOf(mrr),
-        cloudCostCents: centsOf(cost),
+        mrrCents: toCents(mrr),
+        cloudCostCents: toCents(cost),
       },
       now,
     );
 
-    // A milestone is announced when it is heard of, so the sample founder's
-    // source first syncs at the sale that passed it.
+    // A milestone notification is dated at the sync that reveals it, so the
+    // sample founder's source first syncs at its latest subscription event.
     const sales = events.filter(({ type }) => type === 'subscription.changed');
-    const heardEarly = founder === LOGINS.founder.name ? sales : [];
-    if (heardEarly.length > 0) {
-      scene.travelTo(max(heardEarly.map(({ timestamp }) => timestamp)));
-      await loadRevenue(context, product.id, account, heardEarly);
+    const earlyEvents = founder === LOGINS.founder.name ? sales : [];
+    if (earlyEvents.length > 0) {
+      seed.setClock(max(earlyEvents.map(({ timestamp }) => timestamp)));
+      await loadRevenue(context, product.id, account, earlyEvents);
     }
 
-    scene.travelTo(now);
-    const rest = events.filter(event => !heardEarly.includes(event));
+    seed.setClock(now);
+    const rest = events.filter(event => !earlyEvents.includes(event));
     await loadRevenue(context, product.id, account, rest);
     await product.reload();
   }

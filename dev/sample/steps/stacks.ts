@@ -10,11 +10,16 @@ import {
 import { type ProductKey, PRODUCTS } from '../content/products';
 import { SWITCHES } from '../content/switches';
 import { PRICE_CHANGES, TOOLS } from '../content/tools';
-import { asOwner, centsOf, entriesOf, type Scene } from '../stage';
+import {
+  toListingRef,
+  toCents,
+  getEntries,
+  type SeedState,
+} from '../seedContext';
 
-const stackHistory = (scene: Scene, key: ProductKey): UsageInput[] => {
+const buildStackHistory = (seed: SeedState, key: ProductKey): UsageInput[] => {
   const { age, stack } = PRODUCTS[key];
-  const since = scene.monthsAgo(age);
+  const since = seed.getPastMonth(age);
   return stack.flatMap(name => {
     const move = SWITCHES.find(
       ({ to, monthsAgo }) => to === name && key in monthsAgo,
@@ -22,7 +27,7 @@ const stackHistory = (scene: Scene, key: ProductKey): UsageInput[] => {
     if (!move) {
       return { name, since };
     }
-    const month = scene.monthsAgo(move.monthsAgo[key] ?? 0);
+    const month = seed.getPastMonth(move.monthsAgo[key] ?? 0);
     return [
       { name: move.from, since, until: month },
       { name, since: month },
@@ -30,9 +35,9 @@ const stackHistory = (scene: Scene, key: ProductKey): UsageInput[] => {
   });
 };
 
-export const addStacks = async (scene: Scene): Promise<void> => {
-  const { context } = scene;
-  scene.travelTo(scene.now);
+export const addStacks = async (seed: SeedState): Promise<void> => {
+  const { context } = seed;
+  seed.setClock(seed.now);
   for (const [category, names] of Object.entries(TOOLS)) {
     for (const name of names) {
       await saveTool(context, { name, category });
@@ -44,13 +49,17 @@ export const addStacks = async (scene: Scene): Promise<void> => {
   ] of PRICE_CHANGES.entries()) {
     await savePriceChange(context, {
       tool,
-      date: shiftDay(`${scene.monthsAgo(monthsAgo)}-01`, index),
-      oldPrice: centsOf(dollars[0]),
-      newPrice: centsOf(dollars[1]),
+      date: shiftDay(`${seed.getPastMonth(monthsAgo)}-01`, index),
+      oldPrice: toCents(dollars[0]),
+      newPrice: toCents(dollars[1]),
       note,
     });
   }
-  for (const [key, product] of entriesOf(scene.products)) {
-    await setStack(context, asOwner(product), stackHistory(scene, key));
+  for (const [key, product] of getEntries(seed.products)) {
+    await setStack(
+      context,
+      toListingRef(product),
+      buildStackHistory(seed, key),
+    );
   }
 };

@@ -12,12 +12,17 @@ import { ARTICLES } from '../content/articles';
 import type { ProductKey } from '../content/products';
 import { SHIP_UPDATES } from '../content/shipping';
 import { type SampleThread, THREADS } from '../content/threads';
-import { asOwner, between, entriesOf, type Scene } from '../stage';
+import {
+  toListingRef,
+  interpolateDate,
+  getEntries,
+  type SeedState,
+} from '../seedContext';
 import { addVotes } from './votes';
 
 const HOURS_OF_REPLIES = 30;
 
-const roundDollars = new Intl.NumberFormat('en-US', {
+const compactDollarFormat = new Intl.NumberFormat('en-US', {
   style: 'currency',
   currency: 'USD',
   notation: 'compact',
@@ -25,68 +30,70 @@ const roundDollars = new Intl.NumberFormat('en-US', {
 });
 
 /** MRR shifts a little with the date, so writing quotes the stored figure. */
-const quoteMrr = ({ products }: Scene, text: string): string =>
+const fillMrrPlaceholders = ({ products }: SeedState, text: string): string =>
   text.replace(/\{mrr:(\w+)\}/g, (_, key: ProductKey) =>
-    roundDollars.format(
+    compactDollarFormat.format(
       found(products[key].verifiedMrr, `MRR of ${key}`) / 100,
     ),
   );
 
-export const addArticles = async (scene: Scene): Promise<void> => {
+export const addArticles = async (seed: SeedState): Promise<void> => {
   for (const { by, when, title, body } of ARTICLES) {
-    scene.travelTo(scene.momentOf(when));
-    await publishArticle(scene.context, scene.people[by], {
+    seed.setClock(seed.getPastInstant(when));
+    await publishArticle(seed.context, seed.people[by], {
       title,
-      body: quoteMrr(scene, body),
+      body: fillMrrPlaceholders(seed, body),
     });
   }
 };
 
 const addThread = async (
-  scene: Scene,
+  seed: SeedState,
   kind: ThreadInput['kind'],
   thread: SampleThread,
 ): Promise<void> => {
-  const { context, people } = scene;
+  const { context, people } = seed;
   const authorId = people[thread.by];
-  const openedAt = scene.momentOf(thread.when);
-  const quietAt = min([addHours(openedAt, HOURS_OF_REPLIES), scene.now]);
+  const openedAt = seed.getPastInstant(thread.when);
+  const lastReplyAt = min([addHours(openedAt, HOURS_OF_REPLIES), seed.now]);
 
-  scene.travelTo(openedAt);
+  seed.setClock(openedAt);
   const { id } = await startThread(context, authorId, {
     kind,
-    title: quoteMrr(scene, thread.title),
-    body: quoteMrr(scene, thread.body),
+    title: fillMrrPlaceholders(seed, thread.title),
+    body: fillMrrPlaceholders(seed, thread.body),
   });
-  await addVotes(scene, { targetType: 'thread', targetId: id }, thread.votes);
+  await addVotes(seed, { targetType: 'thread', targetId: id }, thread.votes);
 
   for (const [index, [by, votes, body, report]] of thread.replies.entries()) {
-    const share = (index + 1) / (thread.replies.length + 1);
-    scene.travelTo(between(openedAt, quietAt, share));
+    const fraction = (index + 1) / (thread.replies.length + 1);
+    seed.setClock(interpolateDate(openedAt, lastReplyAt, fraction));
     const post = await replyToThread(
       context,
       { id, userId: people[by] },
-      { body: quoteMrr(scene, body) },
+      { body: fillMrrPlaceholders(seed, body) },
     );
     const target = { targetType: 'post', targetId: post.id } as const;
-    await addVotes(scene, target, votes);
+    await addVotes(seed, target, votes);
     if (report) {
       await fileReport(context, authorId, { ...report, ...target });
     }
   }
 };
 
-export const addThreads = async (scene: Scene): Promise<void> => {
-  for (const [kind, threads] of entriesOf(THREADS)) {
+export const addThreads = async (seed: SeedState): Promise<void> => {
+  for (const [kind, threads] of getEntries(THREADS)) {
     for (const thread of threads) {
-      await addThread(scene, kind, thread);
+      await addThread(seed, kind, thread);
     }
   }
 };
 
-export const addShipUpdates = async (scene: Scene): Promise<void> => {
+export const addShipUpdates = async (seed: SeedState): Promise<void> => {
   for (const [key, when, text] of SHIP_UPDATES) {
-    scene.travelTo(scene.momentOf(when));
-    await postShipUpdate(scene.context, asOwner(scene.products[key]), { text });
+    seed.setClock(seed.getPastInstant(when));
+    await postShipUpdate(seed.context, toListingRef(seed.products[key]), {
+      text,
+    });
   }
 };
