@@ -73,7 +73,7 @@ test('A visitor narrows the directory to an angel, then to a verified employer',
     checkMinCents: 500_000,
   });
 
-  await openFromMenu(page, 'Directory');
+  await openFromMenu(page, 'Investor directory');
   await expect(page.getByText('Northlight Fund')).toBeVisible();
   await page.getByRole('radio', { name: 'Up to $50K' }).click();
   await expect(page.getByText('Northlight Fund')).toBeHidden();

@@ -2,7 +2,11 @@ import React, { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { pastelFor } from '@knotyard/contract/pastelFor';
 import { brand } from '@knotyard/contract/tokens';
+import { usePalette } from '../styles/theme';
 import { Text } from './Text';
+
+// A flag emoji is a pair of regional indicator code points.
+const INITIAL_PATTERN = /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.)/u;
 
 interface LogoProps {
   name: string;
@@ -16,7 +20,9 @@ interface LogoProps {
 export const Logo: React.FC<LogoProps> = ({ name, url, size = 44, round }) => {
   // The address and not a flag, because lists recycle their rows.
   const [brokenUrl, setBrokenUrl] = useState<string>();
-  const [initial = ''] = name;
+  const initial = name.match(INITIAL_PATTERN)?.[0] ?? '';
+  const hasImage = url && url !== brokenUrl;
+  const { well } = usePalette();
 
   return (
     <View
@@ -27,10 +33,10 @@ export const Logo: React.FC<LogoProps> = ({ name, url, size = 44, round }) => {
           width: size,
           height: size,
           borderRadius: size * (round ? 0.5 : 0.27),
-          backgroundColor: pastelFor(name),
+          backgroundColor: hasImage ? well : pastelFor(name),
         },
       ]}>
-      {url && url !== brokenUrl ? (
+      {hasImage ? (
         <Image
           key={url}
           accessibilityIgnoresInvertColors

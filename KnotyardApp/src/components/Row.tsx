@@ -5,6 +5,8 @@ import { layout } from '../styles/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { UnreadDot } from './UnreadDot';
+import { useIsSingleColumn } from './useIsNarrow';
 
 const ARROWS = {
   screen: 'chevron-right',
@@ -20,7 +22,12 @@ export interface RowProps {
   children?: React.ReactNode;
   rank?: number;
   leading?: React.ReactNode;
+  /** Follows the text, or moves below it in a single-column layout. */
   trailing?: React.ReactNode;
+  /** Aligns `leading` with the title, for rows with several lines of text. */
+  alignTop?: boolean;
+  /** Shows an unread indicator with this accessible name. */
+  unreadLabel?: string;
   /** An arrow that says where a press leads. */
   leadsTo?: keyof typeof ARROWS;
   /** A control of its own, kept outside the row's pressable part. */
@@ -37,11 +44,15 @@ export const Row: React.FC<RowProps> = ({
   rank,
   leading,
   trailing,
+  alignTop,
+  unreadLabel,
   leadsTo,
   action,
   onPress,
   disabled,
 }) => {
+  const isSingleColumn = useIsSingleColumn();
+  const maxLines = isSingleColumn ? 4 : 2;
   const style = [styles.body, Boolean(action) && styles.beforeAction];
   const content = (
     <>
@@ -50,22 +61,31 @@ export const Row: React.FC<RowProps> = ({
           {rank}
         </Text>
       )}
-      {leading}
+      {alignTop ? <View style={styles.top}>{leading}</View> : leading}
       <View style={styles.words}>
         <View style={styles.titleLine}>
-          <Text variant="rowTitle" numberOfLines={2} style={layout.shrink}>
+          <Text
+            variant="rowTitle"
+            numberOfLines={maxLines}
+            style={layout.shrink}>
             {title}
           </Text>
           {badge}
         </View>
         {subtitle ? (
-          <Text tone="muted" numberOfLines={2}>
+          <Text tone="muted" numberOfLines={maxLines}>
             {subtitle}
           </Text>
         ) : null}
         {children}
+        {trailing && isSingleColumn && (
+          <View style={layout.wrap}>{trailing}</View>
+        )}
       </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && !isSingleColumn && (
+        <View style={styles.trailing}>{trailing}</View>
+      )}
+      {unreadLabel ? <UnreadDot label={unreadLabel} /> : null}
       {leadsTo && <Icon name={ARROWS[leadsTo]} size={14} tone="muted" />}
     </>
   );
@@ -98,6 +118,7 @@ const styles = StyleSheet.create({
   },
   beforeAction: { paddingRight: space.xs },
   rank: { minWidth: 18, marginRight: -6 },
+  top: { alignSelf: 'flex-start', paddingTop: 2 },
   words: { flex: 1, gap: 1 },
   titleLine: {
     flexDirection: 'row',

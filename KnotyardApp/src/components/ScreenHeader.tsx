@@ -59,6 +59,7 @@ export const ScreenHeader: React.FC<ScreenHeaderProps> = ({
                 role="heading"
                 variant={back ? 'heading' : 'title'}
                 numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
                 style={layout.shrink}>
                 {title}
               </Text>

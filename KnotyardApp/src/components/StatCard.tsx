@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../styles/layout';
-import { Card } from './Card';
+import { GridCard } from './GridCard';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
@@ -21,7 +21,7 @@ export const StatCard: React.FC<StatCardProps> = ({
   value,
   note,
 }) => (
-  <Card style={styles.card}>
+  <GridCard style={styles.card}>
     <View style={layout.spread}>
       <IconDisc icon={icon} size={28} />
       {note}
@@ -32,9 +32,9 @@ export const StatCard: React.FC<StatCardProps> = ({
       </Text>
       <Text variant="section">{value}</Text>
     </View>
-  </Card>
+  </GridCard>
 );
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between' },
+  card: { justifyContent: 'space-between' },
 });

@@ -16,6 +16,7 @@ const MAX_SCALE: Partial<Record<TextVariant, number>> = {
   figure: 1.3,
   title: 1.4,
   section: 1.7,
+  heading: 1.8,
 };
 
 interface TextProps extends NativeTextProps {

@@ -24,7 +24,7 @@ export const Touchable: React.FC<TouchableProps> = ({
     borderless
     role="button"
     onPress={() => onPress()}
-    style={[style, props.disabled && layout.disabled]}
+    style={[props.disabled && layout.disabled, style]}
     {...props}>
     <>{children}</>
   </TouchableRipple>

@@ -26,7 +26,11 @@ export const TrackTabs = <Value,>({
             onPress={() => onChange(choice.value)}
             style={({ pressed }) => [styles.tab, pressed && layout.pressed]}>
             <View style={[styles.face, isChosen && styles.chosen]}>
-              <Text centered variant="label" tone={isChosen ? 'ink' : 'muted'}>
+              <Text
+                centered
+                variant="label"
+                maxFontSizeMultiplier={1.4}
+                tone={isChosen ? 'ink' : 'muted'}>
                 {choice.label}
               </Text>
             </View>
@@ -43,12 +47,12 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.well,
   },
-  tab: { flex: 1, minHeight: size.target, padding: 2 },
+  tab: { flex: 1, flexDirection: 'row', minHeight: size.target, padding: 2 },
   face: {
-    flexGrow: 1,
+    flex: 1,
     justifyContent: 'center',
     padding: space.xxs,
     borderRadius: radius.control - 1,
   },
-  chosen: { backgroundColor: colors.card, boxShadow: brand.cardShadow },
+  chosen: { backgroundColor: colors.raised, boxShadow: brand.cardShadow },
 }));

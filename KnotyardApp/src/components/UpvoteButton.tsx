@@ -1,5 +1,11 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import { brand, radius, size, space } from '@knotyard/contract/tokens';
 import { themedStyles, usePalette } from '../styles/theme';
 import { formatCompact } from '../utils/formatNumber';
@@ -9,6 +15,9 @@ import { Touchable } from './Touchable';
 
 // Below this, the count is exact, so that a voter sees it move.
 const COMPACT_FROM = 10_000;
+
+const BOUNCE_OFFSET = -6;
+const BOUNCE_TIMING = { duration: 130 };
 
 interface UpvoteButtonProps {
   name: string;
@@ -29,8 +38,24 @@ export const UpvoteButton: React.FC<UpvoteButtonProps> = ({
 }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { ink } = usePalette();
-  const color = voted ? brand.ink : ink;
+  const colors = usePalette();
+  const color = voted ? brand.ink : colors[disabled ? 'muted' : 'ink'];
+  const arrowOffset = useSharedValue(0);
+  const arrowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: arrowOffset.get() }],
+  }));
+
+  const handlePress = (): void => {
+    if (!voted) {
+      arrowOffset.set(
+        withSequence(
+          withTiming(BOUNCE_OFFSET, BOUNCE_TIMING),
+          withTiming(0, BOUNCE_TIMING),
+        ),
+      );
+    }
+    onPress();
+  };
 
   return (
     <Touchable
@@ -40,9 +65,14 @@ export const UpvoteButton: React.FC<UpvoteButtonProps> = ({
       accessibilityState={{ selected: voted }}
       aria-pressed={voted}
       disabled={disabled}
-      onPress={onPress}
-      style={[styles.button, voted && styles.voted]}>
-      <Icon name="caret-up" color={color} />
+      onPress={handlePress}
+      style={[
+        styles.button,
+        voted ? styles.voted : disabled && styles.disabled,
+      ]}>
+      <Animated.View style={arrowStyle}>
+        <Icon name="caret-up" color={color} />
+      </Animated.View>
       <Text variant="label" style={{ color }}>
         {upvotes < COMPACT_FROM ? upvotes : formatCompact(upvotes)}
       </Text>
@@ -59,6 +89,13 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: space.xs,
     borderRadius: radius.button,
     backgroundColor: colors.well,
+  },
+  // Outlined instead of faded, so that the count stays legible.
+  disabled: {
+    opacity: 1,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
   },
   voted: { backgroundColor: brand.vote },
 }));

@@ -23,6 +23,8 @@ interface SearchText {
   typed: string;
   /** What to search for: empty until enough is typed and the typing pauses. */
   query: string;
+  /** `typed` is not empty, but is shorter than `MIN_QUERY_LENGTH`. */
+  isTooShort: boolean;
   type: (text: string) => void;
   /** Searches without waiting. */
   submit: (text: string) => void;
@@ -43,9 +45,11 @@ export const useSearchText = (): SearchText => {
     }
   };
 
+  const typedLength = countCodePoints(typed.trim());
   return {
     typed,
     query,
+    isTooShort: typedLength > 0 && typedLength < MIN_QUERY_LENGTH,
     type,
     submit: text => {
       type(text);

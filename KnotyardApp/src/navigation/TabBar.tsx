@@ -83,6 +83,9 @@ export const TabBar: React.FC<BottomTabBarProps> = ({
 const useStyles = themedStyles(colors => ({
   bar: {
     flexDirection: 'row',
+    // Separates the bar from cards of the same colour in the dark theme.
+    borderTopWidth: 1,
+    borderTopColor: colors.page,
     backgroundColor: colors.card,
     boxShadow: brand.cardShadow,
   },
@@ -94,6 +97,6 @@ const useStyles = themedStyles(colors => ({
     height: TAB_BAR_HEIGHT,
     paddingBottom: 6,
   },
-  icon: { paddingHorizontal: space.xs, paddingVertical: 3 },
+  icon: { paddingHorizontal: space.sm + 1, paddingVertical: 3 },
   label: { flexShrink: 0, fontSize: 11 },
 }));

@@ -19,7 +19,7 @@ export type StackParams = {
   ToolProducts: ById;
   StackReports: undefined;
   StackReport: ById;
-  Directory: undefined;
+  Directory: { section?: 'investors' | 'jobs' } | undefined;
   Article: ById;
   Thread: ById;
   Founder: ById;

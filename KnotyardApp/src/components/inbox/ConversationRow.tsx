@@ -7,7 +7,6 @@ import { Logo } from '../Logo';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { UnreadDot } from '../UnreadDot';
 import { InvestorBadge } from './InvestorBadge';
 import { otherPartyName } from './otherPartyName';
 
@@ -42,10 +41,9 @@ export const ConversationRow: React.FC<ConversationRowProps> = ({
         </>
       }
       leading={<Logo round name={name} url={otherParty?.avatarUrl} />}
-      trailing={
-        unreadCount > 0 && (
-          <UnreadDot label={t('inbox.unread', { count: unreadCount })} />
-        )
+      alignTop
+      unreadLabel={
+        unreadCount > 0 ? t('inbox.unread', { count: unreadCount }) : undefined
       }
       onPress={() => onPress(conversation.id)}>
       <Text tone={unreadCount > 0 ? 'ink' : 'muted'} numberOfLines={2}>

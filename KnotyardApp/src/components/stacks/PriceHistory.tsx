@@ -52,7 +52,7 @@ export const PriceHistory: React.FC<PriceHistoryProps> = ({
                   .join(' · ')}
               </Text>
               {!isUpcoming(change) && <Text>{describeLeavers(change)}</Text>}
-              <View style={styles.chips}>
+              <View style={layout.chips}>
                 {change.leftFor.map(({ id, name, count }) => (
                   <Chip
                     key={id}
@@ -71,5 +71,4 @@ export const PriceHistory: React.FC<PriceHistoryProps> = ({
 
 const styles = StyleSheet.create({
   change: { gap: 2, paddingHorizontal: space.md, paddingVertical: space.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
 });

@@ -1,6 +1,6 @@
 export const search = {
   field: 'Search Knotyard',
-  placeholder: 'Products, tools, people, threads',
+  placeholder: 'Products, tools, founders, threads',
   clear: 'Clear the search',
   groups: {
     products: 'Products',
@@ -10,9 +10,11 @@ export const search = {
   },
   seeAll: 'See all: {{group}}',
   matching: 'Matching “{{q}}”',
-  startTitle: 'Find anything in the yard',
-  startBody:
-    'Type two or more characters of a product, a tool, a founder or a thread.',
+  tooShort: 'Type one more character to search.',
+  offline: 'Connect to search.',
+  browse: 'Browse',
+  fastestGrowing: 'Fastest growing',
+  popularTools: 'Popular tools',
   noneTitle: 'No matches',
   noneBody: 'Try fewer or different words.',
   recent: 'Recent searches',

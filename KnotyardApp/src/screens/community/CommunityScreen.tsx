@@ -37,7 +37,7 @@ export const CommunityScreen: React.FC = () => {
         title={t('tabs.Community')}
         actions={
           <Menu
-            icon="pen"
+            icon="pen-to-square"
             label={t('community.write')}
             items={[
               {

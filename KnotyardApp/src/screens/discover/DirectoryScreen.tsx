@@ -1,30 +1,34 @@
-import React, { useState } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TrackTabs } from '../../components/TrackTabs';
+import type { ScreenProps } from '../../types/routes';
 import { InvestorList } from './directory/InvestorList';
 import { JobList } from './directory/JobList';
 
-const PARTS = ['investors', 'jobs'] as const;
+const SECTIONS = ['investors', 'jobs'] as const;
 
-export const DirectoryScreen: React.FC = () => {
+export const DirectoryScreen: React.FC<ScreenProps<'Directory'>> = ({
+  navigation,
+  route,
+}) => {
   const { t } = useTranslation();
-  const [part, setPart] = useState<(typeof PARTS)[number]>('investors');
+  const section = route.params?.section === 'jobs' ? 'jobs' : 'investors';
 
   return (
     <>
       <ScreenHeader back title={t('directory.title')}>
-        <TrackTabs
+        <TrackTabs<typeof section>
           label={t('directory.title')}
-          choices={PARTS.map(value => ({
+          choices={SECTIONS.map(value => ({
             value,
             label: t(`directory.${value}.title`),
           }))}
-          value={part}
-          onChange={setPart}
+          value={section}
+          onChange={value => navigation.setParams({ section: value })}
         />
       </ScreenHeader>
-      {part === 'investors' ? <InvestorList /> : <JobList />}
+      {section === 'investors' ? <InvestorList /> : <JobList />}
     </>
   );
 };

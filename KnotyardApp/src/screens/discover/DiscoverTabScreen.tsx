@@ -1,5 +1,4 @@
 import React, { useState } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
@@ -9,21 +8,16 @@ import { TrackTabs } from '../../components/TrackTabs';
 import { useBoard } from '../../hooks/useLaunches';
 import type { RankingFilter } from '../../hooks/useRankings';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { useDestinations } from '../shared/useDestinations';
 import { BoardSummary } from './board/BoardSummary';
 import { LaunchBoard } from './board/LaunchBoard';
 import { Rankings } from './rankings/Rankings';
 
 const SEGMENTS = ['launches', 'rankings'] as const;
 
-const DESTINATIONS = [
-  { screen: 'Tools', icon: 'layer-group' },
-  { screen: 'StackReports', icon: 'file-lines' },
-  { screen: 'Directory', icon: 'briefcase' },
-] as const;
-
 export const DiscoverTabScreen: React.FC = () => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const destinations = useDestinations();
   const board = useBoard();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('launches');
   const [filter, setFilter] = useState<RankingFilter>({
@@ -34,15 +28,7 @@ export const DiscoverTabScreen: React.FC = () => {
   const actions = (
     <>
       <NotificationBell />
-      <Menu
-        icon="bars"
-        label={t('discover.menu.label')}
-        items={DESTINATIONS.map(({ screen, icon }) => ({
-          icon,
-          label: t(`discover.menu.${screen}`),
-          onPress: () => navigation.navigate(screen),
-        }))}
-      />
+      <Menu icon="bars" label={t('discover.menu.label')} items={destinations} />
     </>
   );
 

@@ -1,4 +1,5 @@
 import React from 'react';
+import { useTranslation } from 'react-i18next';
 import { DetailPage } from '../../components/DetailPage';
 import { Shimmer } from '../../components/Shimmer';
 import { Skeleton } from '../../components/Skeleton';
@@ -6,6 +7,7 @@ import { useRecordView } from '../../hooks/useListings';
 import { useProduct } from '../../hooks/useProducts';
 import { useSummary } from '../../hooks/useSummaries';
 import type { ScreenProps } from '../../types/routes';
+import { ToolChips } from '../shared/ToolChips';
 import { CostCards } from './product/CostCards';
 import { FounderTimeline } from './product/FounderTimeline';
 import { LaunchHistory } from './product/LaunchHistory';
@@ -14,7 +16,6 @@ import { MessageFounder, ProductActions } from './product/ProductActions';
 import { ProductBar } from './product/ProductBar';
 import { ProductHero } from './product/ProductHero';
 import { RevenueCard } from './product/RevenueCard';
-import { StackChips } from './product/StackChips';
 
 const skeleton = (
   <Skeleton>
@@ -27,6 +28,7 @@ const skeleton = (
 
 export const ProductScreen: React.FC<ScreenProps<'Product'>> = ({ route }) => {
   const { id } = route.params;
+  const { t } = useTranslation();
   const read = useProduct(id);
   const summary = useSummary('Product', id, read);
   useRecordView(id);
@@ -43,7 +45,13 @@ export const ProductScreen: React.FC<ScreenProps<'Product'>> = ({ route }) => {
             <ProductActions product={product} />
             <RevenueCard product={product} />
             <CostCards product={product} />
-            <StackChips stack={product.stack} />
+            <ToolChips
+              title={t('product.stack')}
+              tools={product.stack.map(({ toolId, name }) => ({
+                id: toolId,
+                name,
+              }))}
+            />
             <Pricing tiers={product.pricing} />
             <FounderTimeline events={product.timeline} />
             <LaunchHistory product={product} />

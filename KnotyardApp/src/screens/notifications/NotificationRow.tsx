@@ -1,11 +1,8 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Notification } from '@knotyard/contract/api/notifications';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { UnreadDot } from '../../components/UnreadDot';
-import { layout } from '../../styles/layout';
 import { formatAgo } from '../../utils/formatDate';
 import { KindDisc } from './KindDisc';
 
@@ -23,18 +20,15 @@ export const NotificationRow: React.FC<NotificationRowProps> = ({
 
   return (
     <Row
+      alignTop
       leading={<KindDisc kind={kind} />}
       title={title}
       subtitle={detail}
+      unreadLabel={readAt ? undefined : t('notifications.unread')}
       onPress={() => onOpen(notification)}>
-      <View style={layout.row}>
-        {!readAt && <UnreadDot label={t('notifications.unread')} />}
-        <Text
-          variant={readAt ? 'caption' : 'tag'}
-          tone={readAt ? 'muted' : 'link'}>
-          {formatAgo(createdAt)}
-        </Text>
-      </View>
+      <Text variant="caption" tone="muted">
+        {formatAgo(createdAt)}
+      </Text>
     </Row>
   );
 };

@@ -2,10 +2,10 @@ import React, { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { MAX_LENGTH } from '@knotyard/contract/limits';
-import { radius, size, space } from '@knotyard/contract/tokens';
+import { palettes, radius, size, space } from '@knotyard/contract/tokens';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { themedStyles, typeStyle, usePalette } from '../../styles/theme';
+import { themedStyles, typeStyle } from '../../styles/theme';
 
 interface SearchFieldProps {
   value: string;
@@ -20,7 +20,6 @@ export const SearchField: React.FC<SearchFieldProps> = ({
 }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = usePalette();
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -37,7 +36,7 @@ export const SearchField: React.FC<SearchFieldProps> = ({
         role="searchbox"
         aria-label={t('search.field')}
         placeholder={t('search.placeholder')}
-        placeholderTextColor={colors.muted}
+        placeholderTextColor={palettes.light.muted}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -67,11 +66,11 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     paddingLeft: space.sm + 2,
     borderWidth: 2,
-    borderColor: colors.well,
-    borderRadius: radius.control,
-    backgroundColor: colors.well,
+    borderColor: colors.card,
+    borderRadius: radius.button,
+    backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.focus },
+  focused: { borderColor: colors.ink },
   input: {
     ...typeStyle('reading'),
     // iOS sets one line of input off centre when it has a line height.

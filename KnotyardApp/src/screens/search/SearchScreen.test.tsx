@@ -88,3 +88,33 @@ it('leaves out the threads of someone who is blocked', async () => {
   expect(await screen.findByText('Postloom')).toBeOnTheScreen();
   expect(screen.queryByText('On positioning')).toBeNull();
 });
+
+it('asks for another character when one is typed', async () => {
+  await openSearch({});
+  expect(screen.queryByText(/one more character/)).toBeNull();
+
+  await type('p');
+
+  expect(screen.getByText(/one more character/)).toBeOnTheScreen();
+});
+
+it('suggests popular tools, which open their pages', async () => {
+  const { api, user } = await openSearch({
+    listTools: { ...page([harborhost]), categories: [] },
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Harborhost' }));
+
+  expect(api.inputsTo('getTool')).toEqual([{ id: harborhost.id }]);
+});
+
+it('omits the suggestion sections that have no data', async () => {
+  await openSearch({
+    listRanking: page([]),
+    listTools: { ...page([]), categories: [] },
+  });
+
+  expect(screen.getByText('Browse')).toBeOnTheScreen();
+  expect(screen.queryByText('Fastest growing')).toBeNull();
+  expect(screen.queryByText('Popular tools')).toBeNull();
+});

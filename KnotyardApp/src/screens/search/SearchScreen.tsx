@@ -1,25 +1,27 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { KeyboardAvoidingView } from 'react-native';
+import { Masthead } from '../../components/Masthead';
 import { useSearchText } from '../../hooks/useSearch';
+import { layout } from '../../styles/layout';
 import { GroupedResults } from './GroupedResults';
-import { RecentSearches } from './RecentSearches';
 import { SearchField } from './SearchField';
+import { SearchHome } from './SearchHome';
 
 export const SearchScreen: React.FC = () => {
   const { t } = useTranslation();
-  const { typed, query, type, submit } = useSearchText();
+  const { typed, query, isTooShort, type, submit } = useSearchText();
 
   return (
-    <>
-      <ScreenHeader title={t('tabs.Search')}>
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <Masthead title={t('tabs.Search')}>
         <SearchField value={typed} onChange={type} onSubmit={submit} />
-      </ScreenHeader>
+      </Masthead>
       {query ? (
         <GroupedResults q={query} />
       ) : (
-        <RecentSearches onChoose={submit} />
+        <SearchHome isQueryTooShort={isTooShort} onSearch={submit} />
       )}
-    </>
+    </KeyboardAvoidingView>
   );
 };

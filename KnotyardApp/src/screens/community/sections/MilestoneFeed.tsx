@@ -4,19 +4,15 @@ import { View } from 'react-native';
 import { websitePaths } from '@knotyard/contract/website';
 import { ItemList } from '../../../components/ItemList/ItemList';
 import { Pill } from '../../../components/Pill';
-import { ProductRow } from '../../../components/ProductRow';
-import { Text } from '../../../components/Text';
 import { useMilestones } from '../../../hooks/useFeeds';
-import { useOpenProduct } from '../../../hooks/useProducts';
 import { useWebsite } from '../../../hooks/useWebsite';
 import { layout } from '../../../styles/layout';
-import { formatAgo } from '../../../utils/formatDate';
 import { formatCompactMoney } from '../../../utils/formatNumber';
+import { FeedRow } from './FeedRow';
 
 export const MilestoneFeed: React.FC = () => {
   const { t } = useTranslation();
   const { openWebsite } = useWebsite();
-  const openProduct = useOpenProduct();
   const read = useMilestones();
 
   return (
@@ -24,17 +20,7 @@ export const MilestoneFeed: React.FC = () => {
       read={read}
       keyOf={({ id }) => id}
       renderItem={({ product, threshold, reachedAt }) => (
-        <ProductRow
-          product={product}
-          badge={
-            <Text variant="caption" tone="muted">
-              {formatAgo(reachedAt)}
-            </Text>
-          }
-          subtitle={undefined}
-          trailing={null}
-          leadsTo="screen"
-          onPress={openProduct}>
+        <FeedRow product={product} timestamp={reachedAt}>
           <View style={layout.row}>
             <Pill
               tone="rising"
@@ -44,7 +30,7 @@ export const MilestoneFeed: React.FC = () => {
               })}
             />
           </View>
-        </ProductRow>
+        </FeedRow>
       )}
       empty={{
         icon: 'trophy',

@@ -3,16 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { HeldUnderFinger } from '../../../components/community/HeldUnderFinger';
 import { ItemList } from '../../../components/ItemList/ItemList';
-import { ProductRow } from '../../../components/ProductRow';
 import { Text } from '../../../components/Text';
 import { useShipEvents } from '../../../hooks/useFeeds';
-import { useOpenProduct } from '../../../hooks/useProducts';
-import { formatAgo } from '../../../utils/formatDate';
+import { FeedRow } from './FeedRow';
 
 export const ShippingFeed: React.FC = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openProduct = useOpenProduct();
   const read = useShipEvents();
 
   return (
@@ -23,18 +20,9 @@ export const ShippingFeed: React.FC = () => {
           read={{ ...read, data }}
           keyOf={({ id }) => id}
           renderItem={({ product, text, createdAt }) => (
-            <ProductRow
-              product={product}
-              badge={
-                <Text variant="caption" tone="muted">
-                  {formatAgo(createdAt)}
-                </Text>
-              }
-              subtitle={undefined}
-              trailing={null}
-              onPress={openProduct}>
+            <FeedRow product={product} timestamp={createdAt}>
               <Text>{text}</Text>
-            </ProductRow>
+            </FeedRow>
           )}
           empty={{
             icon: 'sailboat',

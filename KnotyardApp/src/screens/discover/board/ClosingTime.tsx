@@ -29,16 +29,14 @@ export const ClosingTime: React.FC<ClosingTimeProps> = ({
   ]
     .filter(Boolean)
     .join(' ');
-  const at = t(
-    isTomorrow(closesAt) ? 'discover.board.tomorrowAt' : 'discover.board.at',
-    { time: formatTime(closesAt) },
-  );
+  const time = formatTime(closesAt);
+  const closingKey = isTomorrow(closesAt) ? 'closesTomorrow' : 'closes';
 
   return (
     <Text maxFontSizeMultiplier={1.5}>
       {countsDown
-        ? t('discover.board.closesIn', { left, at })
-        : t('discover.board.closes', { at })}
+        ? t('discover.board.closesIn', { left, time })
+        : t(`discover.board.${closingKey}`, { time })}
     </Text>
   );
 };

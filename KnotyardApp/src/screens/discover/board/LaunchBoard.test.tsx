@@ -54,7 +54,7 @@ test('an evening in Los Angeles is already the next UTC day', async () => {
 
   expect(screen.getByLabelText(/showing Jan 11, 2026/)).toBeOnTheScreen();
   expect(
-    screen.getByText('Ranking closes in 23 h, tomorrow at 4:00 PM'),
+    screen.getByText('Ranking closes in 23 h, at 4:00 PM'),
   ).toBeOnTheScreen();
 
   await pickDay(user, '2026-01-10');

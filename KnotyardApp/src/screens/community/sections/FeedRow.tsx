@@ -1,0 +1,36 @@
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import type { ProductSummary } from '@knotyard/contract/api/products';
+import { ProductRow } from '../../../components/ProductRow';
+import { Text } from '../../../components/Text';
+import { useOpenProduct } from '../../../hooks/useProducts';
+import { formatAgo } from '../../../utils/formatDate';
+
+interface FeedRowProps {
+  product: ProductSummary;
+  timestamp: string;
+  children: React.ReactNode;
+}
+
+/** An event of `product` in the shipping or milestone feed. */
+export const FeedRow: React.FC<FeedRowProps> = ({
+  product,
+  timestamp,
+  children,
+}) => (
+  <ProductRow
+    alignTop
+    product={product}
+    badge={
+      <Text variant="caption" tone="muted" style={styles.timestamp}>
+        {formatAgo(timestamp)}
+      </Text>
+    }
+    subtitle={undefined}
+    trailing={null}
+    onPress={useOpenProduct()}>
+    {children}
+  </ProductRow>
+);
+
+const styles = StyleSheet.create({ timestamp: { marginLeft: 'auto' } });
