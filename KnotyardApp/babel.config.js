@@ -1,11 +1,18 @@
 const runtime = require('@babel/runtime/package.json');
 
 module.exports = {
+  // Sets `__esModule` by assignment, not by a call in each of 2,000 modules.
+  assumptions: { enumerableModuleMeta: true },
   presets: [
-    // Told its version, Babel imports helpers that it would copy into each file.
     [
       'module:@react-native/babel-preset',
-      { enableBabelRuntime: runtime.version },
+      {
+        // Given the runtime's version, Babel imports helpers it would inline.
+        enableBabelRuntime: runtime.version,
+        // Hermes V1 supports class syntax, but the CLI's default profile
+        // still targets legacy Hermes.
+        unstable_transformProfile: 'hermes-stable',
+      },
     ],
   ],
   plugins: [
