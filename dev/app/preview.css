@@ -19,8 +19,8 @@
 }
 
 @font-face {
-  font-family: FontAwesome6_Solid;
-  src: url('react-native-vector-icons/Fonts/FontAwesome6_Solid.ttf');
+  font-family: FontAwesome7Free-Solid;
+  src: url('@react-native-vector-icons/fontawesome-free-solid/fonts/fa-solid-900.ttf');
 }
 
 html {

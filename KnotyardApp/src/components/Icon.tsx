@@ -1,9 +1,11 @@
 import React from 'react';
-import FontAwesome from 'react-native-vector-icons/FontAwesome6';
-import type glyphs from 'react-native-vector-icons/glyphmaps/FontAwesome6Free.json';
+import {
+  FontAwesomeFreeSolid,
+  type FontAwesomeFreeSolidIconName,
+} from '@react-native-vector-icons/fontawesome-free-solid/static';
 import { type Tone, usePalette } from '../styles/theme';
 
-export type IconName = keyof typeof glyphs;
+export type IconName = FontAwesomeFreeSolidIconName;
 
 interface IconProps {
   name: IconName;
@@ -22,8 +24,7 @@ export const Icon: React.FC<IconProps> = ({
 }) => {
   const colors = usePalette();
   return (
-    <FontAwesome
-      solid
+    <FontAwesomeFreeSolid
       aria-hidden
       name={name}
       size={size}
