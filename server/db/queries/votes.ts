@@ -49,12 +49,14 @@ interface VoteKey {
   targetId: string;
 }
 
+// The key-share lock waits for a concurrent suspension, which then skips the vote.
 export const insertVote = statement<
   VoteKey & { ownerId: string; knots: number }
 >(`
   with vote as (
     insert into votes (user_id, target_type, target_id, created_at)
-    values ($userId, $targetType, $targetId, ${NOW})
+    select id, $targetType, $targetId, ${NOW}
+    from users where id = $userId and suspended_at is null for key share
     on conflict do nothing
     returning id, user_id
   )

@@ -41,11 +41,17 @@ export interface Content extends ContentSummary {
 const joinParagraphs = (...texts: string[]): string =>
   `concat_ws(E'\\n\\n', ${texts})`;
 
+const MAX_TITLE_LENGTH = 60;
+
+const truncateText = (column: string): string =>
+  `case when length(${column}) > ${MAX_TITLE_LENGTH}
+    then rtrim(left(${column}, ${MAX_TITLE_LENGTH})) || '…' else ${column} end`;
+
 const PRODUCT_TEXT = joinParagraphs(
   'tagline',
   'website_url',
-  "(select string_agg(tier ->> 'name', ', ') from jsonb_array_elements(pricing) tier)",
-  "(select string_agg(text, E'\\n' order by date) from timeline_notes where product_id = item.id)",
+  "'Pricing tiers: ' || (select string_agg(tier ->> 'name', ', ') from jsonb_array_elements(pricing) tier)",
+  "'Timeline: ' || (select string_agg(text, E'\\n' order by date) from timeline_notes where product_id = item.id)",
 );
 
 /** All user-generated content, hidden rows included, as one derived table. */
@@ -61,15 +67,15 @@ export const CONTENT = `(
   select 'article', id, author_id, title, body, published_at, hidden_by, null, null, null
   from articles
   union all
-  select 'post', item.id, item.author_id, left(item.body, 100), item.body,
+  select 'post', item.id, item.author_id, ${truncateText('item.body')}, item.body,
     item.created_at, item.hidden_by, parent.id, parent.hidden_by, null
   from posts item join threads parent on parent.id = item.thread_id
   union all
-  select 'job', item.id, owner_id, title, ${joinParagraphs('name', 'location', 'apply_url')},
+  select 'job', item.id, owner_id, title, ${joinParagraphs("name || ' · ' || location", 'apply_url')},
     posted_at, item.hidden_by, parent.id, parent.hidden_by, null
   from jobs item join products parent on parent.id = item.product_id
   union all
-  select 'update', item.id, owner_id, left(text, 100), text,
+  select 'update', item.id, owner_id, ${truncateText('text')}, text,
     item.created_at, item.hidden_by, parent.id, parent.hidden_by, null
   from ship_events item join products parent on parent.id = item.product_id
 ) content`;

@@ -39,7 +39,9 @@ const SUMMARY: Fields<CaseSummary> = {
   id: 'report.id::text',
   targetType: 'report.target_type',
   targetId: 'report.target_id::text',
-  reason: 'report.reason',
+  // One report of abuse marks the whole case.
+  reason: `(select other.reason ${FROM_CASE_REPORTS}
+    order by other.reason = 'abuse' desc, other.id limit 1)`,
   status: 'report.status',
   createdAt: isoInstant('report.created_at'),
   title: `(select title from ${CONTENT}

@@ -3,9 +3,6 @@ import type { Account } from '../../../services/moderation/search';
 import { Tag } from '../../components/Tag';
 import { PersonRow } from './PersonRow';
 
-export const describeAccount = ({ handle, email }: Account): string =>
-  `@${handle} · ${email ?? 'no email address'}`;
-
 interface AccountRowProps {
   account: Account;
 }
@@ -14,6 +11,11 @@ export const AccountRow: React.FC<AccountRowProps> = ({ account }) => (
   <PersonRow
     person={account}
     tag={account.suspendedAt && <Tag tone="bad">Suspended</Tag>}
-    detail={describeAccount(account)}
+    detail={
+      <>
+        <p>@{account.handle}</p>
+        <p>{account.email ?? 'No email address'}</p>
+      </>
+    }
   />
 );

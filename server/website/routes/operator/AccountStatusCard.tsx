@@ -1,7 +1,10 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons';
 import type React from 'react';
 import type { Account } from '../../../services/moderation/search';
 import { Card } from '../../components/Card';
 import { DeleteForm } from '../../components/DeleteForm';
+import { Icon } from '../../components/Icon';
+import { Avatar } from '../../components/Picture';
 import { Tag } from '../../components/Tag';
 import { writeDay } from '../../format';
 import { ActionForm } from './ActionForm';
@@ -10,22 +13,36 @@ import { operatorPaths } from './operatorPaths';
 interface AccountStatusCardProps {
   account: Account;
   isOperator: boolean;
+  /** Adds the name, linked to the account's operator page. */
+  hasLink?: boolean;
 }
 
 export const AccountStatusCard: React.FC<AccountStatusCardProps> = ({
   account,
   isOperator,
+  hasLink,
 }) => {
   const { id, createdAt, suspendedAt, reportCount } = account;
   const path = operatorPaths.person(id);
   return (
     <Card>
+      {hasLink && (
+        <a className="byline" href={path}>
+          <Avatar of={account} />
+          <span className="row-text">
+            <bdi>{account.displayName}</bdi>{' '}
+            <span className="caption">@{account.handle}</span>
+          </span>
+          <Icon of={faChevronRight} />
+        </a>
+      )}
       <div className="cluster">
         {suspendedAt ? (
           <Tag tone="bad">Suspended {writeDay(suspendedAt)}</Tag>
         ) : (
           <Tag tone="good">{isOperator ? 'Operator' : 'Active'}</Tag>
         )}
+        <span className="muted">{account.email ?? 'No email address'}</span>
       </div>
       <dl className="pair">
         <div>

@@ -7,6 +7,8 @@ interface ActionFormProps {
   /** Such as "Remove" and "thread". */
   verb: string;
   noun: string;
+  /** The target's name, for screen readers, where a page has several forms. */
+  subject?: string;
   isDestructive?: boolean;
   /** A description of the action's effects. */
   children: React.ReactNode;
@@ -17,12 +19,14 @@ export const ActionForm: React.FC<ActionFormProps> = ({
   action,
   verb,
   noun,
+  subject,
   isDestructive,
   children,
 }) => (
   <Form
     action={action}
     behind={verb}
+    subject={subject}
     submit={`${verb} this ${noun}`}
     look={isDestructive ? 'danger' : 'filled'}>
     <p className="muted">{children}</p>

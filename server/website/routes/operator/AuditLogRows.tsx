@@ -63,9 +63,8 @@ export const AuditLogRows: React.FC<AuditLogRowsProps> = ({ entries }) => (
           <>
             {entry.subject && <p dir="auto">{entry.subject}</p>}
             {entry.note && <q dir="auto">{entry.note}</q>}
-            <p className="caption">
-              {entry.operatorEmail} · {formatTimestamp(entry.createdAt)}
-            </p>
+            <p className="caption">{entry.operatorEmail}</p>
+            <p className="caption">{formatTimestamp(entry.createdAt)}</p>
           </>
         }
       />

@@ -44,8 +44,12 @@ export const ContentCard: React.FC<ContentCardProps> = ({ content }) => {
         <span className="caption">{formatTimestamp(content.createdAt)}</span>
         {STATE_TAGS[state]}
       </div>
-      {logoUrl && <Logo of={{ name: title, logoUrl }} />}
-      {!UNTITLED.includes(kind) && <h2 dir="auto">{title}</h2>}
+      {!UNTITLED.includes(kind) && (
+        <div className="cluster">
+          {logoUrl && <Logo of={{ name: title, logoUrl }} />}
+          <h2 dir="auto">{title}</h2>
+        </div>
+      )}
       <Writing text={body} />
       <div className="cluster">
         {state === 'visible' && (

@@ -11,7 +11,7 @@ import { getDisplayName } from './labels';
 interface PersonRowProps {
   person: Person | null;
   tag?: React.ReactNode;
-  detail: string;
+  detail: React.ReactNode;
   /** Text by `person`. It disables the row link, so the text is selectable. */
   body?: string | null;
 }

@@ -61,12 +61,14 @@ const renderApplication = (application: Application): ReactElement => {
         <ActionForm
           action={getActionPath('approve', id)}
           verb="Approve"
+          subject={name}
           noun="investor">
           They join the directory, and founders see them as verified.
         </ActionForm>
         <ActionForm
           action={getActionPath('decline', id)}
           verb="Decline"
+          subject={name}
           noun="investor"
           isDestructive>
           The application is deleted. They can apply again.
@@ -140,6 +142,7 @@ export const investorRoutes = [
                   <ActionForm
                     action={getActionPath('remove', investor.id)}
                     verb="Remove"
+                    subject={investor.name}
                     noun="investor"
                     isDestructive>
                     Their entry, portfolio and watches are deleted. Their

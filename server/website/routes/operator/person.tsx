@@ -18,7 +18,6 @@ import { Section } from '../../components/Section';
 import { writeDay } from '../../format';
 import { text } from '../../kit/fields';
 import { form, page } from '../../kit/route';
-import { describeAccount } from './AccountRow';
 import { STATE_TAGS } from './ContentCard';
 import { OperatorPage } from './OperatorPage';
 import { operatorPaths } from './operatorPaths';
@@ -42,7 +41,7 @@ export const personRoutes = [
       return (
         <OperatorPage
           title={account.displayName}
-          lead={describeAccount(account)}
+          lead={`@${account.handle}`}
           picture={<Avatar of={account} />}
           back={{ label: 'People', href: operatorPaths.people }}>
           <AccountStatusCard

@@ -1,15 +1,17 @@
+import { isOperator } from '../../../services/accounts/profile';
 import { getAccount } from '../../../services/moderation/search';
 import {
   getCase,
   readReportedConversation,
   reviewCase,
 } from '../../../services/moderation/queue';
+import { Callout } from '../../components/Callout';
 import { Form } from '../../components/Form';
 import { MoreLink } from '../../components/MoreLink';
 import { Rows } from '../../components/Rows';
 import { Section } from '../../components/Section';
 import { form, page } from '../../kit/route';
-import { AccountRow } from './AccountRow';
+import { AccountStatusCard } from './AccountStatusCard';
 import { ReportedItem } from './ReportedItem';
 import { OperatorPage } from './OperatorPage';
 import { operatorPaths } from './operatorPaths';
@@ -35,23 +37,6 @@ export const reportRoutes = [
           lead={LEADS[status]}
           back={{ label: 'Reports', href: operatorPaths.queue }}>
           <ReportedItem report={report} />
-          <Section
-            title="About"
-            hint={
-              account &&
-              'Open their page to see all they’ve published, or to suspend them.'
-            }>
-            <Rows>
-              {account ? (
-                <AccountRow account={account} />
-              ) : (
-                <PersonRow
-                  person={null}
-                  detail="Any messages kept for this report go when you review it."
-                />
-              )}
-            </Rows>
-          </Section>
           <Section title="Reported by">
             <Rows>
               {reports.map(caseReport => (
@@ -63,6 +48,20 @@ export const reportRoutes = [
                 />
               ))}
             </Rows>
+          </Section>
+          <Section title="Who it’s about">
+            {account ? (
+              <AccountStatusCard
+                account={account}
+                isOperator={isOperator(context, account)}
+                hasLink
+              />
+            ) : (
+              <Callout>
+                The account has been deleted. Any messages kept for this report
+                go when you review it.
+              </Callout>
+            )}
           </Section>
           {status === 'open' && (
             <Form
@@ -95,10 +94,11 @@ export const reportRoutes = [
       return (
         <OperatorPage
           title="Conversation"
-          lead="Newest first. This reading is in the audit log."
+          lead="This reading is in the audit log."
           back={{ label: 'The report', href: operatorPaths.report(reportId) }}>
+          <MoreLink cursor={nextCursor} label="Earlier messages" />
           <Rows>
-            {items.map(message => (
+            {items.toReversed().map(message => (
               <PersonRow
                 key={message.id}
                 person={message.sender}
@@ -107,7 +107,6 @@ export const reportRoutes = [
               />
             ))}
           </Rows>
-          <MoreLink cursor={nextCursor} />
         </OperatorPage>
       );
     },

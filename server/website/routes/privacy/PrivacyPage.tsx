@@ -23,8 +23,9 @@ export const PrivacyPage: React.FC = () => (
       </>
     }>
     <p>
-      You can browse without an account. The app and the website carry no
-      adverts, no analytics and no trackers.
+      You can browse without an account. There are no adverts and no third-party
+      analytics, and nothing tracks you across other apps or sites. We count
+      views of each product, so that its owner can see them.
     </p>
     <Section title="What we store">
       <ul className="card rows">
@@ -70,7 +71,8 @@ export const PrivacyPage: React.FC = () => (
         The website’s cookies keep you signed in, protect forms from forgery,
         remember a sign-in that is under way, and carry a notice to the next
         page. The app keeps your sign-in token in the phone’s keychain, and
-        stores your drafts, recent searches and the lists you last viewed.
+        stores a random id for this install, a sign-in that is under way, your
+        drafts, recent searches and the lists you last viewed.
       </p>
 
       <h2>Logs and backups</h2>

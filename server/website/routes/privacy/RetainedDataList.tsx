@@ -5,8 +5,8 @@ import { FAILURE_WINDOW_HOURS } from '../../../services/accounts/codes';
 export const RetainedDataList: React.FC = () => (
   <ul>
     <li>
-      <strong>What other people wrote,</strong> their messages to you included.
-      Those keep your account’s number, which then leads nowhere.
+      <strong>Other people’s messages to you,</strong> in their own inbox. Those
+      keep your account’s number, which then leads nowhere.
     </li>
     <li>
       <strong>Open reports</strong> by you or about you, and your messages in a

@@ -27,7 +27,7 @@ export const DATA_CATEGORIES: Record<
     description:
       'What a billing source that you connect sends us: your account’s id there, each subscription’s id, price and status, and your cloud costs. From these we work out MRR and milestones. We store no customer names or card details.',
     retention:
-      'Disconnecting a source takes its figures out of view at once. What it sent is kept until you delete the product it feeds, or your account.',
+      'Kept until you delete the product it feeds, or your account. Disconnecting a source takes its figures out of view at once, but what it sent stays with your account.',
   },
   'Your writing and votes': {
     description:
@@ -38,7 +38,7 @@ export const DATA_CATEGORIES: Record<
     description:
       'The product and the day, with your account and whether you are a verified investor. When you’re signed out, the app sends a random id of its own instead. No view holds a network address.',
     retention:
-      'Kept as long as the product is. Deleting your account takes your name off its views.',
+      'Kept as long as the product is. Deleting your account unlinks your views from you.',
   },
   Investing: {
     description:

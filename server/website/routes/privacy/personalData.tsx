@@ -64,14 +64,16 @@ export const personalDataRoutes = [
     show: ({ user }) => (
       <Page
         title="Delete my account"
-        lead={`This deletes @${user.handle} at once, and can’t be undone.`}>
+        lead={`This deletes @${user.handle} at once, and can’t be undone.`}
+        isNarrow>
         <div className="prose">
           <h2>What goes</h2>
           <ul>
             <li>Your profile, email address and every sign-in</li>
             <li>Your listings, with their launches, jobs and revenue</li>
             <li>
-              Your articles, replies and threads, with the replies in them
+              Your articles, replies and threads, with other people’s replies in
+              those threads
             </li>
             <li>Your messages, votes, Knots and investor profile</li>
           </ul>
@@ -91,6 +93,9 @@ export const personalDataRoutes = [
               autoCapitalize="none"
             />
           </Form>
+          <a className="button outlined" href={paths.security}>
+            Keep my account
+          </a>
         </Card>
         <div className="prose">
           <h2>What stays</h2>
