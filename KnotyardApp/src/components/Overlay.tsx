@@ -4,6 +4,7 @@ import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { brand } from '@knotyard/contract/tokens';
 import { AppTheme } from '../styles/AppTheme';
+import { useOverlayEntry } from './overlayStack';
 import { ToastOutlet } from './Toast/ToastOutlet';
 
 interface OverlayProps {
@@ -20,6 +21,12 @@ export const Overlay: React.FC<OverlayProps> = ({
   children,
 }) => {
   const { t } = useTranslation();
+  const { isOnTop } = useOverlayEntry('modal', onClose);
+
+  // iOS silently refuses to present a Modal while a sibling is presented.
+  if (!isOnTop) {
+    return null;
+  }
   return (
     <Modal
       transparent

@@ -1,4 +1,6 @@
 import React, { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -8,15 +10,17 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { radius, space } from '@knotyard/contract/tokens';
 import { layout } from '../styles/layout';
 import { themedStyles } from '../styles/theme';
+import { ErrorText } from './ErrorText';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-const RISE = 320;
-const DRAG_TO_CLOSE = 80;
-const SETTLE = { duration: 220, easing: Easing.out(Easing.cubic) };
+const INITIAL_OFFSET_Y = 320;
+const CLOSE_THRESHOLD_Y = 80;
+const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 interface SheetProps {
   visible: boolean;
@@ -27,21 +31,21 @@ interface SheetProps {
 }
 
 const Panel: React.FC<SheetProps> = ({ title, onClose, children }) => {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const drop = useSharedValue(RISE);
+  const offsetY = useSharedValue(INITIAL_OFFSET_Y);
   const position = useAnimatedStyle(() => ({
-    transform: [{ translateY: drop.get() }],
+    transform: [{ translateY: offsetY.get() }],
   }));
-  useEffect(() => drop.set(withTiming(0, SETTLE)), [drop]);
+  useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
 
   const drag = usePanGesture({
-    runOnJS: true,
-    onUpdate: ({ translationY }) => drop.set(Math.max(0, translationY)),
-    onDeactivate: ({ translationY }) => {
-      drop.set(withTiming(0, SETTLE));
-      if (translationY > DRAG_TO_CLOSE) {
-        onClose();
+    onUpdate: ({ translationY }) => offsetY.set(Math.max(0, translationY)),
+    onDeactivate: ({ translationY, canceled }) => {
+      offsetY.set(withTiming(0, SLIDE_TIMING));
+      if (!canceled && translationY > CLOSE_THRESHOLD_Y) {
+        scheduleOnRN(onClose);
       }
     },
   });
@@ -68,7 +72,10 @@ const Panel: React.FC<SheetProps> = ({ title, onClose, children }) => {
             styles.content,
             { paddingBottom: bottom + space.gutter },
           ]}>
-          {children}
+          <ErrorBoundary
+            fallback={<ErrorText message={t('errors.unexpected')} />}>
+            {children}
+          </ErrorBoundary>
         </ScrollView>
       </Animated.View>
     </KeyboardAvoidingView>

@@ -1,11 +1,12 @@
 import React from 'react';
 import { NavigationContainer } from '@react-navigation/native';
-import { Portal } from 'react-native-paper';
+import { OverlayStackProvider } from '../components/overlayStack';
 import { SignInSheet } from '../screens/me/SignInSheet';
 import { LiveUpdates } from '../screens/notifications/LiveUpdates';
 import { navigationThemes } from '../styles/libraryThemes';
 import { useScheme } from '../styles/theme';
 import { linking } from './linking';
+import { PopoverHost } from './PopoverHost';
 import { StackNavigator } from './StackNavigator';
 import { Toasts } from './Toasts';
 
@@ -14,12 +15,14 @@ export const RootNavigator: React.FC = () => (
     linking={linking}
     theme={navigationThemes[useScheme()]}
     documentTitle={{ enabled: false }}>
-    <Toasts>
-      <Portal.Host>
-        <StackNavigator />
-      </Portal.Host>
-      <SignInSheet />
-      <LiveUpdates />
-    </Toasts>
+    <OverlayStackProvider>
+      <Toasts>
+        <PopoverHost>
+          <StackNavigator />
+        </PopoverHost>
+        <SignInSheet />
+        <LiveUpdates />
+      </Toasts>
+    </OverlayStackProvider>
   </NavigationContainer>
 );

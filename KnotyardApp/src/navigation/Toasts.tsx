@@ -1,27 +1,33 @@
 import React, { useEffect } from 'react';
-import { ToastHost } from '../components/Toast/ToastHost';
-import { ToastOutlet } from '../components/Toast/ToastOutlet';
+import { useTopOverlay } from '../components/overlayStack';
+import {
+  ToastMessageContext,
+  ToastOutlet,
+} from '../components/Toast/ToastOutlet';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { useStoreDispatch, useStoreSelector } from '../hooks/useStore';
 import { toastHidden } from '../store/slices/toastSlice';
 
-const SHOWN_FOR_MS = 5000;
+const TOAST_DURATION_MS = 5000;
 
 export const Toasts: React.FC<React.PropsWithChildren> = ({ children }) => {
   const dispatch = useStoreDispatch();
   const toast = useStoreSelector(state => state.toast);
+  const isModalOpen = useTopOverlay()?.type === 'modal';
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
-    const timer = setTimeout(() => dispatch(toastHidden()), SHOWN_FOR_MS);
+    const timer = setTimeout(() => dispatch(toastHidden()), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [dispatch, toast]);
 
   return (
-    <ToastHost message={toast?.message}>
+    <ToastMessageContext value={toast?.message}>
       {children}
-      <ToastOutlet edge="bottom" />
-    </ToastHost>
+      {!isModalOpen && <ToastOutlet edge="bottom" />}
+    </ToastMessageContext>
   );
 };

@@ -3,7 +3,18 @@ import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
+import { useOverlayEntry } from '../overlayStack';
 import { type MenuItem, MenuPopover } from './MenuPopover';
+
+interface PopoverPortalProps extends React.PropsWithChildren {
+  onClose: () => void;
+}
+
+// Not a Modal: iOS can't present the in-app browser while a Modal dismisses.
+const PopoverPortal: React.FC<PopoverPortalProps> = ({ onClose, children }) => {
+  useOverlayEntry('popover', onClose);
+  return <Portal>{children}</Portal>;
+};
 
 interface MenuProps {
   /** Names the button that opens it. */
@@ -21,6 +32,7 @@ export const Menu: React.FC<MenuProps> = ({
 }) => {
   const anchor = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
+  const handleClose = (): void => setIsOpen(false);
 
   return (
     <View ref={anchor} collapsable={false}>
@@ -30,16 +42,15 @@ export const Menu: React.FC<MenuProps> = ({
         plain={plain}
         onPress={() => setIsOpen(true)}
       />
-      {/* No modal: iOS can't present a sheet or a browser while one closes. */}
       {isOpen && (
-        <Portal>
+        <PopoverPortal onClose={handleClose}>
           <MenuPopover
             anchor={anchor}
             label={label}
             items={items}
-            onClose={() => setIsOpen(false)}
+            onClose={handleClose}
           />
-        </Portal>
+        </PopoverPortal>
       )}
     </View>
   );

@@ -1,6 +1,7 @@
 import React, { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AccessibilityInfo,
   BackHandler,
   Platform,
   Pressable,
@@ -55,6 +56,13 @@ export const MenuPopover: React.FC<MenuPopoverProps> = ({
       }),
     );
   }, [anchor]);
+
+  // VoiceOver keeps its focus on the hidden anchor until it receives an event.
+  useEffect(() => {
+    if (Platform.OS === 'ios' && cover.current) {
+      AccessibilityInfo.sendAccessibilityEvent(cover.current, 'focus');
+    }
+  }, []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') {

@@ -1,4 +1,4 @@
-import React, { useContext, useEffect, useId } from 'react';
+import React, { createContext, useContext } from 'react';
 import { Keyboard } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,38 +6,31 @@ import { radius, space } from '@knotyard/contract/tokens';
 import { TAB_BAR_HEIGHT } from '../../styles/layout';
 import { themedStyles } from '../../styles/theme';
 import { Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
-import { ToastContext } from './ToastHost';
+
+export const ToastMessageContext = createContext<string | undefined>(undefined);
 
 interface ToastOutletProps {
   edge: 'top' | 'bottom';
 }
 
+/** A modal covers the app's window, so each of them renders its own outlet. */
 export const ToastOutlet: React.FC<ToastOutletProps> = ({ edge }) => {
-  const id = useId();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const { message, outlets, setOutlets } = useContext(ToastContext);
+  const message = useContext(ToastMessageContext);
 
-  useEffect(() => {
-    setOutlets?.(ids => [...ids, id]);
-    return () => setOutlets?.(ids => ids.filter(other => other !== id));
-  }, [id, setOutlets]);
-
-  const shown = outlets.at(-1) === id ? message : undefined;
-  useAnnouncement(shown);
-  if (!shown) {
+  if (!message) {
     return null;
   }
-  const place =
+  const position =
     edge === 'top' || Keyboard.isVisible()
       ? { top: top + space.xs }
       : { bottom: bottom + TAB_BAR_HEIGHT + space.gutter };
 
   return (
-    <Animated.View entering={FadeIn} style={[styles.toast, place]}>
+    <Animated.View entering={FadeIn} style={[styles.toast, position]}>
       <Text role="alert" tone="onInk">
-        {shown}
+        {message}
       </Text>
     </Animated.View>
   );
