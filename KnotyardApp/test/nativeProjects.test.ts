@@ -66,6 +66,10 @@ describe('the Android project', () => {
     expect(captures(gradle, /signingConfigs\.(\w+)/g)).toEqual(['release']);
   });
 
+  it('does not mirror its English screens for a right-to-left locale', () => {
+    expect(manifest).toContain('android:supportsRtl="false"');
+  });
+
   it('opens links into the running app', () => {
     expect(manifest).toContain(`<data android:scheme="${APP_SCHEME}" />`);
     expect(manifest).toContain('android:launchMode="singleTask"');
@@ -99,14 +103,13 @@ describe('the iOS project', () => {
   };
 
   it('bundles and registers every font, with its licence', () => {
-    const files = [
-      ...readdirSync(inApp('assets/fonts')),
-      'FontAwesome6_Solid.ttf',
-    ];
+    const files = readdirSync(inApp('assets/fonts'));
+    // The icon package's pod bundles this file, but does not register it.
+    const iconFont = 'fa-solid-900.ttf';
 
     expect(resources).toEqual(expect.arrayContaining(files));
     expect(new Set(info.UIAppFonts)).toEqual(
-      new Set(files.filter(file => file.endsWith('.ttf'))),
+      new Set([...files.filter(file => file.endsWith('.ttf')), iconFont]),
     );
   });
 

@@ -10,6 +10,7 @@
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
 
     <!-- The React Native Gradle plugin allows cleartext in debug builds only. -->
+    <!-- The strings are English, so a right-to-left device locale must not mirror the layout. -->
     <application
         android:name=".MainApplication"
         android:label="@string/app_name"
@@ -18,7 +19,7 @@
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:theme="@style/Theme.Knotyard"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
-        android:supportsRtl="true">
+        android:supportsRtl="false">
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
