@@ -9,7 +9,8 @@ const MISSING_INTL = [
   'Segmenter',
 ];
 const MISSING_METHODS = ['formatToParts', 'toSorted'];
-const MISSING_GLOBALS = ['structuredClone', 'TextDecoder'];
+const MISSING_GLOBALS = ['crypto', 'structuredClone', 'TextDecoder'];
+const PARTIAL_GLOBALS = ['URL', 'URLSearchParams'];
 
 exports.hermesRules = [
   {
@@ -18,6 +19,10 @@ exports.hermesRules = [
       'no-restricted-globals': [
         'error',
         ...MISSING_GLOBALS.map(name => ({ name, message })),
+        ...PARTIAL_GLOBALS.map(name => ({
+          name,
+          message: 'React Native implements only part of the standard.',
+        })),
       ],
       'no-restricted-properties': [
         'error',

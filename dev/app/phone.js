@@ -4,7 +4,7 @@ import { phoneViews } from '@knotyard/app/src/components/phone/phoneViews';
 import { createPhoneServices } from '@knotyard/app/src/services/phone/phoneServices';
 import { withLocalPush } from './localPushGateway';
 
-const serverUrl = Config.SERVER_URL || 'http://localhost:4100';
+const serverUrl = Config.SERVER_URL || 'http://127.0.0.1:4100';
 
 registerApp({
   services: withLocalPush(createPhoneServices(serverUrl)),
