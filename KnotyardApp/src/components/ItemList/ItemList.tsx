@@ -1,5 +1,10 @@
-import React, { useCallback, useEffect, useMemo } from 'react';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import React, { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
 import { layout } from '../../styles/layout';
@@ -58,7 +63,12 @@ export const ItemList = <Item,>({
   );
   const lastIndex = (items?.length ?? 0) - 1;
   const [first] = items ?? [];
-  const topFollower = useTopFollower<Item>(first && keyOf(first));
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const handleScroll = useTopFollower(
+    listRef,
+    holdsPlace && first ? keyOf(first) : undefined,
+  );
+  useScrollToTop(listRef);
 
   // A filter may hide a whole page, and an empty list has no end to reach.
   const needsMore = lastIndex < 0 && read.hasMore && !read.isLoadingMore;
@@ -85,6 +95,7 @@ export const ItemList = <Item,>({
       <PinnedControls read={read}>{controls}</PinnedControls>
       <FlashList
         key={resetKey}
+        ref={listRef}
         data={items}
         keyExtractor={keyOf}
         renderItem={renderCell}
@@ -92,7 +103,7 @@ export const ItemList = <Item,>({
         onEndReached={moreError ? undefined : loadMore}
         onEndReachedThreshold={0.5}
         maintainVisibleContentPosition={{ disabled: !holdsPlace }}
-        {...(holdsPlace && topFollower)}
+        onScroll={holdsPlace ? handleScroll : undefined}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}

@@ -2,26 +2,26 @@ import { type RefObject, useLayoutEffect, useRef } from 'react';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { space } from '@knotyard/contract/tokens';
 
-interface TopFollower<Item> extends Pick<FlashListProps<Item>, 'onScroll'> {
-  ref: RefObject<FlashListRef<Item> | null>;
-}
-
-/** A list that holds its place still shows a new first row to one at its top. */
-export const useTopFollower = <Item>(firstKey?: string): TopFollower<Item> => {
-  const ref = useRef<FlashListRef<Item>>(null);
+/**
+ * Reveals a new first row when `firstKey` changes while the list is scrolled to
+ * its top. Returns the list's `onScroll` handler.
+ */
+export const useTopFollower = <Item>(
+  listRef: RefObject<FlashListRef<Item> | null>,
+  firstKey: string | undefined,
+): FlashListProps<Item>['onScroll'] => {
   const isAtTop = useRef(true);
 
   useLayoutEffect(() => {
-    if (isAtTop.current) {
+    if (firstKey !== undefined && isAtTop.current) {
       // A frame later, the list has moved to keep its old first row in place.
-      requestAnimationFrame(() => ref.current?.scrollToTop({ animated: true }));
+      requestAnimationFrame(() =>
+        listRef.current?.scrollToTop({ animated: true }),
+      );
     }
-  }, [firstKey]);
+  }, [firstKey, listRef]);
 
-  return {
-    ref,
-    onScroll: ({ nativeEvent }) => {
-      isAtTop.current = nativeEvent.contentOffset.y < space.xl;
-    },
+  return ({ nativeEvent }) => {
+    isAtTop.current = nativeEvent.contentOffset.y < space.xl;
   };
 };
