@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { EndpointGroup } from '../endpoint';
 import { byId, count, instant, paged, pageOf } from '../fields';
 import { article } from './articles';
+import { investor } from './directory';
 import { person, role } from './people';
 import { productSummary } from './products';
 import { thread } from './threads';
@@ -16,6 +17,9 @@ export const founder = founderSummary
   .extend({
     role,
     createdAt: instant,
+    investor: investor
+      .nullable()
+      .describe('Their entry in the investor directory'),
     products: pageOf(productSummary),
     articles: pageOf(article),
     threads: pageOf(thread),

@@ -53,6 +53,7 @@ const useStyles = themedStyles(colors => ({
     minWidth: size.target,
     maxWidth: '100%',
     minHeight: size.target,
+    paddingVertical: space.xxs,
   },
   chip: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import { size } from '@knotyard/contract/tokens';
+import { size, space } from '@knotyard/contract/tokens';
 import { layout } from '../styles/layout';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     minHeight: size.target,
+    paddingVertical: space.xs,
   },
 });

@@ -1,6 +1,7 @@
 import React from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
+import { layout } from '../styles/layout';
 import { Button } from './Button';
 import { Card } from './Card';
 import { GradientDisc } from './GradientDisc';
@@ -12,6 +13,8 @@ export interface EmptyStateProps {
   title: string;
   body: string;
   action?: { label: string; onPress: () => void };
+  /** Further controls, below `action`. */
+  children?: React.ReactNode;
 }
 
 export const EmptyState: React.FC<EmptyStateProps> = ({
@@ -19,6 +22,7 @@ export const EmptyState: React.FC<EmptyStateProps> = ({
   title,
   body,
   action,
+  children,
 }) => (
   <Card style={styles.card}>
     <GradientDisc icon={icon} />
@@ -29,6 +33,7 @@ export const EmptyState: React.FC<EmptyStateProps> = ({
       {body}
     </Text>
     {action && <Button {...action} style={styles.action} />}
+    {children && <View style={[layout.stack, styles.action]}>{children}</View>}
   </Card>
 );
 

@@ -16,9 +16,11 @@ export interface Board {
 }
 
 /** The launch board: today's, turning over by itself, until a day is picked. */
-export const useBoard = (): Board => {
+export const useBoard = (initialDay?: string): Board => {
   const today = useToday();
-  const [pastDay, setPastDay] = useState<string>();
+  const [pastDay, setPastDay] = useState(
+    initialDay && initialDay < today ? initialDay : undefined,
+  );
   const [pastSort, setPastSort] = useState<BoardSort>('rank');
 
   // With no date the server says which day it is, whatever the phone's clock.

@@ -1,9 +1,11 @@
 import React from 'react';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { ArticleScreen } from '../screens/community/ArticleScreen';
 import { FounderScreen } from '../screens/community/FounderScreen';
 import { ThreadScreen } from '../screens/community/ThreadScreen';
 import { DirectoryScreen } from '../screens/discover/DirectoryScreen';
+import { LaunchDayScreen } from '../screens/discover/LaunchDayScreen';
 import { ProductScreen } from '../screens/discover/ProductScreen';
 import { StackReportScreen } from '../screens/discover/StackReportScreen';
 import { StackReportsScreen } from '../screens/discover/StackReportsScreen';
@@ -37,28 +39,34 @@ const guard = ({
   </ScreenBoundary>
 );
 
-export const StackNavigator: React.FC = () => (
-  <Navigator screenLayout={guard} screenOptions={{ headerShown: false }}>
-    <Screen name="Tabs" component={TabNavigator} />
-    <Screen name="Product" component={ProductScreen} />
-    <Screen name="Tools" component={ToolsScreen} />
-    <Screen name="Tool" component={ToolScreen} />
-    <Screen name="ToolProducts" component={ToolProductsScreen} />
-    <Screen name="StackReports" component={StackReportsScreen} />
-    <Screen name="StackReport" component={StackReportScreen} />
-    <Screen name="Directory" component={DirectoryScreen} />
-    <Screen name="Article" component={ArticleScreen} />
-    <Screen name="Thread" component={ThreadScreen} />
-    <Screen name="Founder" component={FounderScreen} />
-    <Screen name="SearchGroup" component={SearchGroupScreen} />
-    <Screen name="Conversation" component={ConversationScreen} />
-    <Screen name="BlockedUsers" component={BlockedUsersScreen} />
-    <Screen name="MyListings" component={MyListingsScreen} />
-    <Screen name="ListingDashboard" component={ListingDashboardScreen} />
-    <Screen name="NotificationCentre" component={NotificationCentreScreen} />
-    <Screen
-      name="NotificationSettings"
-      component={NotificationSettingsScreen}
-    />
-  </Navigator>
-);
+export const StackNavigator: React.FC = () => {
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  return (
+    <Navigator
+      screenLayout={guard}
+      screenOptions={{ headerShown: false, animation }}>
+      <Screen name="Tabs" component={TabNavigator} />
+      <Screen name="LaunchDay" component={LaunchDayScreen} />
+      <Screen name="Product" component={ProductScreen} />
+      <Screen name="Tools" component={ToolsScreen} />
+      <Screen name="Tool" component={ToolScreen} />
+      <Screen name="ToolProducts" component={ToolProductsScreen} />
+      <Screen name="StackReports" component={StackReportsScreen} />
+      <Screen name="StackReport" component={StackReportScreen} />
+      <Screen name="Directory" component={DirectoryScreen} />
+      <Screen name="Article" component={ArticleScreen} />
+      <Screen name="Thread" component={ThreadScreen} />
+      <Screen name="Founder" component={FounderScreen} />
+      <Screen name="SearchGroup" component={SearchGroupScreen} />
+      <Screen name="Conversation" component={ConversationScreen} />
+      <Screen name="BlockedUsers" component={BlockedUsersScreen} />
+      <Screen name="MyListings" component={MyListingsScreen} />
+      <Screen name="ListingDashboard" component={ListingDashboardScreen} />
+      <Screen name="NotificationCentre" component={NotificationCentreScreen} />
+      <Screen
+        name="NotificationSettings"
+        component={NotificationSettingsScreen}
+      />
+    </Navigator>
+  );
+};

@@ -17,6 +17,7 @@ export const linking: LinkingOptions<StackParams> = {
           Me: 'me',
         },
       },
+      LaunchDay: 'launches/:day',
       Product: 'products/:id',
       Tools: 'tools',
       Tool: 'tools/:id',

@@ -13,6 +13,7 @@ type ById = { id: string };
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  LaunchDay: { day: string };
   Product: ById;
   Tools: { category?: string } | undefined;
   Tool: ById;

@@ -13,8 +13,9 @@ export const formatDay = (day: string, pattern = 'MMM d, yyyy'): string =>
 export const formatMonth = (month: string, pattern = 'MMM yyyy'): string =>
   formatDay(month, pattern);
 
-/** In the viewer's zone: 4:00 PM */
-export const formatTime = (moment: Moment): string => format(moment, 'p');
+/** In the viewer's zone: 4:00 PM, with a non-breaking space. */
+export const formatTime = (moment: Moment): string =>
+  format(moment, 'p').replace(' ', '\u00A0');
 
 /** In the viewer's zone: Nov 3, 2026 */
 export const formatDate = (moment: Moment): string => format(moment, 'PP');

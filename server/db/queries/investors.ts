@@ -25,14 +25,11 @@ const PORTFOLIO = `
   where holdings.investor_id = investor.id and product.hidden_by is null
   order by lower(product.name), product.id`;
 
-export const investorPages = pageQuery<
-  ValidInputOf<'listInvestors'>,
-  AnswerOf<'listInvestors'>
->({
-  item: jsonObject<Investor>({
+const buildInvestorJson = (userAlias: string): string =>
+  jsonObject<Investor>({
     ...TERMS,
     userId: 'investor.user_id::text',
-    avatarUrl: personFields('account').avatarUrl,
+    avatarUrl: personFields(userAlias).avatarUrl,
     portfolio: jsonArray('product.id::text', PORTFOLIO),
     portfolioProducts: jsonArray(
       jsonObject<Investor['portfolioProducts'][number]>({
@@ -41,7 +38,18 @@ export const investorPages = pageQuery<
       }),
       PORTFOLIO,
     ),
-  }),
+  });
+
+/** A subquery for the user's approved directory entry; NULL if there is none. */
+export const selectInvestorOfUser = (userAlias: string): string => `(
+  select ${buildInvestorJson(userAlias)} from investors investor
+  where investor.user_id = ${userAlias}.id and investor.approved_at is not null)`;
+
+export const investorPages = pageQuery<
+  ValidInputOf<'listInvestors'>,
+  AnswerOf<'listInvestors'>
+>({
+  item: buildInvestorJson('account'),
   from: 'investors investor left join users account on account.id = investor.user_id',
   where: `investor.approved_at is not null and account.suspended_at is null
     and (investor.type = $type::text) is not false

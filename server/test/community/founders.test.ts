@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '@knotyard/contract/limits';
+import { applyAsInvestor } from '../../services/directory/applications';
 import {
   markSuspended,
   openThread,
@@ -6,6 +7,7 @@ import {
   writeArticle,
 } from '../support/community';
 import { allPages, serverForEachTest } from '../support/server';
+import { addInvestor, TERMS } from '../support/stacks';
 
 const server = serverForEachTest();
 
@@ -30,6 +32,25 @@ it('gives a founder’s role, Knots and number of products in view', async () =>
     knots: 10,
     productCount: 1,
   });
+});
+
+it('includes an approved investor’s directory entry', async () => {
+  await addInvestor(server, { userId: ada.id });
+
+  const { investor } = await server.visitor.getFounder({ id: ada.id });
+
+  expect([investor]).toEqual((await server.visitor.listInvestors({})).items);
+});
+
+it('omits an investor application that is not approved', async () => {
+  await applyAsInvestor(server.context, ada.id, {
+    ...TERMS,
+    evidence: 'https://fund.example',
+  });
+
+  const { investor } = await server.visitor.getFounder({ id: ada.id });
+
+  expect(investor).toBeNull();
 });
 
 describe.each(SECTIONS)('a founder’s %s', (section, list, make) => {

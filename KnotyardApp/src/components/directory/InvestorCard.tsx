@@ -4,20 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Investor } from '@knotyard/contract/api/directory';
 import { space } from '@knotyard/contract/tokens';
+import { layout } from '../../styles/layout';
 import { formatMoneyRange } from '../../utils/formatMoneyRange';
+import { Amount } from '../Amount';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
 import { Logo } from '../Logo';
 import { Text } from '../Text';
 import { EntryHeading } from './EntryHeading';
-import { MoneyRange } from './MoneyRange';
 
 const HOLDINGS_AT_FIRST = 5;
 
 interface InvestorCardProps {
   investor: Investor;
-  onOpenPerson: (userId: string) => void;
+  /** Omit it on the investor’s own page. */
+  onOpenPerson?: (userId: string) => void;
   onOpenProduct: (id: string) => void;
 }
 
@@ -40,38 +42,41 @@ export const InvestorCard: React.FC<InvestorCardProps> = ({
         title={name}
         subtitle={t(`directory.investors.type.${type}`)}
         logo={<Logo round name={name} url={investor.avatarUrl} />}
-        {...(userId && {
-          trailing: <Icon name="chevron-right" size={14} tone="muted" />,
-          onPress: () => onOpenPerson(userId),
-        })}
+        {...(userId &&
+          onOpenPerson && {
+            trailing: <Icon name="chevron-right" size={14} tone="muted" />,
+            onPress: () => onOpenPerson(userId),
+          })}
       />
       <View style={styles.body}>
-        <MoneyRange
-          range={formatMoneyRange(
+        <Amount
+          value={formatMoneyRange(
             investor.checkMinCents,
             investor.checkMaxCents,
           )}
           unit={t('directory.investors.perCheck')}
         />
         {holdings.length > 0 && (
-          <View style={styles.portfolio}>
+          <View>
             <Text variant="caption" tone="muted">
               {t('directory.investors.portfolio')}
             </Text>
-            {holdings.map(product => (
-              <Chip
-                key={product.id}
-                label={product.name}
-                onPress={() => onOpenProduct(product.id)}
-              />
-            ))}
-            {rest > 0 && (
-              <Chip
-                icon="plus"
-                label={t('directory.investors.moreHoldings', { total: rest })}
-                onPress={() => setIsExpanded(true)}
-              />
-            )}
+            <View style={layout.chips}>
+              {holdings.map(product => (
+                <Chip
+                  key={product.id}
+                  label={product.name}
+                  onPress={() => onOpenProduct(product.id)}
+                />
+              ))}
+              {rest > 0 && (
+                <Chip
+                  icon="plus"
+                  label={t('directory.investors.moreHoldings', { total: rest })}
+                  onPress={() => setIsExpanded(true)}
+                />
+              )}
+            </View>
           </View>
         )}
       </View>
@@ -81,14 +86,8 @@ export const InvestorCard: React.FC<InvestorCardProps> = ({
 
 const styles = StyleSheet.create({
   body: {
-    gap: space.xxs,
+    gap: space.xs,
     paddingHorizontal: space.md,
     paddingBottom: space.sm,
-  },
-  portfolio: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.xs,
   },
 });

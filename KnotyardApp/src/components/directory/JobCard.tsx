@@ -7,6 +7,7 @@ import { radius, size, space } from '@knotyard/contract/tokens';
 import { layout } from '../../styles/layout';
 import { formatMoneyRange } from '../../utils/formatMoneyRange';
 import { formatPercent } from '../../utils/formatNumber';
+import { Amount } from '../Amount';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Logo } from '../Logo';
@@ -15,7 +16,6 @@ import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { EntryHeading } from './EntryHeading';
-import { MoneyRange } from './MoneyRange';
 
 interface JobCardProps {
   job: Job;
@@ -50,8 +50,8 @@ export const JobCard: React.FC<JobCardProps> = ({
       />
       <View style={styles.menu}>{menu}</View>
       <View style={styles.body}>
-        <MoneyRange
-          range={formatMoneyRange(
+        <Amount
+          value={formatMoneyRange(
             job.payMinCents,
             job.payMaxCents,
             currency,

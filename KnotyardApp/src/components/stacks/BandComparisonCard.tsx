@@ -1,8 +1,9 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { AgainstBand, BandComparison } from '@knotyard/contract/api/tools';
+import { space } from '@knotyard/contract/tokens';
 import { formatPercent, formatRatio } from '../../utils/formatNumber';
-import { Definition } from '../Definition';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
@@ -69,26 +70,21 @@ export const BandComparisonCard: React.FC<BandComparisonCardProps> = ({
   comparison: { band, growth, efficiency },
 }) => {
   const { t } = useTranslation();
-  const title = t('stacks.comparison.title');
   return (
     <Section
-      title={title}
-      action={
-        <Pill
-          label={t('stacks.comparison.band', {
-            band: t(`stacks.band.${band}`),
-          })}
-        />
-      }>
+      title={t('stacks.comparison.title')}
+      definition={t('stacks.comparison.definition')}>
       <RowGroup>
+        <Text tone="muted" style={styles.band}>
+          {t('stacks.comparison.band', { band: t(`stacks.band.${band}`) })}
+        </Text>
         <MeasureRow measure="growth" {...growth} />
         <MeasureRow measure="efficiency" {...efficiency} />
       </RowGroup>
-      <Definition
-        summary={t('stacks.comparison.summary')}
-        title={title}
-        body={t('stacks.comparison.definition')}
-      />
     </Section>
   );
 };
+
+const styles = StyleSheet.create({
+  band: { paddingHorizontal: space.md, paddingVertical: space.sm },
+});

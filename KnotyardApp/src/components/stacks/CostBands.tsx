@@ -4,17 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { type CostBand, mrrBand } from '@knotyard/contract/api/tools';
 import { space } from '@knotyard/contract/tokens';
 import { formatCompactMoney, formatRatio } from '../../utils/formatNumber';
-import { Definition } from '../Definition';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
 import { Text } from '../Text';
 import { QuietCard } from './QuietCard';
+
+// Above this font scale, words no longer fit the three columns.
+const MAX_FONT_SCALE = 1.4;
 
 const NO_PRODUCTS = {
   productCount: 0,
   medianCloudCost: null,
   medianEfficiency: null,
 };
+
+const CellText: typeof Text = props => (
+  <Text maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />
+);
 
 const BandRow: React.FC<CostBand> = ({
   band,
@@ -26,23 +32,23 @@ const BandRow: React.FC<CostBand> = ({
   return (
     <View role="row" style={styles.row}>
       <View role="rowheader" style={styles.band}>
-        <Text variant="label">{t(`stacks.band.${band}`)}</Text>
-        <Text variant="caption" tone="muted">
+        <CellText variant="label">{t(`stacks.band.${band}`)}</CellText>
+        <CellText variant="caption" tone="muted">
           {t('stacks.products', { count: productCount })}
-        </Text>
+        </CellText>
       </View>
       {medianCloudCost === null || medianEfficiency === null ? (
-        <Text role="cell" tone="muted" style={[styles.figure, styles.wide]}>
+        <CellText role="cell" tone="muted" style={[styles.figure, styles.wide]}>
           {t('stacks.notEnough')}
-        </Text>
+        </CellText>
       ) : (
         <>
-          <Text role="cell" variant="rowTitle" style={styles.figure}>
+          <CellText role="cell" variant="rowTitle" style={styles.figure}>
             {formatCompactMoney(medianCloudCost)}
-          </Text>
-          <Text role="cell" variant="rowTitle" style={styles.figure}>
+          </CellText>
+          <CellText role="cell" variant="rowTitle" style={styles.figure}>
             {formatRatio(medianEfficiency)}
-          </Text>
+          </CellText>
         </>
       )}
     </View>
@@ -58,22 +64,20 @@ export const CostBands: React.FC<CostBandsProps> = ({ bands }) => {
   const title = t('stacks.costs.title');
 
   return (
-    <Section
-      title={title}
-      action={<Definition title={title} body={t('stacks.costs.definition')} />}>
+    <Section title={title} definition={t('stacks.costs.definition')}>
       {bands.some(({ medianCloudCost }) => medianCloudCost !== null) ? (
         <View role="table" aria-label={title}>
           <RowGroup>
             <View role="row" style={styles.row}>
               {(['mrr', 'cost', 'efficiency'] as const).map(column => (
-                <Text
+                <CellText
                   key={column}
                   role="columnheader"
                   variant="caption"
                   tone="muted"
                   style={column === 'mrr' ? styles.band : styles.figure}>
                   {t(`stacks.costs.${column}`)}
-                </Text>
+                </CellText>
               ))}
             </View>
             {mrrBand.options.map(band => (

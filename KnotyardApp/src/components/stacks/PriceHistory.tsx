@@ -5,7 +5,6 @@ import type { FollowedPriceChange } from '@knotyard/contract/api/tools';
 import { space } from '@knotyard/contract/tokens';
 import { layout } from '../../styles/layout';
 import { Chip } from '../Chip';
-import { Definition } from '../Definition';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
 import { Text } from '../Text';
@@ -31,11 +30,7 @@ export const PriceHistory: React.FC<PriceHistoryProps> = ({
   const title = t('stacks.prices.title');
 
   return (
-    <Section
-      title={title}
-      action={
-        <Definition title={title} body={t('stacks.prices.definition')} />
-      }>
+    <Section title={title} definition={t('stacks.prices.definition')}>
       {changes.length === 0 ? (
         <QuietCard>{t('stacks.prices.none')}</QuietCard>
       ) : (

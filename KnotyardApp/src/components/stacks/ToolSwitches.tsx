@@ -5,7 +5,6 @@ import type { SwitchFlows, ToolPage } from '@knotyard/contract/api/tools';
 import { space } from '@knotyard/contract/tokens';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
-import { Definition } from '../Definition';
 import { Section } from '../Section';
 import { Text } from '../Text';
 import { UnderlineTabs } from '../UnderlineTabs';
@@ -40,6 +39,7 @@ export const ToolSwitches: React.FC<ToolSwitchesProps> = ({
   return (
     <Section
       title={t('stacks.switches.title')}
+      definition={t('stacks.switches.definition')}
       action={
         <Chip
           icon="sort"
@@ -79,11 +79,6 @@ export const ToolSwitches: React.FC<ToolSwitchesProps> = ({
           </Text>
         )}
       </Card>
-      <Definition
-        summary={t('stacks.switches.summary')}
-        title={t('stacks.switches.title')}
-        body={t('stacks.switches.definition')}
-      />
     </Section>
   );
 };

@@ -101,7 +101,6 @@ export const community = {
     joined: 'Joined',
     message: 'Message',
     signIn: 'Sign in to send a message',
-    editProfile: 'Edit profile',
     work: 'Products and writing',
     products: 'Products',
     articles: 'Articles',

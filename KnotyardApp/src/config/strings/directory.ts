@@ -17,7 +17,7 @@ export const directory = {
       large: '$250K–1M',
       largest: '$1M+',
     },
-    perCheck: 'USD a check',
+    perCheck: 'USD per check',
     portfolio: 'Portfolio',
     moreHoldings: '{{total}} more',
     emptyTitle: 'No investors yet',

@@ -8,6 +8,7 @@ export const discover = {
     jobs: 'Job board',
   },
   board: {
+    title: 'Launch board',
     today: 'Today’s launches',
     earlier: 'Earlier launches',
     countToday_one: '{{count, number}} launch today',
@@ -24,8 +25,8 @@ export const discover = {
     backToToday: 'Today',
     dayBefore: 'See the day before',
     emptyTodayTitle: 'No launches yet today',
-    emptyTodayBody:
-      'Founders schedule theirs on the website, and they show here as they go live.',
+    emptyTodayBody: 'Launches appear here as they go live.',
+    launchYours: 'Launch your product',
     emptyTitle: 'Nothing launched that day',
     emptyBody: 'Tap the date to choose another day.',
     order: 'Order',

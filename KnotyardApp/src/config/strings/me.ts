@@ -2,14 +2,6 @@ export const me = {
   promptTitle: 'Join the yard',
   promptBody:
     'Sign in to upvote launches, follow your listings and answer investors.',
-  handle: '@{{handle}}',
-  knots_one: '{{count, number}} Knot',
-  knots_other: '{{count, number}} Knots',
-  roles: {
-    founder: 'Founder',
-    investor: 'Investor',
-    both: 'Founder and investor',
-  },
   editProfile: 'Edit profile',
   chooseName: 'Choose your name',
   chooseNameWhy: 'For now, people see one that we made up.',

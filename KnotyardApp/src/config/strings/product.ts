@@ -1,10 +1,11 @@
 export const product = {
+  title: 'Product',
   byline: 'by @{{handle}}',
   bylineLive: 'by @{{handle}} · #{{rank}} today',
   visit: 'Visit website',
   edit: 'Edit on website',
   message: 'Message the founder',
-  signInToMessage: 'Sign in to message the founder',
+  founder: 'Founder',
   revenue: 'Monthly recurring revenue',
   revenueDefinition:
     '$t(discover.metrics.mrr.body)\n\nGrowth sets it against the end of the month three months ago. The chart shows each month’s last figure, with a ring where there was a launch, a milestone or a stack change.',

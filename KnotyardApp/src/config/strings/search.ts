@@ -1,6 +1,6 @@
 export const search = {
   field: 'Search Knotyard',
-  placeholder: 'Products, tools, founders, threads',
+  placeholder: 'Products, tools, founders…',
   clear: 'Clear the search',
   groups: {
     products: 'Products',

@@ -24,11 +24,12 @@ export const stacks = {
     above100k: '$100K+',
   },
   tool: {
+    title: 'Tool',
     allIn: 'All tools in {{category}}',
     using: 'Products using it',
     recentChange: `{{change}} in the last ${RECENT_MONTHS} months`,
     tooFew: 'Median cost: not enough data yet',
-    medianCostAt: 'Median cloud cost, {{band}} MRR',
+    medianCostAt: 'Median cloud cost\n({{band}} MRR)',
     noFigure: '—',
     builtWith: 'Built with it',
     builtWithNamed: 'Built with {{name}}',
@@ -54,7 +55,6 @@ export const stacks = {
       in: 'No product switched to it in this time.',
       out: 'No product switched away in this time.',
     },
-    summary: 'What counts as a switch',
     definition: `A switch is one product dropping a tool and taking up another of the same category, in the same or a neighbouring month. It is dated by the later of the two.\n\nThe last ${RECENT_MONTHS} months include this one. Tools still in “Other” make no switches.`,
   },
   prices: {
@@ -78,14 +78,12 @@ export const stacks = {
     mrr: 'Verified MRR',
     cost: 'Median\ncloud cost',
     efficiency: 'Median\nefficiency',
-    spoken:
-      '{{band}} MRR, {{products}}: median cloud cost {{cost}}, median efficiency {{efficiency}}',
     none: `There isn’t enough data yet. A median needs ${MIN_SAMPLE} verified products with a cloud cost in one MRR band.`,
     definition: `Verified products that use this tool today are grouped by their MRR. Cloud cost is the median of their whole monthly bills, not this tool’s price. A bill comes from a billing source or is self-reported by the founder.\n\nEfficiency is the median of each product’s verified MRR divided by its cloud cost.\n\nA band needs ${MIN_SAMPLE} products before its medians are shown.`,
   },
   comparison: {
-    title: 'Against your band',
-    band: '{{band}} MRR',
+    title: 'How you compare',
+    band: 'Among verified products at {{band}} MRR',
     growth: 'Growth in 3 months',
     efficiency: 'Efficiency',
     median: 'Median {{median}} across {{total, number}} products',
@@ -97,7 +95,6 @@ export const stacks = {
     above: 'Above median',
     below: 'Below median',
     level: 'At the median',
-    summary: 'Beside verified products of your size',
     definition: `Your band is all the verified products in the same range of MRR, yours included.\n\nGrowth is MRR now against 3 months earlier. Efficiency is verified MRR divided by monthly cloud cost.\n\nHalf the band is above its median and half below. A median needs ${MIN_SAMPLE} products behind it.`,
   },
   ownPrices: {

@@ -5,9 +5,8 @@ import { space } from '@knotyard/contract/tokens';
 import { Card } from '../../components/Card';
 import { Byline } from '../../components/community/Byline';
 import { DetailPage } from '../../components/DetailPage';
-import { Logo } from '../../components/Logo';
 import { MarkdownReader } from '../../components/MarkdownReader/MarkdownReader';
-import { Row } from '../../components/Row';
+import { PersonRow } from '../../components/PersonRow';
 import { Shimmer } from '../../components/Shimmer';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -58,16 +57,9 @@ export const ArticleScreen: React.FC<ScreenProps<'Article'>> = ({ route }) => {
           <>
             <MarkdownReader markdown={body} onOpenLink={openLink} />
             <Card flush style={styles.author}>
-              <Row
-                title={author.displayName}
+              <PersonRow
+                person={author}
                 subtitle={t('community.articles.moreBy')}
-                leading={
-                  <Logo
-                    round
-                    name={author.displayName}
-                    url={author.avatarUrl}
-                  />
-                }
                 leadsTo="screen"
                 onPress={() => openFounder(author)}
               />

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ada, NOW, page } from '../../../test/fixtures/basics';
 import { aFounder, aThread, maren } from '../../../test/fixtures/community';
+import { anInvestor } from '../../../test/fixtures/stacks';
 import { failing } from '../../../test/memoryApi';
 import { SERVER_URL } from '../../../test/phone';
 import { renderApp, settle } from '../../../test/renderApp';
@@ -107,4 +108,14 @@ it('says so when the person is gone', async () => {
 
   expect(screen.getByText('This isn’t available')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+});
+
+it('shows an investor’s directory entry on their page', async () => {
+  const investor = anInvestor();
+  await open({
+    answers: { getFounder: aFounder({ role: 'investor', investor }) },
+  });
+
+  expect(screen.getByText(investor.name)).toBeOnTheScreen();
+  expect(screen.getByText('$100K–500K')).toBeOnTheScreen();
 });

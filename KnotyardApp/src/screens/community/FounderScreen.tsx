@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
 import { websitePaths } from '@knotyard/contract/website';
+import { InvestorCard } from '../../components/directory/InvestorCard';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import { ItemList } from '../../components/ItemList/ItemList';
 import { TrackTabs } from '../../components/TrackTabs';
@@ -27,7 +28,10 @@ const KINDS = {
   threads: { icon: 'comments', newPath: websitePaths.newThread },
 } as const;
 
-export const FounderScreen: React.FC<ScreenProps<'Founder'>> = ({ route }) => {
+export const FounderScreen: React.FC<ScreenProps<'Founder'>> = ({
+  navigation,
+  route,
+}) => {
   const { id } = route.params;
   const { t } = useTranslation();
   const { openWebsite } = useWebsite();
@@ -65,6 +69,14 @@ export const FounderScreen: React.FC<ScreenProps<'Founder'>> = ({ route }) => {
           read.data && (
             <View style={styles.profile}>
               <FounderAction id={id} />
+              {read.data.investor && (
+                <InvestorCard
+                  investor={read.data.investor}
+                  onOpenProduct={productId =>
+                    navigation.navigate('Product', { id: productId })
+                  }
+                />
+              )}
               <FounderStats founder={read.data} />
               <TrackTabs
                 label={t('community.founder.work')}

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailPage } from '../../components/DetailPage';
 import { Shimmer } from '../../components/Shimmer';
@@ -12,10 +12,13 @@ import { CostCards } from './product/CostCards';
 import { FounderTimeline } from './product/FounderTimeline';
 import { LaunchHistory } from './product/LaunchHistory';
 import { Pricing } from './product/Pricing';
-import { MessageFounder, ProductActions } from './product/ProductActions';
+import { ProductActions } from './product/ProductActions';
 import { ProductBar } from './product/ProductBar';
+import { ProductFounder } from './product/ProductFounder';
 import { ProductHero } from './product/ProductHero';
 import { RevenueCard } from './product/RevenueCard';
+
+const HERO_NAME_BOTTOM = 40;
 
 const skeleton = (
   <Skeleton>
@@ -31,15 +34,19 @@ export const ProductScreen: React.FC<ScreenProps<'Product'>> = ({ route }) => {
   const { t } = useTranslation();
   const read = useProduct(id);
   const summary = useSummary('Product', id, read);
+  const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
   useRecordView(id);
 
   return (
     <>
-      <ProductBar product={summary} />
+      <ProductBar product={summary} showsTitle={isNameScrolledOut} />
       <DetailPage
         read={read}
         hero={<ProductHero summary={summary} product={read.data} />}
-        skeleton={skeleton}>
+        skeleton={skeleton}
+        onScroll={({ nativeEvent }) =>
+          setIsNameScrolledOut(nativeEvent.contentOffset.y > HERO_NAME_BOTTOM)
+        }>
         {product => (
           <>
             <ProductActions product={product} />
@@ -53,9 +60,9 @@ export const ProductScreen: React.FC<ScreenProps<'Product'>> = ({ route }) => {
               }))}
             />
             <Pricing tiers={product.pricing} />
+            <ProductFounder product={product} />
             <FounderTimeline events={product.timeline} />
             <LaunchHistory product={product} />
-            <MessageFounder product={product} />
           </>
         )}
       </DetailPage>

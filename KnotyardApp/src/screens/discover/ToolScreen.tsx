@@ -13,6 +13,7 @@ import { QuietCard } from '../../components/stacks/QuietCard';
 import { ToolSkeleton } from '../../components/stacks/ToolSkeleton';
 import { ToolStats } from '../../components/stacks/ToolStats';
 import { ToolSwitches } from '../../components/stacks/ToolSwitches';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { useOpenProduct } from '../../hooks/useProducts';
 import { useTool } from '../../hooks/useTools';
 import type { ScreenProps } from '../../types/routes';
@@ -26,11 +27,12 @@ export const ToolScreen: React.FC<ScreenProps<'Tool'>> = ({
 }) => {
   const { t } = useTranslation();
   const openProduct = useOpenProduct();
+  const isNarrow = useIsNarrow();
   const read = useTool(route.params.id);
   const handleOpenTool = (id: string): void => navigation.push('Tool', { id });
 
   const { name = '', category = '' } = read.data ?? {};
-  const fitsHeader = (name + category).length <= LETTERS_IN_HEADER;
+  const fitsHeader = !isNarrow && (name + category).length <= LETTERS_IN_HEADER;
   const categoryChip = category !== '' && (
     <View style={styles.category}>
       <Chip
@@ -43,7 +45,11 @@ export const ToolScreen: React.FC<ScreenProps<'Tool'>> = ({
 
   return (
     <>
-      <ScreenHeader back title={name} actions={fitsHeader && categoryChip} />
+      <ScreenHeader
+        back
+        title={name || t('stacks.tool.title')}
+        actions={fitsHeader && categoryChip}
+      />
       <DetailPage read={read} skeleton={<ToolSkeleton />}>
         {tool => (
           <>

@@ -53,7 +53,7 @@ describe('a tool’s page', () => {
       1,
     );
     expect(screen.getByLabelText('−6 in the last 6 months')).toBeVisible();
-    expect(screen.getByText('Median cloud cost, $1K–10K MRR')).toBeVisible();
+    expect(screen.getByText('Median cloud cost ($1K–10K MRR)')).toBeVisible();
     expect(screen.getAllByText('$140')).toHaveLength(2);
     expect(screen.getByText('21.5×')).toBeVisible();
     expect(screen.getByText('4 products')).toBeVisible();
@@ -129,7 +129,7 @@ describe('a tool’s page', () => {
 
   it.each([
     [/From founders’ stacks/, /middle monthly cloud bill/],
-    ['What counts as a switch', /neighbouring month/],
+    [/worked out: Switches/, /neighbouring month/],
     [/worked out: Price changes/, /doesn’t show that the price was why/],
     [/worked out: What its users spend/, /A band needs 5 products/],
   ])('explains its figures behind %s', async (control, explanation) => {

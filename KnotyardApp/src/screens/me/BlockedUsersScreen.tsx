@@ -5,8 +5,7 @@ import type { Block } from '@knotyard/contract/api/blocks';
 import { space } from '@knotyard/contract/tokens';
 import { Chip } from '../../components/Chip';
 import { ItemList } from '../../components/ItemList/ItemList';
-import { Logo } from '../../components/Logo';
-import { Row } from '../../components/Row';
+import { PersonRow } from '../../components/PersonRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useIsNarrow } from '../../components/useIsNarrow';
 import { useBlocks, useUnblock } from '../../hooks/useBlocks';
@@ -30,10 +29,9 @@ const BlockedRow: React.FC<Block> = ({ blockedId, createdAt, person }) => {
   );
 
   return (
-    <Row
-      title={name}
+    <PersonRow
+      person={person}
       subtitle={t('reports.blockedSince', { date: formatDate(createdAt) })}
-      leading={<Logo round name={name} url={person.avatarUrl} />}
       action={
         <View style={styles.actions}>
           {!isNarrow && unblockChip}
@@ -46,7 +44,7 @@ const BlockedRow: React.FC<Block> = ({ blockedId, createdAt, person }) => {
         </View>
       }>
       {isNarrow && <View style={layout.row}>{unblockChip}</View>}
-    </Row>
+    </PersonRow>
   );
 };
 

@@ -1,7 +1,6 @@
 import React from 'react';
 import { DetailPage } from '../../components/DetailPage';
 import { useDashboard } from '../../hooks/useListings';
-import { useViewerId } from '../../hooks/useSession';
 import type { ScreenProps } from '../../types/routes';
 import { DashboardHeader } from './listings/DashboardHeader';
 import { DashboardSections } from './listings/DashboardSections';
@@ -10,17 +9,13 @@ import { OwnersOnly } from './listings/OwnersOnly';
 export const ListingDashboardScreen: React.FC<
   ScreenProps<'ListingDashboard'>
 > = ({ route }) => {
-  const viewerId = useViewerId();
   const read = useDashboard(route.params.id);
-  const header = (
-    <DashboardHeader listing={read.listing} launches={read.data?.launches} />
-  );
 
   return (
     <>
-      {!viewerId && header}
+      <DashboardHeader listing={read.listing} launches={read.data?.launches} />
       <OwnersOnly>
-        <DetailPage read={read} hero={header}>
+        <DetailPage read={read}>
           {dashboard => <DashboardSections dashboard={dashboard} />}
         </DetailPage>
       </OwnersOnly>

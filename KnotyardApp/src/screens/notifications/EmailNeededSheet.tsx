@@ -2,8 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { websitePaths } from '@knotyard/contract/website';
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useWebsite } from '../../hooks/useWebsite';
 
 interface EmailNeededSheetProps {
@@ -19,16 +18,15 @@ export const EmailNeededSheet: React.FC<EmailNeededSheetProps> = ({
   const { openWebsite } = useWebsite();
 
   return (
-    <Sheet
+    <ConfirmSheet
       visible={visible}
       title={t('notifications.emailNeededTitle')}
+      body={t('notifications.emailNeededBody')}
       onClose={onClose}>
-      <Text tone="muted">{t('notifications.emailNeededBody')}</Text>
       <Button
         label={t('notifications.openSecurity')}
         onPress={() => openWebsite(websitePaths.security).then(onClose)}
       />
-      <Button variant="outlined" label={t('common.cancel')} onPress={onClose} />
-    </Sheet>
+    </ConfirmSheet>
   );
 };

@@ -1,7 +1,8 @@
 import React from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import type { SearchGroup } from '@knotyard/contract/api/search';
-import { FounderRow } from '../../components/FounderRow';
+import { PersonRow } from '../../components/PersonRow';
 import { ProductRow } from '../../components/ProductRow';
 import { ToolRow } from '../../components/stacks/ToolRow';
 import { ThreadRow } from '../../components/ThreadRow';
@@ -14,6 +15,7 @@ interface SearchHitProps {
 }
 
 export const SearchHit: React.FC<SearchHitProps> = ({ hit, onOpen }) => {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const openProduct = useOpenProduct();
 
@@ -26,7 +28,19 @@ export const SearchHit: React.FC<SearchHitProps> = ({ hit, onOpen }) => {
     return <ToolRow tool={hit} onPress={open('Tool')} />;
   }
   if ('handle' in hit) {
-    return <FounderRow founder={hit} onPress={open('Founder')} />;
+    return (
+      <PersonRow
+        person={hit}
+        subtitle={t('community.pair', {
+          first: t('community.knots.count', { count: hit.knots }),
+          second: t('community.founder.productCount', {
+            count: hit.productCount,
+          }),
+        })}
+        leadsTo="screen"
+        onPress={open('Founder')}
+      />
+    );
   }
   if ('title' in hit) {
     return <ThreadRow thread={hit} onPress={open('Thread')} />;

@@ -6,6 +6,7 @@ import type {
 import type { ProductSummary } from '@knotyard/contract/api/products';
 import type { Page } from '@knotyard/contract/fields';
 import { type JsonText, statement } from '../../statement';
+import { selectInvestorOfUser } from '../investors';
 import { type Fields, isoInstant, jsonObject } from '../json';
 import { pageQuery, POSITION } from '../page';
 import { personFields, productFields, roleOf } from '../presenters';
@@ -36,6 +37,7 @@ export const wholeFounder = statement<{ id: string }, JsonText<Founder>>(`
     ...founderFields('founder'),
     role: roleOf('founder'),
     createdAt: isoInstant('founder.created_at'),
+    investor: selectInvestorOfUser('founder'),
     products: founderProductPages.nested,
     articles: founderArticlePages.nested,
     threads: founderThreadPages.nested,

@@ -5,8 +5,9 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { useBlockedIds, useUnblock } from '../../../hooks/useBlocks';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { useSession, useViewerId } from '../../../hooks/useSession';
+import { useViewerId } from '../../../hooks/useSession';
 import { useWebsite } from '../../../hooks/useWebsite';
+import { MessageButton } from '../../shared/MessageButton';
 
 interface FounderActionProps {
   id: string;
@@ -16,7 +17,6 @@ interface FounderActionProps {
 export const FounderAction: React.FC<FounderActionProps> = ({ id }) => {
   const { t } = useTranslation();
   const { openWebsite } = useWebsite();
-  const { requestSignIn } = useSession();
   const viewerId = useViewerId();
   const isOffline = useIsOffline();
   const isBlocked = useBlockedIds().has(id);
@@ -27,7 +27,7 @@ export const FounderAction: React.FC<FounderActionProps> = ({ id }) => {
       <Button
         variant="outlined"
         icon="pen"
-        label={t('community.founder.editProfile')}
+        label={t('me.editProfile')}
         disabled={isOffline}
         onPress={() => openWebsite(websitePaths.profile)}
       />
@@ -47,26 +47,7 @@ export const FounderAction: React.FC<FounderActionProps> = ({ id }) => {
     );
   }
 
-  const writeAs = (senderId: string): void => {
-    if (senderId !== id) {
-      void openWebsite(websitePaths.newConversation(id));
-    }
-  };
-  // Signing in on the website alone would leave the answer out of reach.
-  const handleMessage = (): void =>
-    viewerId
-      ? writeAs(viewerId)
-      : requestSignIn({
-          reason: t('community.founder.signIn'),
-          onSignedIn: writeAs,
-        });
-
   return (
-    <Button
-      icon="paper-plane"
-      label={t('community.founder.message')}
-      disabled={isOffline}
-      onPress={handleMessage}
-    />
+    <MessageButton label={t('community.founder.message')} recipientId={id} />
   );
 };

@@ -1,15 +1,14 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { websitePaths } from '@knotyard/contract/website';
 import { Definition } from '../../../components/Definition';
 import { ItemList } from '../../../components/ItemList/ItemList';
 import { useRanking } from '../../../hooks/useRankings';
-import { useWebsite } from '../../../hooks/useWebsite';
 import { RankingRow } from '../../discover/rankings/RankingRow';
+import { useConnectRevenueAction } from '../../shared/useConnectRevenueAction';
 
 export const GrowthLeaders: React.FC = () => {
   const { t } = useTranslation();
-  const { openWebsite } = useWebsite();
+  const connectRevenue = useConnectRevenueAction();
   const read = useRanking({ metric: 'growth', minMrr: 0 });
 
   return (
@@ -28,10 +27,7 @@ export const GrowthLeaders: React.FC = () => {
         icon: 'arrow-trend-up',
         title: t('community.leaderboards.growthEmptyTitle'),
         body: t('community.leaderboards.growthEmptyBody'),
-        action: {
-          label: t('community.connectRevenue'),
-          onPress: () => openWebsite(websitePaths.revenueSources),
-        },
+        action: connectRevenue,
       }}
     />
   );

@@ -2,8 +2,8 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { websitePaths } from '@knotyard/contract/website';
 import { KnotsExplainer } from '../../../components/community/KnotsExplainer';
-import { FounderRow } from '../../../components/FounderRow';
 import { ItemList } from '../../../components/ItemList/ItemList';
+import { PersonRow } from '../../../components/PersonRow';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { useKnotsLeaders } from '../../../hooks/useFounders';
@@ -25,15 +25,14 @@ export const KnotsLeaders: React.FC = () => {
       header={<KnotsExplainer />}
       keyOf={({ founder }) => founder.id}
       renderItem={({ rank, founder }) => (
-        <FounderRow
+        <PersonRow
           rank={rank}
-          founder={founder}
+          person={founder}
           badge={
             founder.id === viewerId && (
               <Pill tone="link" label={t('community.leaderboards.you')} />
             )
           }
-          subtitle={t('community.handle', { handle: founder.handle })}
           trailing={
             <>
               <Text variant="rowTitle">{formatNumber(founder.knots)}</Text>
@@ -42,7 +41,7 @@ export const KnotsLeaders: React.FC = () => {
               </Text>
             </>
           }
-          onPress={openFounder}
+          onPress={() => openFounder(founder)}
         />
       )}
       empty={{

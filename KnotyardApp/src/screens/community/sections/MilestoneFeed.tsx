@@ -1,18 +1,17 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { websitePaths } from '@knotyard/contract/website';
 import { ItemList } from '../../../components/ItemList/ItemList';
 import { Pill } from '../../../components/Pill';
 import { useMilestones } from '../../../hooks/useFeeds';
-import { useWebsite } from '../../../hooks/useWebsite';
 import { layout } from '../../../styles/layout';
 import { formatCompactMoney } from '../../../utils/formatNumber';
+import { useConnectRevenueAction } from '../../shared/useConnectRevenueAction';
 import { FeedRow } from './FeedRow';
 
 export const MilestoneFeed: React.FC = () => {
   const { t } = useTranslation();
-  const { openWebsite } = useWebsite();
+  const connectRevenue = useConnectRevenueAction();
   const read = useMilestones();
 
   return (
@@ -36,10 +35,7 @@ export const MilestoneFeed: React.FC = () => {
         icon: 'trophy',
         title: t('community.milestones.emptyTitle'),
         body: t('community.milestones.emptyBody'),
-        action: {
-          label: t('community.connectRevenue'),
-          onPress: () => openWebsite(websitePaths.revenueSources),
-        },
+        action: connectRevenue,
       }}
     />
   );

@@ -1,4 +1,5 @@
 import React from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { type BoardEntry, boardSort } from '@knotyard/contract/api/launches';
 import { shiftDay } from '@knotyard/contract/calendar';
@@ -24,6 +25,7 @@ export const LaunchBoard: React.FC<LaunchBoardProps> = ({
   board: { read, day, isLive, sort, setSort, showDay },
 }) => {
   const { t } = useTranslation('translation', { keyPrefix: 'discover.board' });
+  const navigation = useNavigation();
   const dayBefore = {
     label: t('dayBefore'),
     onPress: () => showDay(shiftDay(day, -1)),
@@ -63,6 +65,13 @@ export const LaunchBoard: React.FC<LaunchBoardProps> = ({
         title: t(isLive ? 'emptyTodayTitle' : 'emptyTitle'),
         body: t(isLive ? 'emptyTodayBody' : 'emptyBody'),
         action: dayBefore,
+        children: isLive && (
+          <Button
+            variant="outlined"
+            label={t('launchYours')}
+            onPress={() => navigation.navigate('MyListings')}
+          />
+        ),
       }}
     />
   );

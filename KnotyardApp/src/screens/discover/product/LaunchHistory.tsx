@@ -1,4 +1,5 @@
 import React from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Product } from '@knotyard/contract/api/products';
 import { IconDisc } from '../../../components/IconDisc';
@@ -16,6 +17,7 @@ export const LaunchHistory: React.FC<LaunchHistoryProps> = ({
   product: { launches, name, ownerId },
 }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   if (launches.length === 0) {
     return null;
   }
@@ -33,6 +35,9 @@ export const LaunchHistory: React.FC<LaunchHistoryProps> = ({
                 rank: String(launch.rank),
               })}
               subtitle={day}
+              onPress={() =>
+                navigation.navigate('LaunchDay', { day: launch.launchDate })
+              }
               action={
                 <Upvote
                   targetType="launch"

@@ -2,8 +2,8 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PricingTier } from '@knotyard/contract/api/products';
-import { space } from '@knotyard/contract/tokens';
-import { Card } from '../../../components/Card';
+import { Amount } from '../../../components/Amount';
+import { GridCard } from '../../../components/GridCard';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { layout } from '../../../styles/layout';
@@ -22,22 +22,17 @@ export const Pricing: React.FC<PricingProps> = ({ tiers }) => {
     <Section title={t('product.pricing')}>
       <View style={layout.grid}>
         {tiers.map(({ name, priceCents, interval }, index) => (
-          <Card key={index} accessible style={styles.tier}>
+          <GridCard key={index} accessible style={styles.tier}>
             <Text tone="muted">{name}</Text>
-            <View style={[layout.wrap, styles.price]}>
-              <Text variant="section">{formatMoney(priceCents)}</Text>
-              <Text variant="tag" tone="muted">
-                {t(`product.intervals.${interval}`)}
-              </Text>
-            </View>
-          </Card>
+            <Amount
+              value={formatMoney(priceCents)}
+              unit={t(`product.intervals.${interval}`)}
+            />
+          </GridCard>
         ))}
       </View>
     </Section>
   );
 };
 
-const styles = StyleSheet.create({
-  tier: { flexGrow: 1, flexBasis: '40%', gap: 0 },
-  price: { alignItems: 'baseline', columnGap: space.xxs, rowGap: 0 },
-});
+const styles = StyleSheet.create({ tier: { gap: 0 } });

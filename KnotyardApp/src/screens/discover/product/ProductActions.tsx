@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Product } from '@knotyard/contract/api/products';
 import { websitePaths } from '@knotyard/contract/website';
 import { Button } from '../../../components/Button';
-import { useSession, useViewerId } from '../../../hooks/useSession';
+import { useViewerId } from '../../../hooks/useSession';
 import { useWebsite } from '../../../hooks/useWebsite';
 import { layout } from '../../../styles/layout';
 import { Upvote } from '../../shared/Upvote';
@@ -16,49 +16,35 @@ interface ProductActionsProps {
 
 export const ProductActions: React.FC<ProductActionsProps> = ({ product }) => {
   const { t } = useTranslation();
-  const { openLink } = useWebsite();
+  const viewerId = useViewerId();
+  const { openLink, openWebsite } = useWebsite();
   const launch = liveLaunchOf(product);
 
   return (
-    <View style={layout.grid}>
-      <Button
-        label={t('product.visit')}
-        onPress={() => openLink(product.websiteUrl)}
-        style={layout.fill}
-      />
-      {launch && (
-        <Upvote
-          targetType="launch"
-          target={launch}
-          name={product.name}
-          ownerId={product.ownerId}
+    <>
+      <View style={layout.grid}>
+        <Button
+          label={t('product.visit')}
+          onPress={() => openLink(product.websiteUrl)}
+          style={layout.fill}
+        />
+        {launch && (
+          <Upvote
+            targetType="launch"
+            target={launch}
+            name={product.name}
+            ownerId={product.ownerId}
+          />
+        )}
+      </View>
+      {product.ownerId === viewerId && (
+        <Button
+          variant="outlined"
+          icon="pen"
+          label={t('product.edit')}
+          onPress={() => openWebsite(websitePaths.editProduct(product.id))}
         />
       )}
-    </View>
-  );
-};
-
-export const MessageFounder: React.FC<ProductActionsProps> = ({
-  product: { id, ownerId },
-}) => {
-  const { t } = useTranslation();
-  const viewerId = useViewerId();
-  const { requestSignIn } = useSession();
-  const { openWebsite } = useWebsite();
-
-  const write = (): Promise<void> =>
-    openWebsite(websitePaths.newConversation(ownerId, id));
-  const signInFirst = (): void =>
-    requestSignIn({ reason: t('product.signInToMessage'), onSignedIn: write });
-
-  return (
-    viewerId !== ownerId && (
-      <Button
-        variant="outlined"
-        icon="paper-plane"
-        label={t('product.message')}
-        onPress={viewerId ? write : signInFirst}
-      />
-    )
+    </>
   );
 };

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ProductSummary } from '@knotyard/contract/api/products';
 import { palettes } from '@knotyard/contract/tokens';
-import { sharedPaths, websitePaths } from '@knotyard/contract/website';
-import { Chip } from '../../../components/Chip';
+import { sharedPaths } from '@knotyard/contract/website';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { useViewerId } from '../../../hooks/useSession';
 import { useWebsite } from '../../../hooks/useWebsite';
 import { PaletteContext, useScheme } from '../../../styles/theme';
 import { ReportMenu } from '../../shared/ReportMenu/ReportMenu';
@@ -20,22 +18,20 @@ const ON_TINT = {
 
 interface ProductBarProps {
   product: ProductSummary | undefined;
+  showsTitle: boolean;
 }
 
-export const ProductBar: React.FC<ProductBarProps> = ({ product }) => {
+export const ProductBar: React.FC<ProductBarProps> = ({
+  product,
+  showsTitle,
+}) => {
   const { t } = useTranslation();
   const colors = ON_TINT[useScheme()];
-  const viewerId = useViewerId();
-  const { openWebsite, sharePage } = useWebsite();
+  const { sharePage } = useWebsite();
 
+  const title = product?.name ?? t('product.title');
   const actions = product && (
     <>
-      {product.ownerId === viewerId && (
-        <Chip
-          label={t('product.edit')}
-          onPress={() => openWebsite(websitePaths.editProduct(product.id))}
-        />
-      )}
       <IconButton
         icon="arrow-up-from-bracket"
         label={t('common.share')}
@@ -53,7 +49,11 @@ export const ProductBar: React.FC<ProductBarProps> = ({ product }) => {
   return (
     <View style={{ backgroundColor: colors.linkTint }}>
       <PaletteContext value={colors}>
-        <ScreenHeader back actions={actions} />
+        <ScreenHeader
+          back
+          title={showsTitle || !product ? title : undefined}
+          actions={actions}
+        />
       </PaletteContext>
     </View>
   );

@@ -11,6 +11,7 @@ import { ItemList } from '../../../components/ItemList/ItemList';
 import { UnderlineTabs } from '../../../components/UnderlineTabs';
 import { type RankingFilter, useRanking } from '../../../hooks/useRankings';
 import { formatCompactMoney } from '../../../utils/formatNumber';
+import { useConnectRevenueAction } from '../../shared/useConnectRevenueAction';
 import { RankingRow } from './RankingRow';
 
 const keyOf = (entry: RankingEntry): string => entry.product.id;
@@ -29,6 +30,7 @@ export const Rankings: React.FC<RankingsProps> = ({ filter, onChange }) => {
     (entry: RankingEntry) => <RankingRow entry={entry} metric={metric} />,
     [metric],
   );
+  const connectRevenue = useConnectRevenueAction();
   const showAnySize = {
     label: t('rankings.showAnySize'),
     onPress: () => onChange({ metric, minMrr: 0 }),
@@ -75,7 +77,7 @@ export const Rankings: React.FC<RankingsProps> = ({ filter, onChange }) => {
         icon: 'ranking-star',
         title: t('rankings.emptyTitle'),
         body: t(minMrr ? 'rankings.emptySizeBody' : 'rankings.emptyBody'),
-        action: minMrr ? showAnySize : undefined,
+        action: minMrr ? showAnySize : connectRevenue,
       }}
     />
   );

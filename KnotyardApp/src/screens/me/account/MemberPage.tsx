@@ -4,6 +4,7 @@ import { websitePaths } from '@knotyard/contract/website';
 import { Chip } from '../../../components/Chip';
 import { DetailPage } from '../../../components/DetailPage';
 import { Masthead } from '../../../components/Masthead';
+import { ProfileSummary } from '../../../components/ProfileSummary';
 import { useCache } from '../../../hooks/useCache';
 import { useViewer } from '../../../hooks/useViewer';
 import { useWebsite } from '../../../hooks/useWebsite';
@@ -12,7 +13,6 @@ import { AboutSection } from './AboutSection';
 import { AccountSections } from './AccountSections';
 import { SetupReminders } from './SetupReminders';
 import { SignOutButton } from './SignOutButton';
-import { ViewerSummary } from './ViewerSummary';
 
 interface MemberPageProps {
   viewerId: string;
@@ -40,7 +40,9 @@ export const MemberPage: React.FC<MemberPageProps> = ({ viewerId }) => {
             onPress={() => openWebsite(websitePaths.profile)}
           />
         }>
-        {user && <ViewerSummary user={user} />}
+        {user && (
+          <ProfileSummary person={user} role={user.role} knots={user.knots} />
+        )}
       </Masthead>
       <DetailPage read={{ ...viewer, data: user, refresh }}>
         {() => (

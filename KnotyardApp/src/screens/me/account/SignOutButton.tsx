@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
 import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useSession } from '../../../hooks/useSession';
 
 export const SignOutButton: React.FC = () => {
@@ -22,22 +21,17 @@ export const SignOutButton: React.FC = () => {
         onPress={() => setIsAsking(true)}
         style={styles.button}
       />
-      <Sheet
+      <ConfirmSheet
         visible={isAsking}
         title={t('me.signOutTitle')}
+        body={t('me.signOutBody')}
         onClose={handleClose}>
-        <Text tone="muted">{t('me.signOutBody')}</Text>
         <Button
           variant="danger"
           label={t('me.confirmSignOut')}
           onPress={signOut}
         />
-        <Button
-          variant="outlined"
-          label={t('common.cancel')}
-          onPress={handleClose}
-        />
-      </Sheet>
+      </ConfirmSheet>
     </>
   );
 };

@@ -1,12 +1,10 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { GradientDisc } from '../../../components/GradientDisc';
+import { EmptyState } from '../../../components/EmptyState';
 import { Masthead } from '../../../components/Masthead';
-import { Text } from '../../../components/Text';
 import { useSession } from '../../../hooks/useSession';
 import { Consent } from '../signIn/Consent';
 import { ProviderButtons } from '../signIn/ProviderButtons';
@@ -19,20 +17,14 @@ export const VisitorPage: React.FC = () => {
     <>
       <Masthead title={t('tabs.Me')} />
       <ScrollView contentContainerStyle={styles.page}>
-        <Card style={styles.card}>
-          <View style={styles.invitation}>
-            <GradientDisc icon="anchor" />
-            <Text centered role="heading" aria-level={2} variant="section">
-              {t('me.promptTitle')}
-            </Text>
-            <Text centered tone="muted">
-              {t('me.promptBody')}
-            </Text>
-          </View>
+        <EmptyState
+          icon="anchor"
+          title={t('me.promptTitle')}
+          body={t('me.promptBody')}>
           <Button label={t('signIn.withEmail')} onPress={requestSignIn} />
           <ProviderButtons />
           <Consent />
-        </Card>
+        </EmptyState>
         <AboutSection />
       </ScrollView>
     </>
@@ -41,6 +33,4 @@ export const VisitorPage: React.FC = () => {
 
 const styles = StyleSheet.create({
   page: { gap: space.sm, padding: space.gutter, paddingTop: space.xs },
-  card: { gap: space.sm, paddingBottom: space.xxs },
-  invitation: { alignItems: 'center', gap: space.xs, padding: space.xxs },
 });

@@ -30,6 +30,8 @@ export const DashboardSections: React.FC<DashboardSectionsProps> = ({
   const navigation = useNavigation();
   const { openWebsite } = useWebsite();
   const { id, hidden, launches, bandComparison } = dashboard;
+  const openSchedule = (): Promise<void> =>
+    openWebsite(websitePaths.launches(id));
 
   return (
     <>
@@ -60,14 +62,18 @@ export const DashboardSections: React.FC<DashboardSectionsProps> = ({
       <Section title={t('listings.launches')}>
         <RowGroup>
           {launches.map(launch => (
-            <OwnLaunchRow key={launch.id} launch={launch} />
+            <OwnLaunchRow
+              key={launch.id}
+              launch={launch}
+              onReschedule={openSchedule}
+            />
           ))}
           {launches[0]?.status !== 'scheduled' && (
             <Row
               title={t('listings.schedule')}
               subtitle={t('listings.scheduleHint')}
               leadsTo="website"
-              onPress={() => openWebsite(websitePaths.launches(id))}
+              onPress={openSchedule}
             />
           )}
         </RowGroup>

@@ -1,4 +1,5 @@
 import React from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Launch } from '@knotyard/contract/api/products';
 import { startOf } from '@knotyard/contract/calendar';
@@ -12,10 +13,16 @@ const TONES = { scheduled: 'link', live: 'rising' } as const;
 
 interface OwnLaunchRowProps {
   launch: Launch;
+  /** Called for a scheduled launch, which has no board to open yet. */
+  onReschedule: () => void;
 }
 
-export const OwnLaunchRow: React.FC<OwnLaunchRowProps> = ({ launch }) => {
+export const OwnLaunchRow: React.FC<OwnLaunchRowProps> = ({
+  launch,
+  onReschedule,
+}) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { launchDate, status, rank } = launch;
   const title = formatDay(launchDate);
   const opening = startOf(launchDate);
@@ -24,6 +31,8 @@ export const OwnLaunchRow: React.FC<OwnLaunchRowProps> = ({ launch }) => {
     target: launch,
     name: title,
   });
+  const openBoard = (): void =>
+    navigation.navigate('LaunchDay', { day: launchDate });
 
   return (
     <Row
@@ -41,6 +50,8 @@ export const OwnLaunchRow: React.FC<OwnLaunchRowProps> = ({ launch }) => {
             })
           : t('listings.upvotes', { count: upvotes })
       }
+      leadsTo={status === 'scheduled' ? 'website' : 'screen'}
+      onPress={status === 'scheduled' ? onReschedule : openBoard}
       trailing={
         rank !== null && (
           <Text variant="section">{t('listings.rank', { rank })}</Text>

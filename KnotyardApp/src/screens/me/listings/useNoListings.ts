@@ -3,7 +3,9 @@ import { websitePaths } from '@knotyard/contract/website';
 import type { EmptyStateProps } from '../../../components/EmptyState';
 import { useWebsite } from '../../../hooks/useWebsite';
 
-export const useNoListings = (): Required<EmptyStateProps> => {
+export const useNoListings = (): Required<
+  Omit<EmptyStateProps, 'children'>
+> => {
   const { t } = useTranslation();
   const { openWebsite } = useWebsite();
   return {

@@ -13,7 +13,7 @@ export const Consent: React.FC = () => {
   const { t } = useTranslation();
   const { openWebsite } = useWebsite();
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, styles.consent]}>
       <Text centered variant="caption" tone="muted">
         {t('signIn.consent')}
       </Text>
@@ -41,6 +41,8 @@ export const Consent: React.FC = () => {
 };
 
 const styles = StyleSheet.create({
+  // Offsets the empty part of the links' touch targets.
+  consent: { marginBottom: -space.sm },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -53,7 +55,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: size.target,
     minHeight: size.target,
-    paddingHorizontal: space.xxs,
+    marginHorizontal: -2,
+    paddingHorizontal: space.xxs + 1,
   },
   link: { textDecorationLine: 'underline' },
 });

@@ -2,8 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Person } from '@knotyard/contract/api/people';
 import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { useBlock } from '../../../hooks/useBlocks';
 
 interface BlockSheetProps {
@@ -24,13 +23,11 @@ export const BlockSheet: React.FC<BlockSheetProps> = ({
   });
 
   return (
-    <Sheet
+    <ConfirmSheet
       visible
       title={t('reports.blockTitle', { name: person.displayName })}
+      body={t('reports.blockBody')}
       onClose={onClose}>
-      <Text variant="reading" tone="muted">
-        {t('reports.blockBody')}
-      </Text>
       <Button
         variant="danger"
         label={t('reports.block')}
@@ -38,7 +35,6 @@ export const BlockSheet: React.FC<BlockSheetProps> = ({
         disabled={block.disabled}
         onPress={() => block.mutate({ blockedId: person.id })}
       />
-      <Button variant="outlined" label={t('common.cancel')} onPress={onClose} />
-    </Sheet>
+    </ConfirmSheet>
   );
 };

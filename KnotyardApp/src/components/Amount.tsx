@@ -1,18 +1,18 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../styles/layout';
-import { Text } from '../Text';
+import { layout } from '../styles/layout';
+import { Text } from './Text';
 
-interface MoneyRangeProps {
-  range: string;
-  /** Its currency and what it is for, such as "EUR a year". */
+interface AmountProps {
+  value: string;
+  /** Follows `value`, such as "EUR a year". */
   unit: string;
 }
 
-export const MoneyRange: React.FC<MoneyRangeProps> = ({ range, unit }) => (
+export const Amount: React.FC<AmountProps> = ({ value, unit }) => (
   <View accessible style={styles.line}>
     <Text variant="section" style={layout.shrink}>
-      {range}
+      {value}
     </Text>
     <Text variant="tag" tone="muted">
       {unit}
