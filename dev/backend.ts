@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { createServer } from 'node:http';
 import { serveKnotyard } from '@knotyard/server/app';
+import { createHttpServer } from '@knotyard/server/httpServer';
 import { readSettings } from '@knotyard/server/config/settings';
 import type { Context } from '@knotyard/server/services/context';
 import { createLogger } from '@knotyard/server/services/logger';
@@ -49,7 +49,7 @@ export const startBackend = async ({
   ports,
   report,
 }: BackendOptions): Promise<Backend> => {
-  const httpServer = createServer();
+  const httpServer = createHttpServer();
   const url = `http://${await listen(httpServer, ports?.server)}`;
 
   const clock = createSettableClock();

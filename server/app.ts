@@ -1,9 +1,7 @@
-import type { Server } from 'node:http';
 import { API_ROOT } from '@knotyard/contract/endpoint';
 import compression from 'compression';
-import express from 'express';
 import helmet from 'helmet';
-import { drainHttpServer } from './httpServer';
+import { drainHttpServer, type ExpressServer } from './httpServer';
 import { createAccessLog } from './middleware/accessLog';
 import { createErrorHandler, sendJsonError } from './middleware/errorHandler';
 import { createAnswerCache } from './routes/answerCache';
@@ -24,23 +22,26 @@ import { createWebsiteRouter } from './website/router';
 
 export interface Knotyard {
   context: Context;
-  /** Finishes the requests in hand, then lets go of every connection. */
+  /** Drains in-flight requests, then closes every connection. */
   close(): Promise<void>;
 }
 
 /** Serves the API, the live socket and the website on an HTTP server. */
 export const serveKnotyard = async (
-  httpServer: Server,
+  httpServer: ExpressServer,
   dependencies: Dependencies,
 ): Promise<Knotyard> => {
   const context = openContext(dependencies);
   const answerCache = createAnswerCache();
 
-  const app = express();
+  const { app } = httpServer;
+  app.disable('x-powered-by');
   app.set('trust proxy', context.settings.TRUST_PROXY);
-  app.use(createAccessLog(context.logger), helmet(), compression());
+  app.use(createAccessLog(context.logger), helmet());
   app.post(BILLING_PATH, ...serveBilling(context));
   app.use(API_ROOT, createApiRouter(context, answerCache));
+  // The API above compresses its own responses, so that it can cache them.
+  app.use(compression());
   app.use('/pictures', createPictureRouter(context));
   app.use('/openapi.json', createOpenApiRouter(context.settings.PUBLIC_URL));
   app.use(PROVIDER_CALLBACK_ROOT, createProviderCallbackRouter(context));

@@ -1,29 +1,30 @@
 import { LRUCache } from 'lru-cache';
+import type { JsonBody } from './jsonBody';
 
-const KEEP_MS = 1_000;
-const MOST_ANSWERS = 2_000;
+const TTL_MS = 1_000;
+const MAX_ENTRIES = 1_000;
 
-/** Lets a crowd that asks for one public answer share one query. */
+/** Lets requests for one public URL share a query, even while it is running. */
 export interface AnswerCache {
-  get(key: string, load: () => Promise<string>): Promise<string>;
+  get(key: string, loadBody: () => Promise<JsonBody>): Promise<JsonBody>;
   clear(): void;
 }
 
 export const createAnswerCache = (): AnswerCache => {
-  const answers = new LRUCache<string, Promise<string>>({
-    max: MOST_ANSWERS,
-    ttl: KEEP_MS,
+  const bodies = new LRUCache<string, Promise<JsonBody>>({
+    max: MAX_ENTRIES,
+    ttl: TTL_MS,
   });
   return {
-    get: (key, load) => {
-      let answer = answers.get(key);
-      if (!answer) {
-        answer = load();
-        answers.set(key, answer);
-        answer.catch(() => answers.delete(key));
+    get: (key, loadBody) => {
+      let body = bodies.get(key);
+      if (!body) {
+        body = loadBody();
+        bodies.set(key, body);
+        body.catch(() => bodies.delete(key));
       }
-      return answer;
+      return body;
     },
-    clear: () => answers.clear(),
+    clear: () => bodies.clear(),
   };
 };

@@ -14,6 +14,7 @@ import type { Context } from '../services/context';
 import { notFound, parseInput, Refusal } from '../services/refusal';
 import { routes } from '.';
 import type { AnswerCache } from './answerCache';
+import { encodeJsonBody, type JsonBody, sendJsonBody } from './jsonBody';
 import type { Call, Route } from './route';
 
 const readInput = (endpoint: Endpoint, request: Request): object => {
@@ -29,7 +30,7 @@ const readInput = (endpoint: Endpoint, request: Request): object => {
   }
 };
 
-const serve = (
+const createHandler = (
   context: Context,
   cache: AnswerCache,
   name: EndpointName,
@@ -37,34 +38,34 @@ const serve = (
   const endpoint: Endpoint = endpoints[name];
   const route = routes[name] as Route<EndpointName>;
 
-  const answerTo = async (request: Request): Promise<string> => {
+  const loadBody = async (request: Request): Promise<JsonBody> => {
     const caller = await identifyCaller(context, endpoint.access, request);
     const input = readInput(endpoint, request);
     const call = { context, caller, input, request } as Call<EndpointName>;
-    const answer = await route(call);
-    return typeof answer === 'string' ? answer : (JSON.stringify(answer) ?? '');
+    const result = await route(call);
+    return encodeJsonBody(
+      typeof result === 'string' ? result : (JSON.stringify(result) ?? ''),
+    );
   };
 
   if (endpoint.access === 'public' && endpoint.method === 'GET') {
     return async (request, response) => {
       const key = dayOf(context.clock()) + request.url;
-      const answer = request.headers['cache-control']?.includes('no-cache')
-        ? await answerTo(request)
-        : await cache.get(key, () => answerTo(request));
-      response.set('Cache-Control', 'public, max-age=0, s-maxage=5');
-      response.type('json').send(answer);
+      const body = request.headers['cache-control']?.includes('no-cache')
+        ? await loadBody(request)
+        : await cache.get(key, () => loadBody(request));
+      response.setHeader('Cache-Control', 'public, max-age=0, s-maxage=5');
+      sendJsonBody(request, response, body);
     };
   }
   return async (request, response) => {
-    const answer = await answerTo(request);
+    const body = await loadBody(request);
     if (endpoint.access === 'private' && endpoint.method !== 'GET') {
       cache.clear();
     }
-    response.set('Cache-Control', 'private, no-store');
-    response
-      .status(answer ? 200 : 204)
-      .type('json')
-      .send(answer);
+    response.setHeader('Cache-Control', 'private, no-store');
+    response.status(body.identity.length > 0 ? 200 : 204);
+    sendJsonBody(request, response, body);
   };
 };
 
@@ -85,7 +86,7 @@ export const createApiRouter = (
     router[method](
       endpoint.path.replace(PATH_PARAMETER, ':$1'),
       hasBody(endpoint) ? readBody : [],
-      serve(context, cache, name),
+      createHandler(context, cache, name),
     );
   }
 

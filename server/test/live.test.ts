@@ -1,8 +1,8 @@
-import { createServer } from 'node:http';
 import { listen } from '@knotyard/dev/listen';
 import { runSql } from '@knotyard/dev/postgres';
 import fc from 'fast-check';
 import { serveKnotyard } from '../app';
+import { createHttpServer } from '../httpServer';
 import { closeContext, openContext } from '../services/context';
 import { converse } from './support/inbox';
 import { connect, openSocket, settle } from './support/live';
@@ -188,7 +188,7 @@ describe('the server closes', () => {
   });
 
   it('at shutdown, though the database is away and a client has stalled', async () => {
-    const httpServer = createServer();
+    const httpServer = createHttpServer();
     const url = `http://${await listen(httpServer)}`;
     const { close } = await serveKnotyard(httpServer, server.context);
     const [stalled, reading] = [await connect({ url }), await connect({ url })];

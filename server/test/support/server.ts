@@ -1,4 +1,3 @@
-import { createServer } from 'node:http';
 import { listen } from '@knotyard/dev/listen';
 import { createScratchDatabase, runSql } from '@knotyard/dev/postgres';
 import { createSettableClock } from '@knotyard/dev/standIns/clock';
@@ -6,6 +5,7 @@ import { createRecorder } from '@knotyard/dev/standIns/recorder';
 import { serveKnotyard } from '../../app';
 import { readSettings } from '../../config/settings';
 import { migrate } from '../../db/migrate';
+import { createHttpServer } from '../../httpServer';
 import { createLogger } from '../../services/logger';
 import { createBuilders } from './builders';
 import { TEST_SOURCE } from './revenue';
@@ -29,7 +29,7 @@ const emptyTables = async url => {
 };
 
 const start = async (databaseUrl, environment, shared) => {
-  const httpServer = createServer();
+  const httpServer = createHttpServer();
   const url = `http://${await listen(httpServer)}`;
   const { context, close } = await serveKnotyard(httpServer, {
     settings: readSettings({
