@@ -1,7 +1,12 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import type { MrrPoint, TimelineEvent } from '@knotyard/contract/api/products';
 import { formatMonth } from '../../utils/formatDate';
 import { formatRoundMoney } from '../../utils/formatNumber';
@@ -11,6 +16,7 @@ import { AxisLabels } from './AxisLabels';
 import { layOutChart, nearestIndex, PLOT_HEIGHT } from './chartLayout';
 import { AXIS_WIDTH, useStyles } from './styles';
 
+const PAN_SLOP = 6;
 const STEPS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface MrrChartProps {
@@ -32,13 +38,19 @@ export const MrrChart: React.FC<MrrChartProps> = ({ history, timeline }) => {
   );
   const handleTouch = ({ x }: { x: number }): void =>
     setPicked(nearestIndex(line, x - AXIS_WIDTH));
-  const scrub = usePanGesture({
+  const panGesture = usePanGesture({
     runOnJS: true,
-    // Sideways only, so that the page still scrolls from here.
-    activeOffsetX: [-6, 6],
-    onBegin: handleTouch,
+    // A vertical drag fails the gesture, and scrolls the page instead.
+    activeOffsetX: [-PAN_SLOP, PAN_SLOP],
+    failOffsetY: [-2 * PAN_SLOP, 2 * PAN_SLOP],
     onUpdate: handleTouch,
   });
+  const tapGesture = useTapGesture({
+    runOnJS: true,
+    maxDistance: 2 * PAN_SLOP,
+    onActivate: handleTouch,
+  });
+  const gesture = useCompetingGestures(panGesture, tapGesture);
 
   const index = Math.max(0, Math.min(picked, history.length - 1));
   const point = history[index];
@@ -65,9 +77,10 @@ export const MrrChart: React.FC<MrrChartProps> = ({ history, timeline }) => {
     setPicked(index + (nativeEvent.actionName === 'increment' ? 1 : -1));
 
   return (
-    <GestureDetector gesture={scrub} touchAction="pan-y">
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
+        collapsable={false}
         accessibilityRole="adjustable"
         aria-label={t('product.chart')}
         aria-valuetext={figure + events}
