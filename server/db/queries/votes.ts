@@ -49,14 +49,13 @@ interface VoteKey {
   targetId: string;
 }
 
-// The key-share lock waits for a concurrent suspension, which then skips the vote.
 export const insertVote = statement<
   VoteKey & { ownerId: string; knots: number }
 >(`
   with vote as (
     insert into votes (user_id, target_type, target_id, created_at)
-    select id, $targetType, $targetId, ${NOW}
-    from users where id = $userId and suspended_at is null for key share
+    select $userId::bigint, $targetType::text, $targetId::bigint, ${NOW}
+    where lock_and_check_vote($userId, $targetType, $targetId)
     on conflict do nothing
     returning id, user_id
   )
@@ -66,7 +65,8 @@ export const insertVote = statement<
 
 export const deleteVote = statement<VoteKey>(`
   delete from votes
-  where (user_id, target_type, target_id) = ($userId, $targetType, $targetId)`);
+  where (user_id, target_type, target_id) = ($userId, $targetType, $targetId)
+    and lock_votes_shared()`);
 
 export const votesOfUser = statement<
   { userId: string },

@@ -17,10 +17,10 @@ import {
 import { parseJson } from '../../db/statement';
 import type { Context } from '../context';
 import { queueJob } from '../jobQueue';
-import { closeEndedBoards } from '../launches/board';
 import { readPage } from '../paging';
 import { found, Refusal } from '../refusal';
 import { type AuditEvent, runAudited, type Operator } from './auditLog';
+import { acquireModerationLocks } from './locks';
 
 export { type Content, CONTENT_KINDS, type ContentKind, type ContentSummary };
 
@@ -74,8 +74,7 @@ export const moderateContent = (
   ref: ContentRef,
 ): Promise<AuditEvent> =>
   runAudited(context, operator, async () => {
-    // Its advisory lock also serializes concurrent operator actions.
-    await closeEndedBoards(context);
+    await acquireModerationLocks(context);
     const content = await getContent(context, ref);
     const isRemoved = action === 'remove';
     if (isRemoved === (content.state === 'removed')) {

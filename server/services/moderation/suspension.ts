@@ -8,19 +8,19 @@ import { signOutEverywhere } from '../accounts/devices';
 import { isOperator } from '../accounts/profile';
 import { hashEmail } from '../accounts/tokens';
 import type { Context } from '../context';
-import { closeEndedBoards } from '../launches/board';
 import { deleteAccount } from '../privacy/deletion';
 import { found, Refusal } from '../refusal';
 import { queueRevenueRefresh } from './content';
 import { type AuditEvent, runAudited, type Operator } from './auditLog';
+import { acquireModerationLocks } from './locks';
 
-/** Freezes past ranks, then locks the user row to block writes until commit. */
+/** The row lock blocks the user's own writes until commit. */
 const lockUser = async (
   context: Context,
   userId: string,
   expectedStatus: 'active' | 'suspended',
 ): Promise<UserRow> => {
-  await closeEndedBoards(context);
+  await acquireModerationLocks(context);
   const user = found(
     await context.db.models.User.findByPk(userId, { lock: true }),
     'person',

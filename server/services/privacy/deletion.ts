@@ -2,7 +2,7 @@ import { deleteRateLimits } from '../../db/queries/personalData';
 import { requireConfirmation } from '../accounts/confirmation';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
-import { closeEndedBoards } from '../launches/board';
+import { acquireModerationLocks } from '../moderation/locks';
 import { RATE_LIMITS } from '../rateLimits';
 
 /** Foreign-key cascades delete the dependent rows; triggers update counters. */
@@ -11,7 +11,7 @@ export const deleteAccount = (
   userId: string,
 ): Promise<void> =>
   context.db.transaction(async () => {
-    await closeEndedBoards(context);
+    await acquireModerationLocks(context);
     await context.db.models.User.destroy({ where: { id: userId } });
     await context.db.query(deleteRateLimits, {
       keys: Object.keys(RATE_LIMITS).map(limit => `${limit}:${userId}`),

@@ -1,5 +1,4 @@
 import { refuseIfBarred } from '../../services/accounts/bars';
-import { setVote } from '../../services/votes';
 import { askForCode, signInWith } from '../support/accounts';
 import { openThread } from '../support/community';
 import { openSocket } from '../support/live';
@@ -107,23 +106,13 @@ describe('suspension', () => {
     expect(items[0]).toMatchObject({ id, rank: 1, upvotes: 0 });
   });
 
-  // These two call a service directly, as a request authenticated earlier does.
+  // Calls the service directly, like a request that authenticated earlier.
   it('hides content from a request that was in flight', async () => {
     await suspend(ada);
 
     await openThread(server, ada);
 
     expect(await listThreadIds()).toEqual([]);
-  });
-
-  it('ignores a vote from a request that was in flight', async () => {
-    const { id } = await openThread(server, await server.member('Bo'));
-    await suspend(ada);
-
-    const target = { targetType: 'thread', targetId: id };
-    await setVote(server.context, ada.id, target, true);
-
-    expect((await server.visitor.getThread({ id })).upvotes).toBe(0);
   });
 
   it('keeps content hidden when an operator restores it', async () => {

@@ -43,6 +43,41 @@ const reportQueue = `
     execute function delete_orphaned_report();
 `;
 
+// Votes and moderation update the same counters in opposite orders. To avoid
+// deadlocks, votes hold this advisory lock shared and moderation exclusively.
+const VOTE_LOCK_KEY = "hashtext('votes')";
+
+const voteLock = `
+  create function lock_votes_exclusive() returns void language sql as $$
+    select pg_advisory_xact_lock(${VOTE_LOCK_KEY})
+  $$;
+
+  create function lock_votes_shared() returns boolean language plpgsql as $$
+  begin
+    perform pg_advisory_xact_lock_shared(${VOTE_LOCK_KEY});
+    return true;
+  end $$;
+
+  -- Volatile, so its check takes a new snapshot and sees a removal or a
+  -- suspension that committed while it waited for the lock.
+  create function lock_and_check_vote(voter_id bigint, target_type text, target_id bigint)
+  returns boolean language plpgsql as $$
+  begin
+    perform lock_votes_shared();
+    case target_type
+    when 'launch' then
+      perform from launches join products on products.id = product_id
+      where launches.id = target_id and hidden_by is null;
+    when 'thread' then
+      perform from threads where id = target_id and hidden_by is null;
+    when 'post' then
+      perform from posts join threads on threads.id = thread_id
+      where posts.id = target_id and posts.hidden_by is null and threads.hidden_by is null;
+    end case;
+    return found and exists (select from users where id = voter_id and suspended_at is null);
+  end $$;
+`;
+
 // Hides rows that are restored, imported or concurrently inserted for a
 // suspended author. The key-share lock waits for a suspension to commit.
 const createSuspensionTrigger = (
@@ -63,6 +98,7 @@ const createSuspensionTrigger = (
 export const moderation = [
   auditLog,
   reportQueue,
+  voteLock,
   createSuspensionTrigger('products', 'owner_id'),
   createSuspensionTrigger('threads', 'author_id'),
   createSuspensionTrigger('posts', 'author_id'),

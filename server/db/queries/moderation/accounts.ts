@@ -42,6 +42,10 @@ export const accountPages = pageQuery<
   direction: 'desc',
 });
 
+export const lockVotes = statement<object, object>(
+  'select lock_votes_exclusive()',
+);
+
 export const deleteVotesByUser = statement<{ userId: string }>(
   'delete from votes where user_id = $userId',
 );

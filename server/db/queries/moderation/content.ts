@@ -45,7 +45,8 @@ const MAX_TITLE_LENGTH = 60;
 
 const truncateText = (column: string): string =>
   `case when length(${column}) > ${MAX_TITLE_LENGTH}
-    then rtrim(left(${column}, ${MAX_TITLE_LENGTH})) || '…' else ${column} end`;
+    then regexp_replace(left(${column}, ${MAX_TITLE_LENGTH}), ' [^ ]*$', '') || '…'
+    else ${column} end`;
 
 const PRODUCT_TEXT = joinParagraphs(
   'tagline',

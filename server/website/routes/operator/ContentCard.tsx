@@ -43,6 +43,11 @@ export const ContentCard: React.FC<ContentCardProps> = ({ content }) => {
       <div className="spread">
         <span className="caption">{formatTimestamp(content.createdAt)}</span>
         {STATE_TAGS[state]}
+        {state === 'visible' && (
+          <a className="chip" href={PUBLIC_PAGES[kind](parentId ?? id)}>
+            Public page
+          </a>
+        )}
       </div>
       {!UNTITLED.includes(kind) && (
         <div className="cluster">
@@ -51,28 +56,21 @@ export const ContentCard: React.FC<ContentCardProps> = ({ content }) => {
         </div>
       )}
       <Writing text={body} />
-      <div className="cluster">
-        {state === 'visible' && (
-          <a className="chip" href={PUBLIC_PAGES[kind](parentId ?? id)}>
-            Public page
-          </a>
-        )}
-        {state === 'removed' ? (
-          <ActionForm action={`${path}/restore`} verb="Restore" noun={noun}>
-            It comes back with its votes and Knots, unless its author is
-            suspended.
-          </ActionForm>
-        ) : (
-          <ActionForm
-            action={`${path}/remove`}
-            verb="Remove"
-            noun={noun}
-            isDestructive>
-            It leaves the app and the website, and the Knots it earned are
-            withheld. You can restore it later.
-          </ActionForm>
-        )}
-      </div>
+      {state === 'removed' ? (
+        <ActionForm action={`${path}/restore`} verb="Restore" noun={noun}>
+          It comes back with its votes and Knots, unless its author is
+          suspended.
+        </ActionForm>
+      ) : (
+        <ActionForm
+          action={`${path}/remove`}
+          verb="Remove"
+          noun={noun}
+          isDestructive>
+          It leaves the app and the website, and the Knots it earned are
+          withheld. You can restore it later.
+        </ActionForm>
+      )}
     </Card>
   );
 };

@@ -1,0 +1,15 @@
+import { lockVotes } from '../../db/queries/moderation/accounts';
+import type { Context } from '../context';
+import { closeEndedBoards } from '../launches/board';
+
+/**
+ * Call first in a transaction that hides content or deletes votes in bulk.
+ * Freezes the ranks of ended boards, then blocks votes and other such
+ * transactions until commit.
+ */
+export const acquireModerationLocks = async (
+  context: Context,
+): Promise<void> => {
+  await closeEndedBoards(context);
+  await context.db.query(lockVotes, {});
+};
