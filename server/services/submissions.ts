@@ -8,17 +8,18 @@ import {
 } from '../db/queries/submissions';
 import { keyedHash } from './accounts/tokens';
 import type { Context } from './context';
+import { decryptJson, encryptJson } from './encryption';
 import { Refusal } from './refusal';
 
-const LOOK_EVERY_MS = 100;
-const MOST_LOOKS = 150;
+const POLL_INTERVAL_MS = 100;
+const MAX_POLLS = 150;
 
 interface Submission<Outcome> {
   /** The same, as JSON, for a submission and its repeats. */
   fingerprint: unknown;
   work: () => Promise<Outcome>;
-  /** False for an outcome that mustn't be stored; a repeat then works anew. */
-  isWorthKeeping: (outcome: Outcome) => boolean;
+  /** False for an outcome that can't be stored; a repeat then runs `work` again. */
+  isReplayable: (outcome: Outcome) => boolean;
 }
 
 /**
@@ -27,20 +28,26 @@ interface Submission<Outcome> {
  */
 export const submitOnce = async <Outcome>(
   context: Context,
-  { fingerprint, work, isWorthKeeping }: Submission<Outcome>,
+  { fingerprint, work, isReplayable }: Submission<Outcome>,
 ): Promise<Outcome> => {
   const { db } = context;
-  const keyHash = keyedHash(context, 'submission', JSON.stringify(fingerprint));
+  const request = JSON.stringify(fingerprint);
+  const keyHash = keyedHash(context, 'submission', request);
+  // An outcome can hold a session token, so only the same request can read it.
+  const outcomeKey = Buffer.from(
+    keyedHash(context, 'submission outcome', request),
+    'base64url',
+  );
 
-  for (let looks = 0; looks < MOST_LOOKS; looks++) {
+  for (let pollCount = 0; pollCount < MAX_POLLS; pollCount++) {
     const [isFirst] = await db.query(claimSubmission, { keyHash });
     if (isFirst) {
       try {
         const outcome = await work();
-        if (isWorthKeeping(outcome)) {
+        if (isReplayable(outcome)) {
           await db.query(finishSubmission, {
             keyHash,
-            outcome: JSON.stringify(outcome),
+            outcome: encryptJson(outcomeKey, outcome),
           });
         }
         return outcome;
@@ -50,9 +57,9 @@ export const submitOnce = async <Outcome>(
     }
     const [finished] = await db.query(finishedSubmission, { keyHash });
     if (finished) {
-      return finished.outcome as Outcome;
+      return decryptJson(outcomeKey, finished.outcome) as Outcome;
     }
-    await delay(LOOK_EVERY_MS);
+    await delay(POLL_INTERVAL_MS);
   }
   throw new Refusal(
     'conflict',

@@ -10,11 +10,11 @@ export const claimSubmission = statement<Key, object>(`
   on conflict do nothing
   returning key_hash`);
 
-export const finishedSubmission = statement<Key, { outcome: unknown }>(`
+export const finishedSubmission = statement<Key, { outcome: Buffer }>(`
   select outcome from submissions
   where key_hash = $keyHash and outcome is not null`);
 
-export const finishSubmission = statement<Key & { outcome: string }>(
+export const finishSubmission = statement<Key & { outcome: Buffer }>(
   'update submissions set outcome = $outcome where key_hash = $keyHash',
 );
 

@@ -43,6 +43,56 @@ test('takes a newcomer through a code and a name to where they were going', asyn
   ).toMatchObject({ path: '/products/new', signedInAs: 'Ada' });
 });
 
+test('mails one code for a double submit', async () => {
+  const signInPage = await openBrowser(server).get('/signin');
+  const requestCode = () =>
+    signInPage.submit('Email me a code', { email: 'ada@example.com' });
+
+  await Promise.all([requestCode(), requestCode()]);
+
+  expect(server.mail.sent).toHaveLength(1);
+});
+
+test('stores nothing readable about a submitted form', async () => {
+  await openBrowser(server).submit('/signin', 'Email me a code', {
+    email: 'ada@example.com',
+  });
+
+  const [{ outcome }] = await server.sql('select outcome from submissions');
+
+  expect(outcome.includes('ada@example.com')).toBe(false);
+});
+
+test('signs in both requests of a double-submitted code', async () => {
+  const { email } = await server.member('Ada');
+  const codePage = await openBrowser(server).submit(
+    '/signin',
+    'Email me a code',
+    { email },
+  );
+  const submitCode = () =>
+    codePage.submit('Continue', { code: mailedCode(server) });
+
+  const pages = await Promise.all([submitCode(), submitCode()]);
+
+  expect(pages.map(({ signedInAs }) => signedInAs)).toEqual(['Ada', 'Ada']);
+});
+
+test('keeps the destination when a used code is submitted again', async () => {
+  const { email } = await server.member('Ada');
+  const codePage = await openBrowser(server).submit(
+    '/products/new',
+    'Email me a code',
+    { email },
+  );
+  const fields = { code: mailedCode(server) };
+  await codePage.submit('Continue', fields);
+
+  const { path } = await codePage.submit('Continue', fields);
+
+  expect(path).toBe('/products/new');
+});
+
 test.each([
   'https://elsewhere.example',
   '//elsewhere.example',

@@ -26,16 +26,15 @@ const submit = async (
   }
   const typed = readTyped(request.body);
   const fields = parseInput(z.object(route.fields), { ...typed, ...file });
-  if (route.access === 'public') {
-    return route.submit(visit, fields);
-  }
   const outcome = await submitOnce(context, {
     // `typed` holds a nonce, new each time that the form is shown.
     fingerprint: [visit.caller, request.url, typed, request.file?.size],
     work: () => route.submit(visit, fields),
-    isWorthKeeping: result => isRedirect(result) && !result.cookies,
+    isReplayable: isRedirect,
   });
-  answerCache.clear();
+  if (route.access !== 'public') {
+    answerCache.clear();
+  }
   return outcome;
 };
 

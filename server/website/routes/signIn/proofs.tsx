@@ -36,7 +36,7 @@ export const proofRoutes = [
   page({
     path: paths.code,
     access: 'public',
-    show: ({ cookies: { code: pending } }) =>
+    show: ({ cookies: { code: pending }, query: { next } }) =>
       pending ? (
         <Page
           title="Check your email"
@@ -67,7 +67,8 @@ export const proofRoutes = [
           </Card>
         </Page>
       ) : (
-        { to: paths.signIn }
+        // A double submit lands here, once the first request has used the code.
+        { to: withQuery(paths.signIn, { next }) }
       ),
   }),
   form({

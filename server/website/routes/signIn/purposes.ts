@@ -114,24 +114,33 @@ export const STEPS: Record<PendingProof['purpose'], Steps> = {
   },
 };
 
-type Wanted = Omit<PendingProof, 'attempt'>;
+type ProofRequest = Omit<PendingProof, 'attempt'>;
 
 export const beginByCode = async (
   visit: Visit,
-  wanted: Wanted,
+  request: ProofRequest,
 ): Promise<Redirect> => {
-  const { attempt } = await STEPS[wanted.purpose].mailCode(visit, wanted.party);
-  return { to: paths.code, cookies: { code: { ...wanted, attempt } } };
+  const { attempt } = await STEPS[request.purpose].mailCode(
+    visit,
+    request.party,
+  );
+  return {
+    to: withQuery(paths.code, { next: request.next }),
+    cookies: { code: { ...request, attempt } },
+  };
 };
 
 export const beginByProvider = async (
   visit: Visit,
-  wanted: Wanted,
+  request: ProofRequest,
 ): Promise<Departure> => {
-  const { name } = findProvider(visit.context, wanted.party);
-  const { attempt, url } = await STEPS[wanted.purpose].startTrip(
+  const { name } = findProvider(visit.context, request.party);
+  const { attempt, url } = await STEPS[request.purpose].startTrip(
     visit,
-    wanted.party,
+    request.party,
   );
-  return { leaveFor: { name, url }, cookies: { trip: { ...wanted, attempt } } };
+  return {
+    leaveFor: { name, url },
+    cookies: { trip: { ...request, attempt } },
+  };
 };
