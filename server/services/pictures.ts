@@ -1,3 +1,4 @@
+import { brand } from '@knotyard/contract/tokens';
 import sharp from 'sharp';
 import type { Context } from './context';
 import { found, refuseField } from './refusal';
@@ -13,9 +14,11 @@ const reencode = async (upload: Buffer): Promise<Buffer> => {
   if (!ACCEPTED_FORMATS.includes(format)) {
     throw new Error(`${format} is not accepted`);
   }
+  // Flattened, or a dark logo with transparency disappears in the dark theme.
   return picture
     .autoOrient()
     .resize(STORED_SIDE, STORED_SIDE)
+    .flatten({ background: brand.white })
     .webp({ quality: 90 })
     .toBuffer();
 };

@@ -46,7 +46,9 @@ const MailLayout: React.FC<Letter> = ({
         <div style={styles.banner}>Knotyard</div>
         <div style={styles.content}>
           <h1 style={styles.heading}>{heading}</h1>
-          <p style={styles.body}>{body}</p>
+          <p dir="auto" style={styles.body}>
+            {body}
+          </p>
           {code && <p style={styles.code}>{code}</p>}
           {action && (
             <a href={action.url} style={styles.action}>

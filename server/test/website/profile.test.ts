@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { serverForEachTest } from '../support/server';
 import { browseAs, createPng } from '../support/website';
 
@@ -28,6 +29,19 @@ test('reports a taken handle, and keeps the name that was typed', async () => {
 
   expect(page.faults).toEqual({ handle: 'That handle is taken.' });
   expect(page.formWith('Save profile').values.displayName).toBe('Ada O');
+});
+
+test('fills a picture’s transparent pixels with white', async () => {
+  const avatar = await sharp(await createPng())
+    .ensureAlpha(0)
+    .toBuffer();
+  await saveProfile({ avatar });
+
+  const { body } = await browser.agent.get(
+    new URL((await getProfile()).avatarUrl).pathname,
+  );
+
+  expect(new Set(await sharp(body).raw().toBuffer())).toEqual(new Set([255]));
 });
 
 describe('an uploaded picture', () => {

@@ -9,6 +9,9 @@ import { Callout } from './Callout';
 import { Head, type Preview } from './Head';
 import { Icon } from './Icon';
 
+// Beyond these, a title at full size takes more than three lines on a phone.
+const LONG_TITLE_LENGTH = { withPicture: 36, alone: 66 };
+
 interface PageProps {
   title: string;
   lead?: React.ReactNode;
@@ -40,6 +43,8 @@ export const Page: React.FC<PageProps> = ({
   children,
 }) => {
   const { notice, refused } = useFrame();
+  const isTitleLong =
+    title.length > LONG_TITLE_LENGTH[picture ? 'withPicture' : 'alone'];
   return (
     <html lang="en">
       <Head title={title} preview={preview} />
@@ -59,7 +64,9 @@ export const Page: React.FC<PageProps> = ({
               <div className="heading">
                 {picture}
                 <div>
-                  <h1 dir="auto">{title}</h1>
+                  <h1 dir="auto" className={isTitleLong ? 'long' : undefined}>
+                    {title}
+                  </h1>
                   {lead && <p dir="auto">{lead}</p>}
                 </div>
               </div>

@@ -18,6 +18,11 @@ const markdown = withSafeLinks(new MarkdownIt({ linkify: true }));
 markdown.renderer.rules.image = (tokens, index) =>
   markdown.utils.escapeHtml(tokens[index]?.content ?? '');
 
+// A wide table scrolls, so the keyboard must be able to focus it.
+markdown.renderer.rules.table_open = () =>
+  '<div class="table-scroller" tabindex="0"><table>';
+markdown.renderer.rules.table_close = () => '</table></div>';
+
 markdown.core.ruler.push('fit_page', ({ tokens }) => {
   for (const token of tokens) {
     // The page has its own title, and allows no `style` to align a column.

@@ -10,6 +10,8 @@ export const content = `
 .prose :is(pre, code) { background: var(--well); border-radius: var(--radius-control); font-size: 0.875rem; }
 .prose :not(pre) > code { padding: 2px 6px; }
 .prose pre { padding: var(--sm); white-space: pre-wrap; }
+.prose p { unicode-bidi: plaintext; }
+.table-scroller { overflow-x: auto; overflow-wrap: normal; }
 .prose table { width: 100%; border-collapse: collapse; font: var(--font-body); }
 .prose :is(th, td) { padding: var(--xs); border-bottom: 1px solid var(--hairline); text-align: start; }
 .prose hr { border: 0; border-top: 1px solid var(--hairline); }

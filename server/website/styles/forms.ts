@@ -12,7 +12,7 @@ export const forms = `
 .button.danger { background: var(--falling); }
 .button.sticky {
   position: sticky; bottom: var(--md); z-index: 1;
-  box-shadow: 0 0 0 2px var(--page), var(--brand-cardShadow);
+  box-shadow: 0 var(--xs) 0 var(--gutter) var(--page);
 }
 form:has(> .sticky) { gap: inherit; }
 .chip {
@@ -92,7 +92,7 @@ select {
 .or::before, .or::after { content: ''; flex: 1; border-top: 1px solid var(--hairline); }
 
 @media (min-width: 48rem) {
-  body:not(.narrow) main :not(.empty) > form.stack > .button { align-self: flex-start; min-width: 11rem; }
+  body:not(.narrow) main :not(.empty) > form.stack > .button:not(.sticky) { align-self: flex-start; min-width: 11rem; }
   .field-row { grid-template-columns: 1.2fr 1fr 1fr; gap: var(--sm); }
   .field-row > :first-child { grid-column: auto; }
 }

@@ -25,6 +25,7 @@ footer a:hover { text-decoration: underline; }
 }
 .brand svg { width: 40px; margin-left: -7px; fill: currentColor; }
 .heading { display: flex; align-items: center; gap: var(--md); }
+.heading .long { font: var(--font-section); }
 .heading p { margin-top: var(--xxs); }
 .heading a { color: inherit; }
 .heading .picture { --side: 64px; outline: 3px solid var(--brand-glass); }
@@ -54,18 +55,24 @@ footer a:hover { text-decoration: underline; }
 
 .toast {
   position: fixed; inset: auto var(--gutter) var(--lg); z-index: 1;
-  display: flex; align-items: center; gap: var(--sm); max-width: 26rem;
-  margin-inline: auto; padding: var(--md); border-radius: var(--radius-control);
+  display: flex; align-items: center; gap: var(--xs); width: fit-content;
+  margin-inline: auto; padding: var(--sm) var(--md); border-radius: var(--radius-control);
+  box-shadow: 0 0 0 2px var(--page), var(--brand-cardShadow);
   background: var(--ink); color: var(--onInk); font: var(--font-body);
   pointer-events: none; animation: leave 0.3s 7s forwards;
 }
-main:has(.sticky) .toast { bottom: calc(var(--size-button) + var(--xl)); }
+main:has(.sticky) .toast { bottom: calc(var(--size-button) + 40px); }
 @keyframes leave { to { opacity: 0; } }
 /* A fault that shows beside its field isn't said twice. */
 main:has(.fault) .refusal { display: none; }
 
+@media (width < 22.5rem) {
+  :root { --gutter: var(--sm); --md: var(--sm); }
+  .row .picture { --side: 36px; }
+}
 @media (min-width: 48rem) {
   h1 { font: var(--font-figure); }
+  .heading .long { font: var(--font-title); }
   main { gap: var(--xl); padding-block: var(--xl); }
   .masthead { padding-bottom: 40px; }
   .bar { margin-bottom: var(--gutter); }

@@ -56,9 +56,8 @@ export const Replies: React.FC<RepliesProps> = ({
       <Rows>
         {posts.map(post => (
           <li key={post.id} className="row">
-            <div className="row-text">
-              <Byline author={post.author} detail={describePost(post)} />
-            </div>
+            <Byline author={post.author} detail={describePost(post)} />
+            <Writing text={post.body} />
             {post.authorId === user?.id && (
               <Form
                 action={deletePostPath(post.id)}
@@ -68,7 +67,6 @@ export const Replies: React.FC<RepliesProps> = ({
                 look="danger"
               />
             )}
-            <Writing text={post.body} />
           </li>
         ))}
       </Rows>
