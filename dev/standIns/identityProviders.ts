@@ -6,6 +6,7 @@ import express, { type Express } from 'express';
 import type { InteractionResults, Provider } from 'oidc-provider';
 import { listen, stopListening } from '../listen';
 import { renderLoginPage } from './identityProvidersPage';
+import { createMemoryAdapter } from './identityProviderStore';
 
 // Real providers answer in either of these two ways.
 const ISSUERS = [
@@ -35,6 +36,7 @@ const createIssuer = async (
   const oidc = await import('oidc-provider');
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const provider = new oidc.Provider(issuer, {
+    adapter: createMemoryAdapter,
     clients: [
       {
         client_id: clientId,

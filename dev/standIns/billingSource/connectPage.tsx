@@ -1,5 +1,4 @@
-import { palettes } from '@knotyard/contract/tokens';
-import { renderToStaticMarkup } from 'react-dom/server';
+import { renderPage } from '../renderPage';
 import type { Business } from './history';
 import { SOURCE_NAME } from './sender';
 
@@ -33,53 +32,34 @@ export const CHOICES: (Omit<Business, 'account'> & { label: string })[] = [
   { label: 'Five months old, at about $640', shape: 'young', mrrCents: 64_000 },
 ];
 
-const { ink, onInk, muted, hairline, falling } = palettes.light;
-
-const STYLES = `
-  body { font: 16px/24px system-ui; color: ${ink}; max-width: 480px; margin: auto; padding: 20px }
-  p { color: ${muted} }
-  [role=alert] { color: ${falling} }
-  fieldset { border: 0; margin: 24px 0; padding: 0 }
-  legend { font-weight: 600; padding: 0 0 8px }
-  label { display: flex; gap: 12px; align-items: baseline; padding: 12px 0; border-top: 1px solid ${hairline} }
-  button { font: inherit; font-weight: 600; width: 100%; padding: 14px; border: 0; border-radius: 6px; color: ${onInk}; background: ${ink} }`;
-
 export const renderConnectPage = (problem?: string): string =>
-  '<!doctype html>' +
-  renderToStaticMarkup(
-    <html lang="en">
-      <head>
-        <title>{SOURCE_NAME}</title>
-        <meta name="viewport" content="width=device-width" />
-        <style>{STYLES}</style>
-      </head>
-      <body>
-        <h1>{SOURCE_NAME}</h1>
-        <p>
-          This is the local billing source. It makes up a subscription history
-          and sends it to Knotyard as signed events.
-        </p>
-        {problem ? (
-          <p role="alert">Knotyard refused the link: {problem}</p>
-        ) : (
-          <form method="post">
-            <fieldset>
-              <legend>Which business is yours?</legend>
-              {CHOICES.map(({ shape, label }, index) => (
-                <label key={shape}>
-                  <input
-                    type="radio"
-                    name="shape"
-                    value={shape}
-                    defaultChecked={index === 0}
-                  />
-                  {label}
-                </label>
-              ))}
-            </fieldset>
-            <button>Share with Knotyard</button>
-          </form>
-        )}
-      </body>
-    </html>,
+  renderPage(
+    SOURCE_NAME,
+    <>
+      <p>
+        This is the local billing source. It makes up a subscription history and
+        sends it to Knotyard as signed events.
+      </p>
+      {problem ? (
+        <p role="alert">Knotyard refused the link: {problem}</p>
+      ) : (
+        <form method="post">
+          <fieldset>
+            <legend>Which business is yours?</legend>
+            {CHOICES.map(({ shape, label }, index) => (
+              <label key={shape}>
+                <input
+                  type="radio"
+                  name="shape"
+                  value={shape}
+                  defaultChecked={index === 0}
+                />
+                {label}
+              </label>
+            ))}
+          </fieldset>
+          <button>Share with Knotyard</button>
+        </form>
+      )}
+    </>,
   );
