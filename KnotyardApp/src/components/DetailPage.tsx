@@ -67,7 +67,7 @@ export const DetailPage = <Data,>({
 const styles = StyleSheet.create({
   content: {
     gap: space.sm,
-    paddingTop: space.xs,
+    paddingTop: space.sm,
     paddingHorizontal: space.gutter,
   },
 });

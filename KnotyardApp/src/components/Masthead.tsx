@@ -27,7 +27,6 @@ export const Masthead: React.FC<ScreenHeaderProps> = props => {
 
 const styles = StyleSheet.create({
   masthead: {
-    marginBottom: space.xs,
     paddingBottom: space.sm,
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,

@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { brand, radius, size, space } from '@knotyard/contract/tokens';
+import { layout } from '../styles/layout';
 import { themedStyles, usePalette } from '../styles/theme';
 import { formatCompact } from '../utils/formatNumber';
 import { Icon } from './Icon';
@@ -70,7 +71,7 @@ export const UpvoteButton: React.FC<UpvoteButtonProps> = ({
         styles.button,
         voted ? styles.voted : disabled && styles.disabled,
       ]}>
-      <Animated.View style={arrowStyle}>
+      <Animated.View style={[arrowStyle, disabled && layout.disabled]}>
         <Icon name="caret-up" color={color} />
       </Animated.View>
       <Text variant="label" style={{ color }}>
@@ -90,7 +91,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.button,
     backgroundColor: colors.well,
   },
-  // Outlined instead of faded, so that the count stays legible.
+  // Only the arrow fades, so that the count stays legible.
   disabled: {
     opacity: 1,
     borderWidth: 1,

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import type { LiveData } from '@knotyard/contract/api/live';
 import type { VoteTally, VoteTargetType } from '@knotyard/contract/api/votes';
 import { readKey } from '../services/readKeys';
@@ -69,6 +70,9 @@ export const useVote = ({
     } else {
       const next = { voted: !voted, upvotes: upvotes + (voted ? -1 : 1) };
       void dispatch(wishVote(target, next));
+      AccessibilityInfo.announceForAccessibility(
+        t(next.voted ? 'votes.cast' : 'votes.withdrawn'),
+      );
     }
   };
 

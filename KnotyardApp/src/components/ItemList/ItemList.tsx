@@ -55,6 +55,7 @@ export const ItemList = <Item,>({
   holdsPlace,
 }: ItemListProps<Item>): React.ReactElement => {
   const { refreshControl, staleNotice, paddingBottom } = useReadScroller(read);
+  const paddingTop = controls ? 0 : space.xxs;
   const { data, loadMore, moreError } = read;
   // A row that moved down between two pages is in both.
   const items = useMemo(
@@ -106,7 +107,10 @@ export const ItemList = <Item,>({
         onScroll={holdsPlace ? handleScroll : undefined}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={{
+          paddingTop,
+          paddingBottom,
+        }}
         ListHeaderComponent={
           <>
             {header && <View style={layout.gutter}>{header}</View>}

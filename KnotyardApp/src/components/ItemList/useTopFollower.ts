@@ -1,5 +1,6 @@
 import { type RefObject, useLayoutEffect, useRef } from 'react';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useReducedMotion } from 'react-native-reanimated';
 import { space } from '@knotyard/contract/tokens';
 
 /**
@@ -10,16 +11,15 @@ export const useTopFollower = <Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   firstKey: string | undefined,
 ): FlashListProps<Item>['onScroll'] => {
+  const animated = !useReducedMotion();
   const isAtTop = useRef(true);
 
   useLayoutEffect(() => {
     if (firstKey !== undefined && isAtTop.current) {
       // A frame later, the list has moved to keep its old first row in place.
-      requestAnimationFrame(() =>
-        listRef.current?.scrollToTop({ animated: true }),
-      );
+      requestAnimationFrame(() => listRef.current?.scrollToTop({ animated }));
     }
-  }, [firstKey, listRef]);
+  }, [animated, firstKey, listRef]);
 
   return ({ nativeEvent }) => {
     isAtTop.current = nativeEvent.contentOffset.y < space.xl;

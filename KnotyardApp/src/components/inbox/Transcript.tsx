@@ -6,6 +6,7 @@ import {
 } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type {
   Conversation,
   Message,
@@ -45,6 +46,7 @@ export const Transcript: React.FC<TranscriptProps> = ({
   paging: { hasMore, isLoadingMore, moreError, loadMore },
 }) => {
   const { t } = useTranslation();
+  const animated = !useReducedMotion();
   const list = useRef<FlashListRef<Line>>(null);
   const [isFarBack, setIsFarBack] = useState(false);
 
@@ -60,9 +62,9 @@ export const Transcript: React.FC<TranscriptProps> = ({
 
   useEffect(() => {
     if (inFlight) {
-      list.current?.scrollToEnd({ animated: true });
+      list.current?.scrollToEnd({ animated });
     }
-  }, [inFlight]);
+  }, [animated, inFlight]);
 
   const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
@@ -105,7 +107,7 @@ export const Transcript: React.FC<TranscriptProps> = ({
           <IconButton
             icon="arrow-down"
             label={t('inbox.toNewest')}
-            onPress={() => list.current?.scrollToEnd({ animated: true })}
+            onPress={() => list.current?.scrollToEnd({ animated })}
           />
         </View>
       )}

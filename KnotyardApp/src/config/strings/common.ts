@@ -44,6 +44,8 @@ export const time = {
 export const votes = {
   upvote_one: 'Upvote {{name}}, {{count}} vote',
   upvote_other: 'Upvote {{name}}, {{count}} votes',
+  cast: 'Upvoted',
+  withdrawn: 'Upvote removed',
   own: 'You can’t upvote your own launch.',
   signIn: 'Sign in to upvote {{name}}',
   failed: 'Your vote didn’t go through. {{why}}',

@@ -72,4 +72,6 @@ export const CommunityScreen: React.FC = () => {
   );
 };
 
-const styles = StyleSheet.create({ tabs: { paddingBottom: space.xxs } });
+const styles = StyleSheet.create({
+  tabs: { paddingTop: space.xs, paddingBottom: space.xxs },
+});

@@ -59,8 +59,7 @@ export const DiscoverTabScreen: React.FC = () => {
 
 const styles = StyleSheet.create({
   segments: {
-    paddingTop: space.xs,
-    paddingBottom: space.xxs,
+    paddingTop: space.md,
     paddingHorizontal: space.gutter,
   },
 });

@@ -44,5 +44,5 @@ export const SearchHome: React.FC<SearchHomeProps> = ({
 };
 
 const styles = StyleSheet.create({
-  content: { gap: space.sm, padding: space.gutter, paddingTop: space.xs },
+  content: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
 });

@@ -31,5 +31,5 @@ export const SignedInOnly: React.FC<SignedInOnlyProps> = ({
 };
 
 const styles = StyleSheet.create({
-  page: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  page: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
 });

@@ -77,7 +77,7 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     gap: space.sm,
     minHeight: radius.header,
-    marginBottom: space.xs,
+    marginBottom: space.xxs,
     paddingTop: space.xs,
     paddingHorizontal: space.gutter,
     borderBottomLeftRadius: radius.header,

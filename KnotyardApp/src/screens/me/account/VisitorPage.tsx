@@ -32,5 +32,5 @@ export const VisitorPage: React.FC = () => {
 };
 
 const styles = StyleSheet.create({
-  page: { gap: space.sm, padding: space.gutter, paddingTop: space.xs },
+  page: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
 });
