@@ -9,8 +9,8 @@ import { refreshStackFigures } from '../services/stacks/refresh';
 import { writeDueReports } from '../services/stacks/reports';
 import { forgetOldSubmissions } from '../services/submissions';
 
-// Each does whatever the clock has made due, so it catches up after downtime
-// and is safe to repeat.
+// Run every minute. Each is idempotent and processes everything that is due, so
+// it catches up after downtime.
 const SWEEPS = [
   maintainJobQueue,
   closeEndedBoards,

@@ -61,7 +61,7 @@ export const queueLowPriorityJobs = async <Name extends keyof JobPayloads>(
   });
 };
 
-/** Unlocks the jobs of crashed workers, caps backoff and prunes dead jobs. */
+/** Unlocks abandoned jobs, caps backoff and prunes dead jobs. */
 export const maintainJobQueue = async ({ db }: Context): Promise<void> => {
   await db.query(unlockAbandonedJobs, {});
   await db.query(capRetryDelays, {});

@@ -27,12 +27,13 @@ export const addLowPriorityJobs = statement<
       json_build_object('identifier', $name::text, 'payload', payload, 'priority', 1))
     from json_array_elements($payloads::json) payload))`);
 
-// Unlocking is per worker pool, so a pool that locked a job recently is skipped.
+// A crash or a lost connection leaves a job locked. Only a whole worker pool can
+// be unlocked, so any other job that it is running may run twice.
 export const unlockAbandonedJobs = statement<object, object>(`
   select graphile_worker.force_unlock_workers(array[locked_by])
   from graphile_worker.jobs
-  group by locked_by
-  having max(locked_at) < now() - interval '1 minute'`);
+  where locked_at < now() - interval '1 minute'
+  group by locked_by`);
 
 // By default the backoff grows to six hours, and retries stop after 25 attempts.
 export const capRetryDelays = statement<object, object>(`
