@@ -10,6 +10,7 @@ const buildPaths = (patterns: Record<string, string>) =>
     name,
     path: `/${pattern}`
       .replace(':id', FIXTURE_IDS[name] ?? '70')
+      .replace(':day', '2026-01-05')
       .replace(':group', 'tools?q=po'),
   }));
 

@@ -76,7 +76,8 @@ export const useReadSource = <Name extends EndpointName>(
         fresh: queryClient.getQueryState(queryKey)?.isInvalidated,
       }),
     toRead: ({ data, error, fetchedAt }) => {
-      const isGone = failedWith(error, 'not_found', 'forbidden');
+      // `invalid` means a malformed deep link, which no retry can fix.
+      const isGone = failedWith(error, 'not_found', 'forbidden', 'invalid');
       return {
         data: isGone ? undefined : data,
         error,

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { emitDeepLink } from '../../test/deepLinks';
+import { failing } from '../../test/memoryApi';
 import { renderApp, settle } from '../../test/renderApp';
 import { stackPaths, tabPaths } from '../../test/screenPaths';
 import { tap } from '../../test/tap';
@@ -59,6 +60,16 @@ test.each(['/no-such-screen', '/products/%E0%A4%A', '/signin/return?code=1'])(
     expect(screen.getByRole('tab', { name: 'Discover' })).toBeSelected();
   },
 );
+
+test('a link with a parameter that the server rejects offers no retry', async () => {
+  await renderApp({
+    path: '/products/abc',
+    answers: { getProduct: failing('invalid') },
+  });
+
+  expect(screen.getByText('This isn’t available')).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).toBeNull();
+});
 
 test('an identity provider’s redirect leaves the current screen open', async () => {
   await renderApp({ path: '/tools' });
