@@ -47,7 +47,12 @@ export const StackNavigator: React.FC = () => {
       screenOptions={{ headerShown: false, animation }}>
       <Screen name="Tabs" component={TabNavigator} />
       <Screen name="LaunchDay" component={LaunchDayScreen} />
-      <Screen name="Product" component={ProductScreen} />
+      <Screen
+        name="Product"
+        component={ProductScreen}
+        // iOS 26 goes back on any rightward swipe, which includes a chart pan.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Screen name="Tools" component={ToolsScreen} />
       <Screen name="Tool" component={ToolScreen} />
       <Screen name="ToolProducts" component={ToolProductsScreen} />
