@@ -19,9 +19,7 @@ export const ProductRow: React.FC<ProductRowProps> = ({
     title={product.name}
     subtitle={product.tagline}
     leading={<Logo name={product.name} url={product.logoUrl} />}
-    trailing={
-      product.revenueVerified && <MrrBadge cents={product.verifiedMrr} />
-    }
+    badge={<MrrBadge cents={product.verifiedMrr} />}
     onPress={() => onPress(product)}
     {...parts}
   />

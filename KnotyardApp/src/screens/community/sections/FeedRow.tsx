@@ -27,7 +27,7 @@ export const FeedRow: React.FC<FeedRowProps> = ({
       </Text>
     }
     subtitle={undefined}
-    trailing={null}
+
     onPress={useOpenProduct()}>
     {children}
   </ProductRow>

@@ -16,8 +16,7 @@ export const LaunchRow: React.FC<LaunchRowProps> = memo(({ entry }) => (
   <ProductRow
     rank={entry.rank}
     product={entry.product}
-    badge={<MrrBadge cents={entry.product.verifiedMrr} />}
-    trailing={null}
+
     action={
       <Upvote
         targetType="launch"
@@ -44,6 +43,7 @@ export const ThenAndNowRow: React.FC<LaunchRowProps> = memo(
       <ProductRow
         product={product}
         subtitle={t('discover.board.launchRank', { rank })}
+        badge={null}
         trailing={
           <>
             <MrrBadge named cents={product.verifiedMrr} />

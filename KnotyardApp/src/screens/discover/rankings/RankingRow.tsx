@@ -10,6 +10,7 @@ import type {
 import { MrrBadge } from '../../../components/MrrBadge';
 import { ProductRow } from '../../../components/ProductRow';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useOpenProduct } from '../../../hooks/useProducts';
 import { layout } from '../../../styles/layout';
 import {
@@ -52,6 +53,7 @@ interface RankingRowProps {
 export const RankingRow: React.FC<RankingRowProps> = memo(
   ({ entry: { rank, product }, metric }) => {
     const { t } = useTranslation();
+    const isNarrow = useIsNarrow();
     const [figure, ...notes] = FIGURES[metric](product, t);
 
     return (
@@ -59,6 +61,7 @@ export const RankingRow: React.FC<RankingRowProps> = memo(
         rank={rank}
         product={product}
         subtitle={metric === 'mrr' ? product.tagline : undefined}
+        badge={null}
         trailing={
           <>
             <Text variant="rowTitle">{figure}</Text>
@@ -75,7 +78,7 @@ export const RankingRow: React.FC<RankingRowProps> = memo(
         onPress={useOpenProduct()}>
         {metric !== 'mrr' && (
           <View style={layout.row}>
-            <MrrBadge named cents={product.verifiedMrr} />
+            <MrrBadge named={!isNarrow} cents={product.verifiedMrr} />
           </View>
         )}
       </ProductRow>

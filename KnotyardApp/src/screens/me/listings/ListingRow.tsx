@@ -2,6 +2,7 @@ import React from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Listing } from '@knotyard/contract/api/listings';
+import { MrrBadge } from '../../../components/MrrBadge';
 import { Pill } from '../../../components/Pill';
 import { ProductRow } from '../../../components/ProductRow';
 
@@ -16,7 +17,12 @@ export const ListingRow: React.FC<ListingRowProps> = ({ listing }) => {
     <ProductRow
       product={listing}
       badge={
-        listing.hidden && <Pill tone="falling" label={t('listings.hidden')} />
+        <>
+          <MrrBadge cents={listing.verifiedMrr} />
+          {listing.hidden && (
+            <Pill tone="falling" label={t('listings.hidden')} />
+          )}
+        </>
       }
       subtitle={t('listings.viewsThisWeek', {
         count: listing.views7Days.count,
