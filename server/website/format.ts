@@ -3,6 +3,20 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Refusal } from '../services/refusal';
 import { dated, percent, signed } from '../services/stacks/reportWords';
 
+// Constructing a formatter, as toLocaleString does, costs more than using it.
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+const formatNumber = (
+  value: number,
+  options: Intl.NumberFormatOptions,
+): string => {
+  const key = JSON.stringify(options);
+  const numberFormat =
+    numberFormats.get(key) ?? new Intl.NumberFormat('en-US', options);
+  numberFormats.set(key, numberFormat);
+  return numberFormat.format(value);
+};
+
 /** From a day or an ISO instant, by UTC. */
 export const writeDay = (when: string): string =>
   dated(when.slice(0, 10), 'MMM d, yyyy');
@@ -17,7 +31,7 @@ export const writeMoney = (
   currency = 'USD',
   digits = 2,
 ): string =>
-  (minorUnits / 10 ** digits).toLocaleString('en-US', {
+  formatNumber(minorUnits / 10 ** digits, {
     style: 'currency',
     currency,
     trailingZeroDisplay: 'stripIfInteger',
@@ -32,7 +46,7 @@ export const formatGrowth = (growthPct: number): string =>
 
 /** Such as $12.4K. */
 export const writeShortDollars = (cents: number): string =>
-  (cents / 100).toLocaleString('en-US', {
+  formatNumber(cents / 100, {
     style: 'currency',
     currency: 'USD',
     notation: 'compact',
