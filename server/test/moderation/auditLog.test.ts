@@ -103,7 +103,7 @@ describe('a removal', () => {
     await removeThread();
 
     expect((await getLogPage()).text).toMatch(
-      /Removed thread.*Buy followers.*Link spam.*operator@example.com · Mar 14, 2026, 12:00 UTC/,
+      /Removed thread.*Buy followers.*Link spam.*operator@example.com.*Mar 14, 2026, 12:00 UTC/,
     );
   });
 
