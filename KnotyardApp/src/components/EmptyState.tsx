@@ -9,7 +9,7 @@ import type { IconName } from './Icon';
 import { Text } from './Text';
 
 export interface EmptyStateProps {
-  icon: IconName;
+  icon: IconName | React.ReactElement;
   title: string;
   body: string;
   action?: { label: string; onPress: () => void };
@@ -25,7 +25,7 @@ export const EmptyState: React.FC<EmptyStateProps> = ({
   children,
 }) => (
   <Card style={styles.card}>
-    <GradientDisc icon={icon} />
+    {typeof icon === 'string' ? <GradientDisc icon={icon} /> : icon}
     <Text centered role="heading" aria-level={2} variant="section">
       {title}
     </Text>

@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
+import { BrandMark } from '../../../components/BrandMark';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Masthead } from '../../../components/Masthead';
@@ -18,7 +19,7 @@ export const VisitorPage: React.FC = () => {
       <Masthead title={t('tabs.Me')} />
       <ScrollView contentContainerStyle={styles.page}>
         <EmptyState
-          icon="anchor"
+          icon={<BrandMark size={56} />}
           title={t('me.promptTitle')}
           body={t('me.promptBody')}>
           <Button label={t('signIn.withEmail')} onPress={requestSignIn} />
