@@ -6,8 +6,9 @@ import { SUBSCRIPTION_CENTS } from './load';
 /** Waits for the servers' workers, with lock timeouts and backoff running 20x faster. */
 export const waitForEmptyJobQueue = ({ context }) =>
   waitUntil(async () => {
+    // A job that was replaced while it was locked remains, with no attempts left.
     const { rowCount } = await context.db.sidePool.query(
-      'select from graphile_worker.jobs where max_attempts > 1',
+      'select from graphile_worker.jobs where attempts < max_attempts',
     );
     await context.db.sidePool.query(`
       update graphile_worker._private_jobs
