@@ -3,6 +3,7 @@ import compression from 'compression';
 import helmet from 'helmet';
 import { drainHttpServer, type ExpressServer } from './httpServer';
 import { createAccessLog } from './middleware/accessLog';
+import { apiSecurityHeaders } from './middleware/apiSecurityHeaders';
 import { createErrorHandler, sendJsonError } from './middleware/errorHandler';
 import { createAnswerCache } from './routes/answerCache';
 import { createApiRouter } from './routes/apiRouter';
@@ -37,11 +38,12 @@ export const serveKnotyard = async (
   const { app } = httpServer;
   app.disable('x-powered-by');
   app.set('trust proxy', context.settings.TRUST_PROXY);
-  app.use(createAccessLog(context.logger), helmet());
+  app.use(createAccessLog(context.logger));
+  app.use(API_ROOT, apiSecurityHeaders);
   app.post(BILLING_PATH, ...serveBilling(context));
   app.use(API_ROOT, createApiRouter(context, answerCache));
   // The API above compresses its own responses, so that it can cache them.
-  app.use(compression());
+  app.use(helmet(), compression());
   app.use('/pictures', createPictureRouter(context));
   app.use('/openapi.json', createOpenApiRouter(context.settings.PUBLIC_URL));
   app.use(PROVIDER_CALLBACK_ROOT, createProviderCallbackRouter(context));

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Settings } from '../config/settings';
 import { type Database, openDatabase } from '../db/database';
+import { type Batcher, createBatcher } from './batcher';
 import { createLiveBus, type LiveBus } from './live/liveBus';
 import type { Mailer } from './mail/mailer';
 import type { PushSender } from './notifications/pushSender';
@@ -18,6 +19,7 @@ export interface Dependencies {
 /** The first argument of every service. */
 export interface Context extends Dependencies {
   db: Database;
+  batcher: Batcher;
   live: LiveBus;
   rateLimiter: RateLimiter;
 }
@@ -33,6 +35,7 @@ export const openContext = (dependencies: Dependencies): Context => {
   return {
     ...dependencies,
     db,
+    batcher: createBatcher(),
     live: createLiveBus(db, logger),
     rateLimiter: createRateLimiter(db),
   };

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import request from 'supertest';
+import { createApiClient } from './support/apiClient';
 import { serverForEachTest } from './support/server';
 
 const server = serverForEachTest();
@@ -94,4 +95,34 @@ it('keeps the count and the Knots equal to the rows under any race', async () =>
     ),
     { seed: 1, numRuns: 12 },
   );
+});
+
+it('refuses only the owner in a batch of concurrent votes', async () => {
+  const results = await Promise.allSettled(
+    [bo, ada, bo].map(({ api }) => api.castVote(target)),
+  );
+
+  expect(results.map(({ status }) => status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+  ]);
+  expect(await totals()).toEqual({ votes: 1, upvotes: 1, knots: 1 });
+});
+
+it('is exact when two processes get the same votes in opposite orders', async () => {
+  const secondServer = await server.startAnother();
+  const voters = await Promise.all(
+    Array.from({ length: 20 }, (_, index) => server.member(`Voter ${index}`)),
+  );
+  await Promise.all([
+    ...voters.map(({ api }) => api.castVote(target)),
+    ...voters
+      .toReversed()
+      .map(({ token }) =>
+        createApiClient(secondServer.url, token).castVote(target),
+      ),
+  ]);
+
+  expect(await totals()).toEqual({ votes: 20, upvotes: 20, knots: 20 });
 });

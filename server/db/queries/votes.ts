@@ -43,19 +43,23 @@ export const votableTargets = forEachType(type =>
     from ${IN_VIEW[type]} and target.id = $targetId`),
 );
 
-interface VoteKey {
-  userId: string;
+interface VoteBatch {
+  userIds: string[];
   targetType: VoteTargetType;
   targetId: string;
 }
 
-export const insertVote = statement<
-  VoteKey & { ownerId: string; knots: number }
+// Both statements lock rows in user order, so that batches can't deadlock.
+
+export const insertVotes = statement<
+  VoteBatch & { ownerId: string; knots: number }
 >(`
   with vote as (
     insert into votes (user_id, target_type, target_id, created_at)
-    select $userId::bigint, $targetType::text, $targetId::bigint, ${NOW}
-    where lock_and_check_vote($userId, $targetType, $targetId)
+    select user_id, $targetType::text, $targetId::bigint, ${NOW}
+    from unnest($userIds::bigint[]) user_id
+    where lock_and_check_vote(user_id, $targetType, $targetId)
+    order by user_id
     on conflict do nothing
     returning id, user_id
   )
@@ -63,10 +67,12 @@ export const insertVote = statement<
   select 'vote', id, $ownerId::bigint, $knots, ${TODAY}
   from vote where user_id <> $ownerId::bigint`);
 
-export const deleteVote = statement<VoteKey>(`
-  delete from votes
-  where (user_id, target_type, target_id) = ($userId, $targetType, $targetId)
-    and lock_votes_shared()`);
+export const deleteVotes = statement<VoteBatch>(`
+  delete from votes where id = any (array(
+    select id from votes
+    where user_id = any ($userIds::bigint[])
+      and (target_type, target_id) = ($targetType, $targetId) and lock_votes_shared()
+    order by user_id for update))`);
 
 export const votesOfUser = statement<
   { userId: string },

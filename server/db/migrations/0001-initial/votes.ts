@@ -27,12 +27,13 @@ const tallyBranches = Object.entries(VOTE_TARGETS).map(
   ([type, table]) => `
     when '${type}' then
       update ${table}
-      set upvotes = upvotes + change, vote_version = vote_version + 1
-      where id = vote.target_id;`,
+      set upvotes = upvotes + change, vote_version = vote_version + abs(change)
+      where id = target_id;`,
 );
 
-// Triggers keep the totals, so they equal their rows after cascades too. They
-// wait for the commit, when a cascade has finished with the rows they update.
+// Triggers maintain the counters, so they match their rows after cascades too.
+// Inserts are counted per statement, so a batch of votes updates a counter once.
+// Other changes are deferred until a cascade has finished with the updated rows.
 export const votes = `
   create table votes (
     ${ID},
@@ -44,18 +45,31 @@ export const votes = `
   );
   ${followTargets('votes', 'target', VOTE_TARGETS)}
 
-  create function tally_vote() returns trigger language plpgsql as $$
-  declare
-    vote votes := coalesce(new, old);
-    change integer := case tg_op when 'INSERT' then 1 else -1 end;
+  create function add_upvotes(target_type text, target_id bigint, change bigint)
+  returns void language plpgsql as $$
   begin
-    case vote.target_type ${tallyBranches.join('')}
+    case target_type ${tallyBranches.join('')}
     end case;
+  end $$;
+
+  create function tally_inserted_votes() returns trigger language plpgsql as $$
+  begin
+    perform add_upvotes(target_type, target_id, count(*))
+    from inserted group by target_type, target_id;
     return null;
   end $$;
 
-  create constraint trigger tally after insert or delete on votes
-    initially deferred for each row execute function tally_vote();
+  create trigger tally_inserts after insert on votes
+    referencing new table as inserted execute function tally_inserted_votes();
+
+  create function tally_deleted_vote() returns trigger language plpgsql as $$
+  begin
+    perform add_upvotes(old.target_type, old.target_id, -1);
+    return null;
+  end $$;
+
+  create constraint trigger tally after delete on votes
+    initially deferred for each row execute function tally_deleted_vote();
 
   create table knot_entries (
     cause_type text
@@ -79,16 +93,29 @@ export const votes = `
     vote: 'votes',
   })}
 
+  create function tally_inserted_knots() returns trigger language plpgsql as $$
+  begin
+    update users set knots = knots + total.amount
+    from (
+      select user_id, sum(amount) as amount from inserted where not withheld group by user_id
+    ) total
+    where id = total.user_id;
+    return null;
+  end $$;
+
+  create trigger tally_inserts after insert on knot_entries
+    referencing new table as inserted execute function tally_inserted_knots();
+
   create function tally_knots() returns trigger language plpgsql as $$
   begin
     update users
     set knots = knots
       + case when not new.withheld then new.amount else 0 end
       - case when not old.withheld then old.amount else 0 end
-    where id = coalesce(new.user_id, old.user_id);
+    where id = old.user_id;
     return null;
   end $$;
 
-  create constraint trigger tally after insert or update of withheld or delete on knot_entries
+  create constraint trigger tally after update of withheld or delete on knot_entries
     initially deferred for each row execute function tally_knots();
 `;

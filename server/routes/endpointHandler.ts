@@ -1,0 +1,81 @@
+import { dayOf } from '@knotyard/contract/calendar';
+import { type Endpoint, hasBody } from '@knotyard/contract/endpoint';
+import { type EndpointName, endpoints } from '@knotyard/contract/endpoints';
+import type { Request, RequestHandler } from 'express';
+import fastq from 'fastq';
+import { identifyCaller } from '../middleware/identifyCaller';
+import { enforceMaxDepth } from '../services/bodyLimits';
+import type { Context } from '../services/context';
+import { notFound, parseInput, Refusal } from '../services/refusal';
+import { routes } from '.';
+import type { AnswerCache } from './answerCache';
+import { encodeJsonBody, type JsonBody, sendJsonBody } from './jsonBody';
+import type { Call, Route } from './route';
+
+// Per private endpoint. The rest of a burst queues here, not in the connection
+// pools, where it would time out and delay every other request.
+const MAX_CONCURRENT_CALLS = 64;
+
+type LoadBody = (request: Request) => Promise<JsonBody>;
+
+const readInput = (endpoint: Endpoint, request: Request): object => {
+  const fields = hasBody(endpoint)
+    ? enforceMaxDepth(request.body)
+    : request.query;
+  try {
+    return parseInput(endpoint.input, { ...fields, ...request.params });
+  } catch (error) {
+    const faults = error instanceof Refusal ? error.details.faults : undefined;
+    const isBadPath = Object.keys(request.params).some(name => faults?.[name]);
+    throw isBadPath ? notFound('address') : error;
+  }
+};
+
+const limitConcurrency = (loadBody: LoadBody): LoadBody =>
+  fastq.promise(loadBody, MAX_CONCURRENT_CALLS).push;
+
+/** Authenticates, validates, calls the endpoint's route and sends its result. */
+export const createEndpointHandler = (
+  context: Context,
+  cache: AnswerCache,
+  name: EndpointName,
+): RequestHandler => {
+  const endpoint: Endpoint = endpoints[name];
+  const { access, method } = endpoint;
+  const route = routes[name] as Route<EndpointName>;
+
+  const callRoute: LoadBody = async request => {
+    const caller = await identifyCaller(context, access, request);
+    const input = readInput(endpoint, request);
+    const call = { context, caller, input, request } as Call<EndpointName>;
+    const result = await route(call);
+    return encodeJsonBody(
+      typeof result === 'string' ? result : (JSON.stringify(result) ?? ''),
+    );
+  };
+
+  if (access === 'public' && method === 'GET') {
+    return async (request, response) => {
+      const body = request.headers['cache-control']?.includes('no-cache')
+        ? await callRoute(request)
+        : await cache.get(dayOf(context.clock()) + request.url, () =>
+            callRoute(request),
+          );
+      response.setHeader('Cache-Control', 'public, max-age=0, s-maxage=5');
+      sendJsonBody(request, response, body);
+    };
+  }
+
+  const loadBody =
+    access === 'private' ? limitConcurrency(callRoute) : callRoute;
+  return async (request, response) => {
+    const body = await loadBody(request);
+    // So that the caller's next read includes this write.
+    if (access === 'private' && method !== 'GET') {
+      cache.clear();
+    }
+    response.setHeader('Cache-Control', 'private, no-store');
+    response.status(body.identity.length > 0 ? 200 : 204);
+    sendJsonBody(request, response, body);
+  };
+};
