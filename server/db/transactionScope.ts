@@ -3,9 +3,22 @@ import { Sequelize, type Transaction } from 'sequelize';
 
 const scopes = new AsyncLocalStorage<Map<string, Transaction | null>>();
 
+let openScopeCount = 0;
+
+// While enabled, AsyncLocalStorage hooks every promise and I/O callback in the
+// process, so it is disabled between transactions. `run` enables it again.
+const runInScope = (work: () => unknown): void => {
+  openScopeCount++;
+  void Promise.allSettled([scopes.run(new Map(), work)]).then(() => {
+    if (--openScopeCount === 0) {
+      scopes.disable();
+    }
+  });
+};
+
 // Lets every query made inside a transaction's callback join it unasked.
 Sequelize.useCLS({
-  run: (work: () => void) => scopes.run(new Map(), work),
+  run: runInScope,
   bind: AsyncLocalStorage.bind,
   get: (key: string) => scopes.getStore()?.get(key),
   set: (key: string, value: Transaction | null) =>

@@ -3,7 +3,7 @@ import type { Person } from '@knotyard/contract/api/people';
 import type { AnswerOf, ValidInputOf } from '@knotyard/contract/endpoints';
 import type { Page } from '@knotyard/contract/fields';
 import { statement } from '../statement';
-import { type Fields, jsonArray, jsonObject } from './json';
+import { type Fields, jsonObject } from './json';
 import { pageQuery } from './page';
 import { personFields } from './presenters';
 
@@ -21,24 +21,20 @@ const TERMS: Fields<Terms> = {
 };
 
 const PORTFOLIO = `
+  select product.id::text, product.name
   from holdings join products product on product.id = holdings.product_id
   where holdings.investor_id = investor.id and product.hidden_by is null
   order by lower(product.name), product.id`;
 
-const buildInvestorJson = (userAlias: string): string =>
-  jsonObject<Investor>({
+const buildInvestorJson = (userAlias: string): string => `(
+  select ${jsonObject<Investor>({
     ...TERMS,
     userId: 'investor.user_id::text',
     avatarUrl: personFields(userAlias).avatarUrl,
-    portfolio: jsonArray('product.id::text', PORTFOLIO),
-    portfolioProducts: jsonArray(
-      jsonObject<Investor['portfolioProducts'][number]>({
-        id: 'product.id::text',
-        name: 'product.name',
-      }),
-      PORTFOLIO,
-    ),
-  });
+    portfolio: "coalesce(json_agg(product.id), '[]')",
+    portfolioProducts: "coalesce(json_agg(product), '[]')",
+  })}
+  from (${PORTFOLIO}) product)`;
 
 /** A subquery for the user's approved directory entry; NULL if there is none. */
 export const selectInvestorOfUser = (userAlias: string): string => `(

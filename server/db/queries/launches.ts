@@ -57,7 +57,7 @@ const board = (key: Record<string, KeyType>, place?: string): BoardQuery =>
 
 export const boardPages: Record<BoardSort, BoardQuery> = {
   rank: board({}, POSITION),
-  mrr: board({ 'coalesce(-product.verified_mrr, 1)': 'bigint' }),
+  mrr: board({ 'coalesce(-launch.current_mrr, 1)': 'bigint' }),
 };
 
 export const lockBoards = statement<object, object>(

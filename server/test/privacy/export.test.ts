@@ -36,6 +36,7 @@ const OMITTED_COLUMNS = [
   'articles.reading_minutes',
   'conversations.topic',
   'launches.announced',
+  'launches.current_mrr',
   'launches.vote_version',
   'messages.client_id',
   'notifications.hidden',

@@ -56,10 +56,31 @@ export const listings = `
     standing integer not null
       generated always as (coalesce(final_rank, -upvotes)) stored,
     mrr_at_launch bigint,
+    -- Copied from the product by triggers, so that an index sorts a board by it.
+    current_mrr bigint,
     announced boolean not null default false,
     unique (product_id, launch_date)
   );
   create index on launches (launch_date, standing, id) include (product_id);
+  create index on launches (launch_date, coalesce(-current_mrr, 1), standing, id);
   create index on launches (launch_date) where final_rank is null;
   create index on launches (launch_date) where not announced;
+
+  create function copy_mrr_to_new_launch() returns trigger language plpgsql as $$
+  begin
+    new.current_mrr := (select verified_mrr from products where id = new.product_id for share);
+    return new;
+  end $$;
+
+  create trigger copy_mrr before insert on launches
+    for each row execute function copy_mrr_to_new_launch();
+
+  create function copy_mrr_to_launches() returns trigger language plpgsql as $$
+  begin
+    update launches set current_mrr = new.verified_mrr where product_id = new.id;
+    return null;
+  end $$;
+
+  create trigger copy_mrr after update of verified_mrr on products
+    for each row execute function copy_mrr_to_launches();
 `;
