@@ -9,7 +9,7 @@ import { createAdmission, turnAway } from './admission';
 import { createAudience } from './audience';
 import { type CloseReason, createClient } from './client';
 import { SOCKET_LIMITS } from './limits';
-import { gatherVoteCounts } from './voteCounts';
+import { throttleVoteCounts } from './voteCounts';
 
 /** Serves the live socket, until the function that it gives is called. */
 export const serveSockets = async (
@@ -18,7 +18,7 @@ export const serveSockets = async (
 ): Promise<() => Promise<void>> => {
   const admit = createAdmission(context);
   const audience = createAudience();
-  const sendCount = gatherVoteCounts(audience.send);
+  const sendCount = throttleVoteCounts(audience.send);
   const upgrader = new WebSocketServer({
     noServer: true,
     clientTracking: false,

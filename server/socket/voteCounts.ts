@@ -1,27 +1,28 @@
 import type { LiveFrame } from '@knotyard/contract/api/live';
 import { LRUCache } from 'lru-cache';
 
-const BROADCAST_EVERY_MS = 250;
+// Counted from the end of a broadcast, so that many sockets can't starve requests.
+const COOLDOWN_MS = 100;
 
 type CountFrame = Extract<LiveFrame, { event: 'vote.count' }>;
 
 /**
- * Passes a lone count on at once, and a burst at intervals with only the newest
- * count of each target. Processes race, so a count may come after a newer one.
+ * Broadcasts a count at once, unless in a cooldown: then only each target's
+ * newest count is sent after it. Counts that arrive out of order are dropped.
  */
-export const gatherVoteCounts = (
+export const throttleVoteCounts = (
   broadcast: (frames: CountFrame[]) => void,
 ): ((frame: CountFrame) => void) => {
   const newestVersions = new LRUCache<string, number>({ max: 10_000 });
-  const waiting = new Map<string, CountFrame>();
-  let isResting = false;
+  const pendingFrames = new Map<string, CountFrame>();
+  let isCoolingDown = false;
 
   const flush = (): void => {
-    isResting = waiting.size > 0;
-    if (isResting) {
-      setTimeout(flush, BROADCAST_EVERY_MS).unref();
-      broadcast([...waiting.values()]);
-      waiting.clear();
+    isCoolingDown = pendingFrames.size > 0;
+    if (isCoolingDown) {
+      broadcast([...pendingFrames.values()]);
+      pendingFrames.clear();
+      setTimeout(flush, COOLDOWN_MS).unref();
     }
   };
 
@@ -32,8 +33,8 @@ export const gatherVoteCounts = (
       return;
     }
     newestVersions.set(target, voteVersion);
-    waiting.set(target, frame);
-    if (!isResting) {
+    pendingFrames.set(target, frame);
+    if (!isCoolingDown) {
       flush();
     }
   };

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { HEARTBEAT_MS } from '@knotyard/contract/api/live';
 import { SOCKET_LIMITS } from '../socket/limits';
-import { gatherVoteCounts } from '../socket/voteCounts';
+import { throttleVoteCounts } from '../socket/voteCounts';
 import { connect, openSocket, settle } from './support/live';
 import { serverForEachTest } from './support/server';
 
@@ -103,7 +103,7 @@ describe('the number of sockets', () => {
 it('gathers a burst of vote counts into the newest of each target', () => {
   jest.useFakeTimers();
   const broadcasts = [];
-  const send = gatherVoteCounts(frames =>
+  const send = throttleVoteCounts(frames =>
     broadcasts.push(frames.map(({ data }) => [data.targetId, data.upvotes])),
   );
   const count = (targetId, voteVersion, upvotes) =>
