@@ -9,6 +9,7 @@ import { keepReadsSaved, SAVED_FOR_MS } from '../services/savedReads';
 import { createSavedSession } from '../services/savedSession';
 import type { Services } from '../services/services';
 import { keepStateSaved, loadSavedState } from './savedState';
+import { prefetchViewerReads } from './session';
 import { selectViewerId } from './slices/sessionSlice';
 import { type AppStore, createStore } from './store';
 
@@ -55,6 +56,9 @@ export const startRuntime = async (services: Services): Promise<Runtime> => {
   const stopSavingReads = await keepReadsSaved(queryClient, storage, () =>
     selectViewerId(store.getState()),
   );
+  if (credentials) {
+    store.dispatch(prefetchViewerReads(credentials.userId));
+  }
 
   return {
     store,

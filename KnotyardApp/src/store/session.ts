@@ -20,12 +20,28 @@ import {
 } from './slices/sessionSlice';
 import type { Thunk } from './store';
 
+/**
+ * Rows combine public data with these reads. Without a prefetch they would be
+ * requested only when the first row mounts, which is a second round trip.
+ */
+export const prefetchViewerReads =
+  (viewerId: string): Thunk =>
+  (dispatch, _, { queryClient }) => {
+    for (const name of ['getMyVotes', 'getBlockedIds'] as const) {
+      void queryClient.prefetchQuery({
+        queryKey: readKey(name, {}, 'answer', viewerId),
+        queryFn: () => dispatch(callAsViewer(name, {})),
+      });
+    }
+  };
+
 export const beginSession =
   ({ token, user }: AnswerOf<'signIn'>): Thunk =>
   (dispatch, _, { queryClient, savedSession }) => {
     const credentials = { token, userId: user.id };
     queryClient.setQueryData(readKey('getMe', {}, 'answer', user.id), user);
     dispatch(sessionBegan(credentials));
+    dispatch(prefetchViewerReads(user.id));
     void savedSession.save(credentials);
   };
 

@@ -29,9 +29,9 @@ const noteOwnVote =
       ...votes,
       [targetType]: voted ? [...others, targetId] : others,
     });
-    // An answer that is already on its way may predate this vote.
+    // A response in flight may predate this vote, even if nothing observes it.
     if (!known || queryClient.isFetching({ queryKey })) {
-      void queryClient.invalidateQueries({ queryKey });
+      void queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
     }
   };
 
