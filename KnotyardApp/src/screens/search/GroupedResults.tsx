@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@react-navigation/native';
 import { searchGroup, type SearchResults } from '@knotyard/contract/api/search';
@@ -19,7 +19,8 @@ interface GroupedResultsProps {
   q: string;
 }
 
-export const GroupedResults: React.FC<GroupedResultsProps> = ({ q }) => {
+// Memoized because the parent re-renders on every keystroke.
+export const GroupedResults: React.FC<GroupedResultsProps> = memo(({ q }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const read = useSearchResults(q);
@@ -75,4 +76,4 @@ export const GroupedResults: React.FC<GroupedResultsProps> = ({ q }) => {
       {renderGroups}
     </DetailPage>
   );
-};
+});
