@@ -1,15 +1,12 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { codeRequest } from '@knotyard/contract/api/auth';
-import { BrandMark } from '../../../components/BrandMark';
 import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/ErrorText';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import type { AwaitedCode } from '../../../hooks/useAwaitedCode';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { layout } from '../../../styles/layout';
 import { Consent } from './Consent';
 import { ProviderButtons } from './ProviderButtons';
 
@@ -37,12 +34,7 @@ export const EmailStep: React.FC<EmailStepProps> = ({
 
   return (
     <>
-      <View style={layout.row}>
-        <BrandMark size={40} />
-        <Text tone="muted" style={layout.fill}>
-          {t('signIn.alsoSignsUp')}
-        </Text>
-      </View>
+      <Text tone="muted">{t('signIn.alsoSignsUp')}</Text>
       <TextField
         label={t('signIn.email')}
         placeholder={t('signIn.emailExample')}
