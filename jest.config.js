@@ -31,6 +31,7 @@ module.exports = {
   projects: [
     '<rootDir>/KnotyardApp',
     { ...onNode, displayName: 'contract', roots: ['<rootDir>/contract'] },
+    { ...onNode, displayName: 'bench', roots: ['<rootDir>/bench/test'] },
     {
       ...onNode,
       displayName: 'server',
