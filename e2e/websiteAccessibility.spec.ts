@@ -139,13 +139,19 @@ test('a form’s error, its confirmation and the account menu are accessible', a
   await page.locator('summary', { hasText: 'tierName' }).click();
   const price = page.getByLabel('Price in US$').first();
   await price.fill('a lot');
-  await press(page, 'Save listing');
+  await price.press('Enter');
+  await expect(price).toHaveAccessibleDescription(/isn’t an amount/);
   await expect(price).toBeFocused();
   await auditPage(page, 'a field error');
 
   await price.fill('$1,200');
-  await press(page, 'Save listing');
-  await expect(page.getByRole('status')).toHaveText('Listing saved.');
+  await price.press('Enter');
+  const toast = page.getByRole('status');
+  await expect(toast).toHaveText('Listing saved.');
+  // Otherwise axe could measure its contrast during the fade-out.
+  await toast.evaluate(element =>
+    element.getAnimations().forEach(animation => animation.cancel()),
+  );
   await auditPage(page, 'a confirmation');
 
   await page.getByText('Signed in as').click();

@@ -141,6 +141,15 @@ test('opens a hand-off once, at its fragment, with a cookie that no script can r
   });
 });
 
+test('offers the sign-in page for an expired hand-off', async () => {
+  const path = await handoffPath(server, await server.member('Ada'));
+  server.clock.advance({ minutes: 2 });
+
+  const { html } = await openBrowser(server).get(path);
+
+  expect(html.querySelector('main a').getAttribute('href')).toBe('/signin');
+});
+
 test('asks before a hand-off replaces someone else', async () => {
   const browser = await browseAs(server, await server.member('Ada'));
   const asked = await browser.get(

@@ -28,16 +28,19 @@ export const ErrorPage: React.FC<ErrorPageProps> = ({ refusal }) => {
   const { refused, ...frame } = useFrame();
   const { title, icon } = HEADINGS.get(refusal.code) ?? ANY_OTHER;
   const unsaved = refused && formatUserInput(refused.typed);
+  const isSignedOut = refusal.code === 'signed_out';
+  const needsSignIn =
+    isSignedOut || (refusal.code === 'expired' && !frame.user);
+  // An expired link would fail again, so it is no destination.
+  const next = isSignedOut ? frame.path : undefined;
 
   return (
     // Signing in from the masthead mustn't lead back to the same error.
     <FrameContext value={{ ...frame, path: paths.front }}>
       <Page title={title} isNarrow>
         <Empty icon={icon} title={describeRefusal(refusal)}>
-          {refusal.code === 'signed_out' ? (
-            <a
-              className="button"
-              href={withQuery(paths.signIn, { next: frame.path })}>
+          {needsSignIn ? (
+            <a className="button" href={withQuery(paths.signIn, { next })}>
               Sign in again
             </a>
           ) : (

@@ -18,14 +18,12 @@ const BUTTONS = {
   outlined: 'button outlined',
   danger: 'button danger',
   chip: 'chip',
-  /** For a form of several sections: stays at the bottom of the viewport. */
-  sticky: 'button sticky',
 };
 
 interface FormProps {
   action: string;
-  /** The button's words. */
-  submit: string;
+  /** The button's label. Omit it when `children` include submit buttons. */
+  submit?: string;
   look?: keyof typeof BUTTONS;
   /** Sent along unseen. They also tell apart the forms of one action. */
   hidden?: Record<string, string | undefined>;
@@ -75,10 +73,12 @@ export const Form: React.FC<FormProps> = ({
         <input key={name} type="hidden" name={name} value={value} />
       ))}
       <FormContext value={state}>{children}</FormContext>
-      <button className={BUTTONS[look]}>
-        {submit}
-        {!behind && spoken}
-      </button>
+      {submit && (
+        <button className={BUTTONS[look]}>
+          {submit}
+          {!behind && spoken}
+        </button>
+      )}
     </form>
   );
   return behind ? (

@@ -11,7 +11,13 @@ export const content = `
 .prose :not(pre) > code { padding: 2px 6px; }
 .prose pre { padding: var(--sm); white-space: pre-wrap; }
 .prose p { unicode-bidi: plaintext; }
-.table-scroller { overflow-x: auto; overflow-wrap: normal; }
+/* The first layer scrolls, and covers the edge's shadow at the last column. */
+.table-scroller {
+  overflow-x: auto; overflow-wrap: normal;
+  background:
+    linear-gradient(var(--page), var(--page)) right / var(--xl) 100% no-repeat local,
+    linear-gradient(to left, var(--hairline), transparent) right / var(--lg) 100% no-repeat;
+}
 .prose table { width: 100%; border-collapse: collapse; font: var(--font-body); }
 .prose :is(th, td) { padding: var(--xs); border-bottom: 1px solid var(--hairline); text-align: start; }
 .prose hr { border: 0; border-top: 1px solid var(--hairline); }

@@ -10,11 +10,6 @@ export const forms = `
 }
 .button.outlined { border-color: var(--outline); background: none; color: var(--ink); }
 .button.danger { background: var(--falling); }
-.button.sticky {
-  position: sticky; bottom: var(--md); z-index: 1;
-  box-shadow: 0 var(--xs) 0 var(--gutter) var(--page);
-}
-form:has(> .sticky) { gap: inherit; }
 .chip {
   flex: none; max-width: 100%; min-height: var(--size-target); padding: 0 var(--md);
   border-radius: var(--radius-chip);
@@ -24,6 +19,7 @@ form:has(> .sticky) { gap: inherit; }
 .button:hover, .chip:not(span):hover { opacity: 0.9; }
 .button:active, .chip:not(span):active { opacity: 0.7; }
 
+form:has(> .section) { gap: inherit; }
 .field { display: flex; flex-direction: column; gap: 6px; text-align: start; }
 .field label { font: var(--font-label); }
 input, select, textarea {
@@ -92,7 +88,7 @@ select {
 .or::before, .or::after { content: ''; flex: 1; border-top: 1px solid var(--hairline); }
 
 @media (min-width: 48rem) {
-  body:not(.narrow) main :not(.empty) > form.stack > .button:not(.sticky) { align-self: flex-start; min-width: 11rem; }
+  body:not(.narrow) main :not(.empty) > form.stack > .button, form .card > .button { align-self: flex-start; min-width: 11rem; }
   .field-row { grid-template-columns: 1.2fr 1fr 1fr; gap: var(--sm); }
   .field-row > :first-child { grid-column: auto; }
 }

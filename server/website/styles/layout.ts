@@ -61,13 +61,13 @@ footer a:hover { text-decoration: underline; }
   background: var(--ink); color: var(--onInk); font: var(--font-body);
   pointer-events: none; animation: leave 0.3s 7s forwards;
 }
-main:has(.sticky) .toast { bottom: calc(var(--size-button) + 40px); }
 @keyframes leave { to { opacity: 0; } }
 /* A fault that shows beside its field isn't said twice. */
 main:has(.fault) .refusal { display: none; }
 
 @media (width < 22.5rem) {
   :root { --gutter: var(--sm); --md: var(--sm); }
+  main { padding-block: var(--lg); }
   .row .picture { --side: 36px; }
 }
 @media (min-width: 48rem) {

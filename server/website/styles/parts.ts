@@ -50,7 +50,7 @@ export const parts = `
   display: flex; flex-direction: column; align-items: center; gap: var(--xs);
   padding-top: var(--lg); text-align: center;
 }
-.empty > strong { font: var(--font-heading); }
+.empty > strong { font: var(--font-heading); text-wrap: balance; }
 .empty > p { max-width: 26rem; }
 .empty > :is(.button, form) { width: 100%; max-width: 24rem; margin-top: var(--xs); }
 

@@ -1,7 +1,6 @@
 import { type PricingTier, pricingTier } from '@knotyard/contract/api/products';
 import type React from 'react';
 import { MAX_TIERS } from '../../../services/listings/listings';
-import { Card } from '../../components/Card';
 import { FieldRows } from '../../components/FieldRows';
 import { Section } from '../../components/Section';
 import { SelectField } from '../../components/SelectField';
@@ -9,6 +8,7 @@ import { TextField } from '../../components/TextField';
 import { typeMoney } from '../../format';
 import { dollars, optional, rows, text } from '../../kit/fields';
 import type { Texts } from '../../kit/typed';
+import { EditorCard } from './EditorCard';
 
 // Monthly has no value, so that a row nobody touched is wholly blank.
 const INTERVALS: Texts = { '': 'Monthly', year: 'Yearly', once: 'Once' };
@@ -35,7 +35,7 @@ export const PricingSection: React.FC = () => (
     id="pricing"
     title="Pricing"
     hint="What each plan costs. A free one costs 0.">
-    <Card>
+    <EditorCard>
       <FieldRows
         name="pricing"
         noun="Tier"
@@ -59,6 +59,6 @@ export const PricingSection: React.FC = () => (
           </>
         )}
       </FieldRows>
-    </Card>
+    </EditorCard>
   </Section>
 );

@@ -5,12 +5,12 @@ import {
   type UsageInput,
 } from '../../../services/listings/stack';
 import { dated } from '../../../services/stacks/reportWords';
-import { Card } from '../../components/Card';
 import { FieldRows } from '../../components/FieldRows';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
 import { optional, rows, text, typedMonth } from '../../kit/fields';
 import type { Texts } from '../../kit/typed';
+import { EditorCard } from './EditorCard';
 
 export const stackField = rows({
   name: text,
@@ -41,7 +41,7 @@ export const StackSection: React.FC<StackSectionProps> = ({ popularTools }) => (
     id="stack"
     title="Stack"
     hint={`List ${COMPLETE_STACK_SIZE} or more tools, with months such as Mar 2026. When you leave one, fill in Until to record the switch.`}>
-    <Card>
+    <EditorCard>
       <FieldRows
         name="stack"
         noun="Tool"
@@ -76,6 +76,6 @@ export const StackSection: React.FC<StackSectionProps> = ({ popularTools }) => (
           <option key={name} value={name} />
         ))}
       </datalist>
-    </Card>
+    </EditorCard>
   </Section>
 );

@@ -30,6 +30,7 @@ import { paths } from '../../paths';
 import { Connections } from '../settings/Connections';
 import { Completeness } from './Completeness';
 import { DetailFields } from './DetailFields';
+import { EditorCard } from './EditorCard';
 import { listingOf, listingPage } from './listingPage';
 import { pricingField, PricingSection, serializeTier } from './PricingSection';
 import { serializeUsage, stackField, StackSection } from './StackSection';
@@ -80,8 +81,6 @@ export const listingRoutes = [
         <Completeness listing={listing} />
         <Form
           action={paths.editProduct(id)}
-          submit="Save listing"
-          look="sticky"
           values={{
             name,
             websiteUrl,
@@ -93,9 +92,9 @@ export const listingRoutes = [
           }}
           hasUpload>
           <Section title="Details">
-            <Card>
+            <EditorCard>
               <DetailFields listing={listing} />
-            </Card>
+            </EditorCard>
           </Section>
           <PricingSection />
           <StackSection popularTools={tools.items} />

@@ -1,7 +1,6 @@
 import { id } from '@knotyard/contract/fields';
 import type React from 'react';
 import { removeTimelineNote } from '../../../services/listings/notes';
-import { Card } from '../../components/Card';
 import { Form } from '../../components/Form';
 import { Rows } from '../../components/Rows';
 import { Section } from '../../components/Section';
@@ -9,6 +8,7 @@ import { TextArea } from '../../components/TextArea';
 import { TextField } from '../../components/TextField';
 import { writeDay } from '../../format';
 import { form } from '../../kit/route';
+import { EditorCard } from './EditorCard';
 import { listingOf } from './listingPage';
 
 const removePath = (productId: string): string =>
@@ -19,7 +19,7 @@ export const NewNoteSection: React.FC = () => (
     id="timeline"
     title="Add to your timeline"
     hint="Launches, milestones and stack changes appear by themselves. Add the rest of your story.">
-    <Card>
+    <EditorCard>
       <TextArea
         name="text"
         label="What happened?"
@@ -28,7 +28,7 @@ export const NewNoteSection: React.FC = () => (
         isOptional
       />
       <TextField name="date" label="When" type="date" />
-    </Card>
+    </EditorCard>
   </Section>
 );
 
