@@ -25,10 +25,12 @@ const reencode = async (upload: Buffer): Promise<Buffer> => {
 
 /** Stores an upload, re-encoded, and gives its id. `field` names a refusal. */
 export const storePicture = async (
-  { db }: Context,
+  { db, rateLimiter }: Context,
+  userId: string,
   field: string,
   upload: Buffer,
 ): Promise<string> => {
+  await rateLimiter.consume('pictures', userId);
   const webp = await reencode(upload).catch(() => {
     throw refuseField(
       field,

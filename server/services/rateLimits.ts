@@ -17,6 +17,7 @@ export const RATE_LIMITS = {
   tickets: { points: 120, duration: MINUTE },
   newConversations: { points: 30, duration: HOUR },
   newListings: { points: 30, duration: HOUR },
+  pictures: { points: 60, duration: HOUR },
   posts: { points: 120, duration: HOUR },
   reports: { points: 30, duration: HOUR },
   exports: { points: 10, duration: HOUR },

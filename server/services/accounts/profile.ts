@@ -26,7 +26,8 @@ export const updateProfile = async (
 ): Promise<void> => {
   const { avatar, ...names } = parseInput(profileChanges, input);
   await context.db.transaction(async () => {
-    const avatarId = avatar && (await storePicture(context, 'avatar', avatar));
+    const avatarId =
+      avatar && (await storePicture(context, userId, 'avatar', avatar));
     await context.db.models.User.update(
       { ...names, avatarId, profileChosen: true },
       { where: { id: userId } },

@@ -53,7 +53,8 @@ const save = async (
 ): Promise<ProductRow> => {
   setFields(product, fields);
   if (logo !== undefined) {
-    product.logoId = logo && (await storePicture(context, 'logo', logo));
+    product.logoId =
+      logo && (await storePicture(context, product.ownerId, 'logo', logo));
   }
   return product.save().catch(error => {
     throw error instanceof UniqueConstraintError

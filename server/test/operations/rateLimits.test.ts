@@ -108,6 +108,18 @@ describe('a rate limit', () => {
     expect((await API_REQUESTS.votes(server.url)).status).toBe(200);
   });
 
+  it('on uploads counts pictures that fail to decode', async () => {
+    const browser = await browseAs(server, ada);
+    const uploadAvatar = () =>
+      browser.submit('/settings/profile', 'Save profile', {
+        avatar: Buffer.from('not a picture'),
+      });
+    await uploadAvatar();
+    await exhaustLimit(server, 'pictures');
+
+    expectRateLimited(await uploadAvatar(), 'pictures');
+  });
+
   it('on a form responds with Retry-After and keeps the input', async () => {
     const browser = await browseAs(server, ada);
     const startThread = title =>
