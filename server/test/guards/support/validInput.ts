@@ -124,6 +124,7 @@ const ROUTE_OVERRIDES = {
     'stack.0.since': '2025-01',
     'stack.0.until': '2026-01',
   }),
+  'POST /jobs/{id}/edit': ({ job }) => ({ title: job.title }),
   'GET /unsubscribe': getUnsubscribeInput,
   'POST /unsubscribe': getUnsubscribeInput,
   'POST /operator/prices/{id}': ({ priceChange }) => ({
