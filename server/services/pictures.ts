@@ -1,5 +1,6 @@
 import { brand } from '@knotyard/contract/tokens';
 import sharp from 'sharp';
+import { visiblePictureById } from '../db/queries/pictures';
 import type { Context } from './context';
 import { found, refuseField } from './refusal';
 
@@ -43,5 +44,7 @@ export const storePicture = async (
 export const readPicture = async (
   { db }: Context,
   id: string,
-): Promise<Buffer> =>
-  found(await db.models.Picture.findByPk(id), 'picture').webp;
+): Promise<Buffer> => {
+  const [picture] = await db.query(visiblePictureById, { id });
+  return found(picture, 'picture').webp;
+};

@@ -16,7 +16,8 @@ export const personFields = (user: string): Fields<Person> => ({
   id: `${user}.id::text`,
   handle: `${user}.handle`,
   displayName: `${user}.display_name`,
-  avatarUrl: pictureUrl(`${user}.avatar_id`),
+  avatarUrl: `case when ${user}.suspended_at is null
+    then ${pictureUrl(`${user}.avatar_id`)} end`,
 });
 
 export const roleOf = (user: string): string => `

@@ -98,7 +98,8 @@ export const selectContentJson = (kind: string, id: string): string => `(
   select ${jsonObject<Content>({
     ...SUMMARY,
     body: 'content.body',
-    logoUrl: productFields('content').logoUrl,
+    logoUrl: `case when content.hidden_by is null
+      then ${productFields('content').logoUrl} end`,
     author: selectPersonJson('content.author_id'),
   })}
   from ${CONTENT} where content.kind = ${kind} and content.id = ${id})`;
