@@ -5,7 +5,7 @@ import { drainHttpServer, type ExpressServer } from './httpServer';
 import { createAccessLog } from './middleware/accessLog';
 import { apiSecurityHeaders } from './middleware/apiSecurityHeaders';
 import { createErrorHandler, sendJsonError } from './middleware/errorHandler';
-import { createAnswerCache } from './routes/answerCache';
+import { createResponseCache } from './routes/responseCache';
 import { createApiRouter } from './routes/apiRouter';
 import { BILLING_PATH, serveBilling } from './routes/billing';
 import { createOpenApiRouter } from './routes/openApi';
@@ -33,7 +33,7 @@ export const serveKnotyard = async (
   dependencies: Dependencies,
 ): Promise<Knotyard> => {
   const context = openContext(dependencies);
-  const answerCache = createAnswerCache();
+  const responseCache = createResponseCache();
 
   const { app } = httpServer;
   app.disable('x-powered-by');
@@ -41,13 +41,13 @@ export const serveKnotyard = async (
   app.use(createAccessLog(context.logger));
   app.use(API_ROOT, apiSecurityHeaders);
   app.post(BILLING_PATH, ...serveBilling(context));
-  app.use(API_ROOT, createApiRouter(context, answerCache));
+  app.use(API_ROOT, createApiRouter(context, responseCache));
   // The API above compresses its own responses, so that it can cache them.
   app.use(helmet(), compression());
   app.use('/pictures', createPictureRouter(context));
   app.use('/openapi.json', createOpenApiRouter(context.settings.PUBLIC_URL));
   app.use(PROVIDER_CALLBACK_ROOT, createProviderCallbackRouter(context));
-  app.use(createWebsiteRouter(context, answerCache));
+  app.use(createWebsiteRouter(context, responseCache));
   // Express's own last handler would show the stack.
   app.use(createErrorHandler(context, sendJsonError));
   httpServer.on('request', app);

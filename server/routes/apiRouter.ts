@@ -10,7 +10,7 @@ import { createErrorHandler, sendJsonError } from '../middleware/errorHandler';
 import { MAX_JSON_BYTES } from '../services/bodyLimits';
 import type { Context } from '../services/context';
 import { notFound } from '../services/refusal';
-import type { AnswerCache } from './answerCache';
+import type { ResponseCache } from './responseCache';
 import { createEndpointHandler } from './endpointHandler';
 
 const getResourceName = (path: string): string => path.split('/', 2)[1] ?? '';
@@ -18,7 +18,7 @@ const getResourceName = (path: string): string => path.split('/', 2)[1] ?? '';
 /** Express tries routes one by one, so each resource has a router of its own. */
 const createResourceRouters = (
   context: Context,
-  cache: AnswerCache,
+  cache: ResponseCache,
 ): Map<string, Router> => {
   const routers = new Map<string, Router>();
   const readBody = express.json({ limit: MAX_JSON_BYTES });
@@ -38,7 +38,7 @@ const createResourceRouters = (
 
 export const createApiRouter = (
   context: Context,
-  cache: AnswerCache,
+  cache: ResponseCache,
 ): Router => {
   const resourceRouters = createResourceRouters(context, cache);
   const router = Router();

@@ -8,7 +8,7 @@ import { enforceMaxDepth } from '../services/bodyLimits';
 import type { Context } from '../services/context';
 import { notFound, parseInput, Refusal } from '../services/refusal';
 import { routes } from '.';
-import type { AnswerCache } from './answerCache';
+import type { ResponseCache } from './responseCache';
 import { encodeJsonBody, type JsonBody, sendJsonBody } from './jsonBody';
 import type { Call, Route } from './route';
 
@@ -37,7 +37,7 @@ const limitConcurrency = (loadBody: LoadBody): LoadBody =>
 /** Authenticates, validates, calls the endpoint's route and sends its result. */
 export const createEndpointHandler = (
   context: Context,
-  cache: AnswerCache,
+  cache: ResponseCache,
   name: EndpointName,
 ): RequestHandler => {
   const endpoint: Endpoint = endpoints[name];

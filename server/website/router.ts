@@ -2,7 +2,7 @@ import { id } from '@knotyard/contract/fields';
 import cookieParser from 'cookie-parser';
 import express, { type RequestParamHandler, Router } from 'express';
 import { contentSecurityPolicy } from 'helmet';
-import type { AnswerCache } from '../routes/answerCache';
+import type { ResponseCache } from '../routes/responseCache';
 import { keyedHash } from '../services/accounts/tokens';
 import type { Context } from '../services/context';
 import { notFound } from '../services/refusal';
@@ -35,9 +35,9 @@ const skipUnlessId: RequestParamHandler = (_request, _response, next, value) =>
 
 export const createWebsiteRouter = (
   context: Context,
-  answerCache: AnswerCache,
+  responseCache: ResponseCache,
 ): Router => {
-  const site = openSite(context, answerCache);
+  const site = openSite(context, responseCache);
   const pages = Router().param('id', skipUnlessId);
   const forms = Router().param('id', skipUnlessId);
   const readForm = express.urlencoded({ limit: MAX_FORM });

@@ -13,7 +13,7 @@ import { readUpload } from './upload';
 import { admit } from './visit';
 
 const submit = async (
-  { context, csrf, answerCache }: Site,
+  { context, csrf, responseCache }: Site,
   route: FormRoute,
   request: Request,
   response: Response,
@@ -33,7 +33,7 @@ const submit = async (
     isReplayable: isRedirect,
   });
   if (route.access !== 'public') {
-    answerCache.clear();
+    responseCache.clear();
   }
   return outcome;
 };

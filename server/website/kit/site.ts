@@ -1,5 +1,5 @@
 import { doubleCsrf, type DoubleCsrfUtilities } from 'csrf-csrf';
-import type { AnswerCache } from '../../routes/answerCache';
+import type { ResponseCache } from '../../routes/responseCache';
 import { keyedHash } from '../../services/accounts/tokens';
 import type { Context } from '../../services/context';
 import { cookieName, cookieOptions, readCookies } from './cookies';
@@ -7,13 +7,16 @@ import { cookieName, cookieOptions, readCookies } from './cookies';
 /** What every request to the website is served with. */
 export interface Site {
   context: Context;
-  answerCache: AnswerCache;
+  responseCache: ResponseCache;
   csrf: DoubleCsrfUtilities;
 }
 
-export const openSite = (context: Context, answerCache: AnswerCache): Site => ({
+export const openSite = (
+  context: Context,
+  responseCache: ResponseCache,
+): Site => ({
   context,
-  answerCache,
+  responseCache,
   csrf: doubleCsrf({
     getSecret: () => keyedHash(context, 'website', 'csrf'),
     getSessionIdentifier: request =>

@@ -5,12 +5,12 @@ const TTL_MS = 1_000;
 const MAX_ENTRIES = 1_000;
 
 /** Lets requests for one public URL share a query, even while it is running. */
-export interface AnswerCache {
+export interface ResponseCache {
   get(key: string, loadBody: () => Promise<JsonBody>): Promise<JsonBody>;
   clear(): void;
 }
 
-export const createAnswerCache = (): AnswerCache => {
+export const createResponseCache = (): ResponseCache => {
   const bodies = new LRUCache<string, Promise<JsonBody>>({
     max: MAX_ENTRIES,
     ttl: TTL_MS,
