@@ -4,6 +4,7 @@ import { deleteListing, updateListing } from '../services/listings/listings';
 import { addTimelineNote } from '../services/listings/notes';
 import { setStack } from '../services/listings/stack';
 import { asOwner } from './support/builders';
+import { verifyRevenue } from './support/revenue';
 import { serverForEachTest } from './support/server';
 
 const server = serverForEachTest();
@@ -118,6 +119,18 @@ it('keeps the stack when a new one lists a tool twice', async () => {
     details: { faults: { 'stack.1.name': expect.any(String) } },
   });
   expect((await page()).stack).toMatchObject([{ name: 'Go' }]);
+});
+
+it('deletes a listing’s notifications with it, and no others', async () => {
+  await server.launch(product);
+  await verifyRevenue(server, product, { mrr: 100_000 });
+  await server.launch(await server.product(ada, 'Driftwood'));
+
+  await deleteListing(server.context, asOwner(product));
+
+  expect((await ada.api.listNotifications()).items).toMatchObject([
+    { title: 'Driftwood is live' },
+  ]);
 });
 
 describe('a logo', () => {

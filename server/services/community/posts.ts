@@ -9,6 +9,7 @@ import {
   holdThreadForReply,
   threadReads,
 } from '../../db/queries/community/threads';
+import { lockVotes } from '../../db/queries/moderation/accounts';
 import type { JsonText } from '../../db/statement';
 import type { Context } from '../context';
 import { notify } from '../notifications/notify';
@@ -54,10 +55,12 @@ export const replyToThread = async (
 export const removePost = async (
   { db }: Context,
   { id, userId }: WritingRef,
-): Promise<void> => {
-  const post = await db.models.Post.findByPk(id);
-  await requireAuthor(post, userId, 'reply').destroy();
-};
+): Promise<void> =>
+  db.transaction(async () => {
+    requireAuthor(await db.models.Post.findByPk(id), userId, 'reply');
+    await db.query(lockVotes, {});
+    await db.models.Post.destroy({ where: { id } });
+  });
 
 export const readPosts = (
   context: Context,

@@ -10,6 +10,7 @@ import {
   threadPagesOfKind,
   threadReads,
 } from '../../db/queries/community/threads';
+import { lockVotes } from '../../db/queries/moderation/accounts';
 import type { JsonText } from '../../db/statement';
 import type { Context } from '../context';
 import { readPage } from '../paging';
@@ -37,14 +38,15 @@ export const startThread = async (
   });
 };
 
-/** Its posts, their votes and the notifications that lead to it go too. */
+/** Also deletes its posts, their votes and the notifications that target it. */
 export const removeThread = (
   { db }: Context,
   { id, userId }: WritingRef,
 ): Promise<void> =>
   db.transaction(async () => {
-    const thread = await db.models.Thread.findByPk(id);
-    await requireAuthor(thread, userId, 'thread').destroy();
+    requireAuthor(await db.models.Thread.findByPk(id), userId, 'thread');
+    await db.query(lockVotes, {});
+    await db.models.Thread.destroy({ where: { id } });
     await db.models.Notification.destroy({
       where: { userId, targetRef: sharedPaths.thread(id) },
     });

@@ -12,11 +12,10 @@ import { parseJson } from '../../db/statement';
 import type { Context } from '../context';
 import type { ListingRef } from '../listings/ownership';
 import { notify } from '../notifications/notify';
+import { getDashboardPath } from '../notifications/targets';
 import { readPage } from '../paging';
 import { found, Refusal } from '../refusal';
 import { findOwnInvestor } from './applications';
-
-export type { Watch };
 
 const requireInvestor = async (
   context: Context,
@@ -61,7 +60,7 @@ export const watchProduct = (
       kind: 'investor_watch',
       title: `${investor.name} is watching ${product.name}`,
       detail: `A verified ${investor.type} is following your progress.`,
-      targetRef: `/me/listings/${productId}`,
+      targetRef: getDashboardPath(productId),
     });
   });
 

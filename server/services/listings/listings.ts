@@ -1,16 +1,18 @@
 import { pricingTier } from '@knotyard/contract/api/products';
 import { cents, line } from '@knotyard/contract/fields';
 import { MAX_LENGTH } from '@knotyard/contract/limits';
-import { UniqueConstraintError } from 'sequelize';
+import { Transaction } from 'sequelize';
 import { z } from 'zod';
 import type { ProductRow } from '../../db/models/product';
 import type { Context } from '../context';
-import { closeEndedBoards } from '../launches/board';
+import { refuseDuplicate } from '../duplicates';
+import { acquireModerationLocks } from '../moderation/locks';
+import { getProductTargetRefs } from '../notifications/targets';
 import { storePicture } from '../pictures';
 import { found, parseInput, refuseField } from '../refusal';
 import { webAddress, websiteKeyOf } from '../webAddress';
 import { refreshCompleteness } from './completeness';
-import { changeListing, type ListingRef } from './ownership';
+import { changeListing, findOwnListing, type ListingRef } from './ownership';
 
 export const MAX_TIERS = 6;
 
@@ -46,7 +48,7 @@ const setFields = (product: ProductRow, fields: ListingChanges): void => {
   product.websiteKey = websiteKeyOf(product.websiteUrl);
 };
 
-const save = async (
+const saveProduct = async (
   context: Context,
   product: ProductRow,
   { logo, ...fields }: ListingChanges,
@@ -56,11 +58,9 @@ const save = async (
     product.logoId =
       logo && (await storePicture(context, product.ownerId, 'logo', logo));
   }
-  return product.save().catch(error => {
-    throw error instanceof UniqueConstraintError
-      ? refuseField('websiteUrl', 'That website is already listed.', 'conflict')
-      : error;
-  });
+  return product
+    .save()
+    .catch(refuseDuplicate('websiteUrl', 'That website is already listed.'));
 };
 
 export const createListing = (
@@ -70,7 +70,11 @@ export const createListing = (
 ): Promise<ProductRow> =>
   context.db.transaction(async () => {
     const blank = blankListing(context, ownerId);
-    const product = await save(context, blank, parseInput(listingInput, input));
+    const product = await saveProduct(
+      context,
+      blank,
+      parseInput(listingInput, input),
+    );
     await refreshCompleteness(context, product.id);
     return product;
   });
@@ -92,12 +96,12 @@ export const updateListing = (
   changes: Partial<ListingInput>,
 ): Promise<ProductRow> =>
   changeListing(context, listing, product =>
-    save(context, product, parseInput(listingChanges, changes)),
+    saveProduct(context, product, parseInput(listingChanges, changes)),
   );
 
 /**
- * The operator's way to add listings, or update those of the same website.
- * Gives a way to look each up by its address.
+ * For imports: inserts listings, or locks and updates those with the same
+ * website. Returns a lookup function from `websiteUrl` to the saved row.
  */
 export const saveListings = async (
   context: Context,
@@ -108,10 +112,13 @@ export const saveListings = async (
     const fields = parseInput(listingInput, input);
     return { ownerId, fields, key: websiteKeyOf(fields.websiteUrl) };
   });
-  const known = await Product.findAll({
+  const existing = await Product.findAll({
     where: { websiteKey: listings.map(({ key }) => key) },
+    lock: Transaction.LOCK.NO_KEY_UPDATE,
   });
-  const products = new Map(known.map(product => [product.websiteKey, product]));
+  const products = new Map(
+    existing.map(product => [product.websiteKey, product]),
+  );
 
   const additions = [];
   for (const { ownerId, fields, key } of listings) {
@@ -132,11 +139,19 @@ export const saveListings = async (
   return websiteUrl => found(products.get(websiteKeyOf(websiteUrl)), 'product');
 };
 
+/** Also deletes its launches, revenue and the notifications that target it. */
 export const deleteListing = (
   context: Context,
   listing: ListingRef,
 ): Promise<void> =>
-  changeListing(context, listing, async product => {
-    await closeEndedBoards(context);
+  context.db.transaction(async () => {
+    const product = await findOwnListing(context, listing);
+    await acquireModerationLocks(context);
     await product.destroy();
+    await context.db.models.Notification.destroy({
+      where: {
+        userId: product.ownerId,
+        targetRef: getProductTargetRefs(product.id),
+      },
+    });
   });

@@ -27,16 +27,23 @@ export const findOwnListing = async (
 ): Promise<ProductRow> =>
   requireOwner(await db.models.Product.findByPk(productId), userId);
 
-/** Runs an owner's change with the product locked, then redoes its checklist. */
+/** Every write to a product's listing, launches or revenue takes this first. */
+export const lockProduct = (
+  { db }: Context,
+  productId: string,
+): Promise<ProductRow | null> =>
+  db.models.Product.findByPk(productId, {
+    lock: Transaction.LOCK.NO_KEY_UPDATE,
+  });
+
+/** Runs the owner's `change` under the lock, then recomputes completeness. */
 export const changeListing = <Result>(
   context: Context,
   { productId, userId }: ListingRef,
   change: (product: ProductRow) => Promise<Result>,
 ): Promise<Result> =>
   context.db.transaction(async () => {
-    const product = await context.db.models.Product.findByPk(productId, {
-      lock: Transaction.LOCK.NO_KEY_UPDATE,
-    });
+    const product = await lockProduct(context, productId);
     const result = await change(requireOwner(product, userId));
     await refreshCompleteness(context, productId);
     return result;

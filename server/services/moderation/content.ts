@@ -16,6 +16,7 @@ import {
 } from '../../db/queries/moderation/notifications';
 import { parseJson } from '../../db/statement';
 import type { Context } from '../context';
+import { getProductTargetRefs } from '../notifications/targets';
 import { queueJob } from '../jobQueue';
 import { readPage } from '../paging';
 import { found, Refusal } from '../refusal';
@@ -55,7 +56,7 @@ const syncNotifications = async (
   if (kind === 'product') {
     await db.query(syncProductNotifications, {
       productId: id,
-      targetRefs: [sharedPaths.product(id), `/me/listings/${id}`],
+      targetRefs: getProductTargetRefs(id),
     });
   } else if (kind === 'thread' || kind === 'post') {
     const threadId = parentId ?? id;

@@ -14,6 +14,7 @@ import { keyedHash } from '../accounts/tokens';
 import type { Context } from '../context';
 import { awardKnots } from '../knots';
 import { notify } from '../notifications/notify';
+import { getDashboardPath } from '../notifications/targets';
 import { found } from '../refusal';
 
 const longDate = new Intl.DateTimeFormat('en-US', {
@@ -21,7 +22,7 @@ const longDate = new Intl.DateTimeFormat('en-US', {
   timeZone: 'UTC',
 });
 
-const announce = (
+const notifyMilestone = (
   context: Context,
   { id, name, ownerId }: ProductRow,
   { threshold, reachedAt }: Reaching,
@@ -31,7 +32,7 @@ const announce = (
     kind: 'revenue_milestone',
     title: `${name} passed $${threshold / 1000}K MRR`,
     detail: `Its verified revenue got there on ${longDate.format(reachedAt)}.`,
-    targetRef: `/me/listings/${id}`,
+    targetRef: getDashboardPath(id),
   });
 
 /**
@@ -90,6 +91,6 @@ export const settleMilestones = async (
     }
   }
   if (highestNews) {
-    await announce(context, product, highestNews);
+    await notifyMilestone(context, product, highestNews);
   }
 };

@@ -1,14 +1,12 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { moderateContent } from '../../services/moderation/content';
 import { suspendUser } from '../../services/moderation/suspension';
 import { deleteAccount } from '../../services/privacy/deletion';
 import { send } from '../support/apiClient';
 import { openThread } from '../support/community';
+import { raceWithTransaction } from '../support/concurrency';
 import { OPERATOR } from '../support/operator';
 import { findCounterMismatches } from '../support/schema';
 import { serverForEachTest } from '../support/server';
-
-const POLL_INTERVAL_MS = 20;
 
 const server = serverForEachTest();
 
@@ -24,24 +22,8 @@ const sendVoteRequest = async endpoint => {
   return send(server.url, endpoint, target, voter.token);
 };
 
-const waitForBlockedQuery = async () => {
-  const blockedQueries = `select from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`;
-  while ((await server.sql(blockedQueries)).length === 0) {
-    await delay(POLL_INTERVAL_MS);
-  }
-};
-
-/** Commits `operation` only once a request to `endpoint` is blocked by it. */
-const raceWithRequest = async (operation, endpoint) => {
-  let pendingResponse;
-  await server.context.db.transaction(async () => {
-    await operation();
-    pendingResponse = sendVoteRequest(endpoint);
-    await waitForBlockedQuery();
-  });
-  return pendingResponse;
-};
+const raceWithRequest = (operation, endpoint) =>
+  raceWithTransaction(server, operation, () => sendVoteRequest(endpoint));
 
 describe.each([
   [

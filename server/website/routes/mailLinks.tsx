@@ -5,6 +5,7 @@ import {
 } from '@fortawesome/free-solid-svg-icons';
 import { appLink } from '@knotyard/contract/website';
 import { conversationPath } from '../../services/inbox/reading';
+import { getDashboardPath } from '../../services/notifications/targets';
 import {
   OCCASIONS,
   readUnsubscribeToken,
@@ -47,7 +48,7 @@ export const mailLinkRoutes = [
     'Its messages, and any replies, are in your Inbox there.',
   ),
   appOnly(
-    id => `/me/listings/${id}`,
+    getDashboardPath,
     'Your listing',
     'Its views, revenue and investor interest are under Me.',
   ),
