@@ -8,9 +8,10 @@ import {
 import type { Context } from '../context';
 import { queueJob } from '../jobQueue';
 import { refreshCompleteness } from '../listings/completeness';
-import { found, parseInput, refuseField } from '../refusal';
+import { lockProduct } from '../listings/ownership';
+import { found, parseInput, Refusal, refuseField } from '../refusal';
 import { type Delivery, storeReceipt } from './ledger';
-import { lockProduct, refreshRevenue } from './refresh';
+import { refreshRevenue } from './refresh';
 import { requireSource } from './sources';
 
 interface Linking extends AccountRef {
@@ -70,11 +71,16 @@ export const applyAccountEvent = (
     if (productId) {
       await lockProduct(context, productId);
     }
-    const stored = await storeReceipt(context, ref, event);
-    const isOfEarlierLink =
-      stored.productId !== productId ||
-      (linkedAt && new Date(event.timestamp) < linkedAt);
-    if (!productId || !stored.isNew || isOfEarlierLink) {
+    const receipt = await storeReceipt(context, ref, event);
+    if (receipt.productId !== productId) {
+      // Rolls the receipt back, so that the source's retry is applied.
+      throw new Refusal(
+        'conflict',
+        'The account was linked or unlinked concurrently. Retry the event.',
+      );
+    }
+    const predatesLink = linkedAt && new Date(event.timestamp) < linkedAt;
+    if (!productId || !receipt.isNew || predatesLink) {
       return;
     }
 

@@ -1,14 +1,13 @@
 import { monthOf, shiftMonth, startOf } from '@knotyard/contract/calendar';
 import { addHours } from 'date-fns/addHours';
-import { Transaction } from 'sequelize';
 import type { BillingAccountRow } from '../../db/models/billingAccount';
-import type { ProductRow } from '../../db/models/product';
 import {
   latestCosts,
   mrrSteps,
   replaceMrrPoints,
 } from '../../db/queries/revenue';
 import type { Context } from '../context';
+import { lockProduct } from '../listings/ownership';
 import { firstReached, growthPct, monthlyHistory, mrrAt } from './figures';
 import { settleMilestones } from './milestones';
 import { planNextRefresh } from './schedule';
@@ -18,15 +17,6 @@ const HOURS_OF_SILENCE = 7 * 24;
 /** When an account stops counting, unless it syncs again. */
 export const lapseAfter = (syncedAt: Date): Date =>
   addHours(syncedAt, HOURS_OF_SILENCE);
-
-/** Whatever changes a product's accounts or figures takes this lock first. */
-export const lockProduct = (
-  { db }: Context,
-  productId: string,
-): Promise<ProductRow | null> =>
-  db.models.Product.findByPk(productId, {
-    lock: Transaction.LOCK.NO_KEY_UPDATE,
-  });
 
 const markCountingAccounts = async (
   { db }: Context,

@@ -3,8 +3,10 @@ import {
   signedHeaders,
   sourceSettings,
 } from '@knotyard/dev/standIns/billingSource/sender';
+import { statement } from '../../db/statement';
 import { deleteListing } from '../../services/listings/listings';
 import { asOwner } from '../support/builders';
+import { raceWithTransaction } from '../support/concurrency';
 import {
   ACCOUNT,
   costOf,
@@ -146,6 +148,24 @@ describe('an event', () => {
     await send(synced(NOW));
     expect((await send(unlinked(NOW), 'first-unlink')).status).toBe(200);
     expect(await mrr()).toBe(0);
+  });
+
+  it('that races with a new link is refused, and applied on its retry', async () => {
+    await deliver(unlinked(NOW));
+    const sendSync = () => send(synced(NOW), 'sync');
+    const linkAndBlockEvents = async () => {
+      await scene.link(scene.product);
+      await server.context.db.query(statement('lock table billing_events'), {});
+    };
+
+    const { status } = await raceWithTransaction(
+      server,
+      linkAndBlockEvents,
+      sendSync,
+    );
+    await sendSync();
+
+    expect({ status, mrr: await mrr() }).toEqual({ status: 409, mrr: 0 });
   });
 });
 
