@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 import type { AnswerOf } from '@knotyard/contract/endpoints';
-import { beginSession, closeSignIn, signOut } from '../store/session';
+import {
+  beginSession,
+  closeSignIn,
+  requireSignIn,
+  signOut,
+} from '../store/session';
 import {
   selectSignInRequest,
   selectViewerId,
@@ -11,6 +16,8 @@ import { useStoreDispatch, useStoreSelector } from './useStore';
 
 interface SessionActions {
   requestSignIn: (request?: SignInRequest) => void;
+  /** Like `requestSignIn`, but skips the sheet if there is a session. */
+  requireSignIn: (request: Required<SignInRequest>) => void;
   /** Leaves the sheet open, since a new account has a name to choose. */
   beginSession: (answer: AnswerOf<'signIn'>) => void;
   closeSignIn: () => void;
@@ -29,6 +36,7 @@ export const useSession = (): SessionActions => {
   return useMemo<SessionActions>(
     () => ({
       requestSignIn: (request = {}) => dispatch(signInRequested(request)),
+      requireSignIn: request => dispatch(requireSignIn(request)),
       beginSession: answer => dispatch(beginSession(answer)),
       closeSignIn: () => dispatch(closeSignIn()),
       signOut: () => dispatch(signOut()),

@@ -45,7 +45,7 @@ export const useVote = ({
   const dispatch = useStoreDispatch();
   const viewerId = useViewerId();
   const isOffline = useIsOffline();
-  const { requestSignIn } = useSession();
+  const { requireSignIn } = useSession();
 
   const target = { targetType, targetId: row.id };
   const wish = useStoreSelector(({ votes }) => votes.wishes[voteKey(target)]);
@@ -64,7 +64,7 @@ export const useVote = ({
   const { upvotes, voted } = wish ?? { upvotes: knownCount, voted: hasVoted };
   const isOwn = viewerId === ownerId;
 
-  const toggleAs = (voterId: string): void => {
+  const toggleVote = (voterId: string): void => {
     if (voterId === ownerId) {
       dispatch(toastShown(t('votes.own')));
     } else {
@@ -82,12 +82,10 @@ export const useVote = ({
     isOwn,
     disabled: isOwn || isOffline,
     toggle: () =>
-      viewerId
-        ? toggleAs(viewerId)
-        : requestSignIn({
-            reason: t('votes.signIn', { name }),
-            onSignedIn: toggleAs,
-          }),
+      requireSignIn({
+        reason: t('votes.signIn', { name }),
+        onSignedIn: toggleVote,
+      }),
   };
 };
 

@@ -9,6 +9,7 @@ import {
 import type { CallOptions } from '../services/api';
 import { ApiError, failedWith } from '../services/apiError';
 import { isVisibleTo, readKey } from '../services/readKeys';
+import { draftsRestored } from './slices/draftsSlice';
 import {
   selectSignInRequest,
   selectToken,
@@ -16,6 +17,7 @@ import {
   sessionBegan,
   sessionEnded,
   signInClosed,
+  type SignInRequest,
   signInRequested,
 } from './slices/sessionSlice';
 import type { Thunk } from './store';
@@ -53,6 +55,38 @@ const endSession =
       predicate: ({ queryKey }) => !isVisibleTo(queryKey, null),
     });
     void savedSession.forget();
+  };
+
+/**
+ * Handles a 401. Drafts leave the store and storage with the session, and are
+ * restored only if the same account signs in through the sheet that opens.
+ */
+const expireSession = (): Thunk => (dispatch, getState) => {
+  const expiredViewerId = selectViewerId(getState());
+  const { drafts } = getState();
+  dispatch(endSession());
+  dispatch(
+    signInRequested({
+      reason: t('common.signInAgain'),
+      onSignedIn: viewerId => {
+        if (viewerId === expiredViewerId) {
+          dispatch(draftsRestored(drafts));
+        }
+      },
+    }),
+  );
+};
+
+/** Calls `onSignedIn` now if there is a session, or else after a sign-in. */
+export const requireSignIn =
+  (request: Required<SignInRequest>): Thunk =>
+  (dispatch, getState) => {
+    const viewerId = selectViewerId(getState());
+    if (viewerId) {
+      request.onSignedIn(viewerId);
+    } else {
+      dispatch(signInRequested(request));
+    }
   };
 
 export const signOut =
@@ -97,8 +131,7 @@ export const callAsViewer =
       .call(name, input, { ...options, token })
       .catch(error => {
         if (failedWith(error, 'signed_out') && isSameSession()) {
-          dispatch(endSession());
-          dispatch(signInRequested({ reason: t('common.signInAgain') }));
+          dispatch(expireSession());
         }
         throw error;
       })

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ada } from '../../../test/fixtures/basics';
+import { ada, ben } from '../../../test/fixtures/basics';
 import { aMessage, aTranscript } from '../../../test/fixtures/inbox';
 import { renderApp, settle } from '../../../test/renderApp';
+import { completeSignIn } from '../../../test/signIn';
 import { TranscriptLine } from '../../components/inbox/TranscriptLine';
 
 const TEXT = 'Tuesday works for me';
@@ -130,4 +131,35 @@ it('renders no message again for a keystroke', async () => {
   expect(field()).toHaveDisplayValue(`${TEXT}, at ten`);
   expect(renderLine).not.toHaveBeenCalled();
   renderLine.mockRestore();
+});
+
+describe('after a 401 on send', () => {
+  const sendWithExpiredSession = async () => {
+    const app = await startTyping();
+    app.api.fail('sendMessage', 'signed_out');
+    await app.send();
+    return app;
+  };
+
+  it('restores the draft for the same account', async () => {
+    const { user } = await sendWithExpiredSession();
+
+    await completeSignIn(user, ada);
+
+    expect(field()).toHaveDisplayValue(TEXT);
+  });
+
+  it('does not restore the draft for another account', async () => {
+    const { user } = await sendWithExpiredSession();
+
+    await completeSignIn(user, ben);
+
+    expect(field()).toHaveDisplayValue('');
+  });
+
+  it('removes the draft from storage', async () => {
+    const { storage } = await sendWithExpiredSession();
+
+    expect([...storage.items.values()].join()).not.toContain(TEXT);
+  });
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { websitePaths } from '@knotyard/contract/website';
 import { Button } from '../../components/Button';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useSession, useViewerId } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useSession';
 import { useWebsite } from '../../hooks/useWebsite';
 
 interface MessageButtonProps extends Pick<
@@ -21,9 +21,8 @@ export const MessageButton: React.FC<MessageButtonProps> = ({
   ...buttonProps
 }) => {
   const { t } = useTranslation();
-  const viewerId = useViewerId();
   const isOffline = useIsOffline();
-  const { requestSignIn } = useSession();
+  const { requireSignIn } = useSession();
   const { openWebsite } = useWebsite();
 
   const startConversation = (senderId: string): void => {
@@ -34,12 +33,10 @@ export const MessageButton: React.FC<MessageButtonProps> = ({
 
   // The app needs its own session, or the reply would not reach its Inbox.
   const handlePress = (): void =>
-    viewerId
-      ? startConversation(viewerId)
-      : requestSignIn({
-          reason: t('community.founder.signIn'),
-          onSignedIn: startConversation,
-        });
+    requireSignIn({
+      reason: t('community.founder.signIn'),
+      onSignedIn: startConversation,
+    });
 
   return (
     <Button

@@ -14,18 +14,20 @@ const draftSchema = z.object({
 });
 type Draft = z.infer<typeof draftSchema>;
 
-const takeBack = ({ text, sending, failed }: Draft): Draft => ({
+const revertSend = ({ text, sending, failed }: Draft): Draft => ({
   text: [sending?.body, text].filter(Boolean).join('\n'),
   failed: sending ?? failed,
 });
 
-/** By conversation. A send that the last run didn't see through has failed. */
+/** Keyed by conversation id. A send that was pending at exit has failed. */
 export const savedDrafts = z.record(
   z.string(),
-  draftSchema.transform(takeBack),
+  draftSchema.transform(revertSend),
 );
 
-const initialState: Record<string, Draft> = {};
+type Drafts = Record<string, Draft>;
+
+const initialState: Drafts = {};
 
 type DraftAction<Fields = object> = PayloadAction<
   { conversationId: string } & Fields
@@ -46,7 +48,12 @@ export const draftsSlice = createSlice({
       drafts[payload.conversationId] = { text: '', sending: payload.sending };
     },
     sendFailed: (drafts, { payload: { conversationId } }: DraftAction) => {
-      drafts[conversationId] &&= takeBack(drafts[conversationId]);
+      drafts[conversationId] &&= revertSend(drafts[conversationId]);
+    },
+    draftsRestored: (drafts, { payload }: PayloadAction<Drafts>) => {
+      for (const [conversationId, draft] of Object.entries(payload)) {
+        drafts[conversationId] = revertSend(draft);
+      }
     },
     /** The server has this message, whatever became of the answer to its send. */
     messageSeen: (drafts, { payload }: DraftAction<OutgoingMessage>) => {
@@ -69,5 +76,10 @@ export const draftsSlice = createSlice({
   extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
 });
 
-export const { draftChanged, sendBegan, sendFailed, messageSeen } =
-  draftsSlice.actions;
+export const {
+  draftChanged,
+  draftsRestored,
+  sendBegan,
+  sendFailed,
+  messageSeen,
+} = draftsSlice.actions;

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ada } from '../../../../test/fixtures/basics';
+import { ada, ben } from '../../../../test/fixtures/basics';
 import { postloom, tidepool } from '../../../../test/fixtures/discover';
 import { aTranscript } from '../../../../test/fixtures/inbox';
 import { renderApp, settle } from '../../../../test/renderApp';
 import { completeSignIn } from '../../../../test/signIn';
+import { tap } from '../../../../test/tap';
 
 const note = () => screen.getByLabelText('Note (optional)');
 
@@ -76,4 +77,45 @@ it('is not offered on one’s own things', async () => {
 
   expect(screen.getByRole('heading', { name: 'Tidepool' })).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^More options/)).toBeNull();
+});
+
+describe('after a 401 on submit', () => {
+  const submitWithExpiredSession = async () => {
+    const app = await renderApp({
+      path: `/products/${postloom.id}`,
+      signedInAs: ada,
+    });
+    app.api.fail('fileReport', 'signed_out');
+    await chooseReport(app.user);
+    await app.user.press(screen.getByText('Spam'));
+    fireEvent.changeText(note(), 'Sells followers');
+    await send(app.user);
+    return app;
+  };
+
+  it('restores the note for the same account', async () => {
+    const { user } = await submitWithExpiredSession();
+
+    await completeSignIn(user, ada);
+
+    expect(note()).toHaveDisplayValue('Sells followers');
+  });
+
+  it('hides the note from a signed-out visitor', async () => {
+    await submitWithExpiredSession();
+
+    await tap('Close');
+
+    expect(screen.queryByLabelText('Note (optional)')).not.toBeOnTheScreen();
+  });
+
+  it('gives another account an empty form', async () => {
+    const { user } = await submitWithExpiredSession();
+
+    await completeSignIn(user, ben);
+    expect(screen.queryByLabelText('Note (optional)')).not.toBeOnTheScreen();
+    await chooseReport(user);
+
+    expect(note()).toHaveDisplayValue('');
+  });
 });

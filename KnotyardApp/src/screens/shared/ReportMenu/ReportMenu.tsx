@@ -23,6 +23,13 @@ interface ReportMenuProps extends ReportTarget {
   onBlocked?: () => void;
 }
 
+interface ReportSheetState {
+  target: ReportTarget;
+  /** The account that opened the sheet. No other may see its note. */
+  reporterId: string;
+  visible: boolean;
+}
+
 export const ReportMenu: React.FC<ReportMenuProps> = ({
   targetType,
   targetId,
@@ -35,32 +42,39 @@ export const ReportMenu: React.FC<ReportMenuProps> = ({
 }) => {
   const { t } = useTranslation();
   const viewerId = useViewerId();
-  const { requestSignIn } = useSession();
+  const { requireSignIn } = useSession();
   const isOffline = useIsOffline();
   const blockedIds = useBlockedIds();
   const unblock = useUnblock();
   // Copies, because a list may recycle this row while its sheet is open.
-  const [report, setReport] = useState<{
-    target: ReportTarget;
-    visible: boolean;
-  }>();
-  const [blocking, setBlocking] = useState<Person>();
+  const [report, setReport] = useState<ReportSheetState>();
+  const [personToBlock, setPersonToBlock] = useState<Person>();
 
-  const onceSignedIn = (reason: string, open: () => void) => (): void =>
-    viewerId
-      ? open()
-      : requestSignIn({ reason, onSignedIn: id => id !== ownerId && open() });
+  const createSignedInHandler =
+    (reason: string, openSheet: (userId: string) => void) => (): void =>
+      requireSignIn({
+        reason,
+        onSignedIn: userId => {
+          if (userId !== ownerId) {
+            openSheet(userId);
+          }
+        },
+      });
 
   const reportItem: MenuItem = {
     icon: 'flag',
     label: t(`reports.report.${targetType}`),
     disabled: isOffline,
-    onPress: onceSignedIn(t('reports.signInToReport'), () =>
-      setReport({ target: { targetType, targetId }, visible: true }),
+    onPress: createSignedInHandler(t('reports.signInToReport'), reporterId =>
+      setReport({
+        target: { targetType, targetId },
+        reporterId,
+        visible: true,
+      }),
     ),
   };
 
-  const blockItem = (other: Person): MenuItem =>
+  const createBlockItem = (other: Person): MenuItem =>
     blockedIds.has(other.id)
       ? {
           icon: 'user-check',
@@ -73,16 +87,16 @@ export const ReportMenu: React.FC<ReportMenuProps> = ({
           label: t('reports.blockNamed', { name: other.displayName }),
           danger: true,
           disabled: isOffline,
-          onPress: onceSignedIn(
+          onPress: createSignedInHandler(
             t('reports.signInToBlock', { name: other.displayName }),
-            () => setBlocking(other),
+            () => setPersonToBlock(other),
           ),
         };
 
   const entries =
     ownerId === viewerId
       ? items
-      : [...items, reportItem, ...(person ? [blockItem(person)] : [])];
+      : [...items, reportItem, ...(person ? [createBlockItem(person)] : [])];
 
   return (
     <>
@@ -95,16 +109,17 @@ export const ReportMenu: React.FC<ReportMenuProps> = ({
       )}
       {report && (
         <ReportSheet
-          key={report.target.targetId}
-          {...report}
+          key={`${report.reporterId} ${report.target.targetId}`}
+          target={report.target}
+          visible={report.visible && report.reporterId === viewerId}
           onClose={() => setReport({ ...report, visible: false })}
           onSent={() => setReport(undefined)}
         />
       )}
-      {blocking && (
+      {personToBlock && (
         <BlockSheet
-          person={blocking}
-          onClose={() => setBlocking(undefined)}
+          person={personToBlock}
+          onClose={() => setPersonToBlock(undefined)}
           onBlocked={onBlocked}
         />
       )}
