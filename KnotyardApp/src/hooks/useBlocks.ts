@@ -38,7 +38,13 @@ export const useUnblock = (): Write<'unblockPerson'> => {
   const cache = useCache();
   const showToast = useToast();
   return useWrite('unblockPerson', {
-    refreshes: ['listConversations', 'listNotifications', 'getDashboard'],
+    refreshes: [
+      'getBlockedIds',
+      'listBlocks',
+      'listConversations',
+      'listNotifications',
+      'getDashboard',
+    ],
     onSuccess: (_, { blockedId }) => {
       cache.update('getBlockedIds', {}, ({ ids }) => ({
         ids: ids.filter(id => id !== blockedId),

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import {
   type InfiniteData,
-  keepPreviousData,
   useInfiniteQuery,
   useQueryClient,
 } from '@tanstack/react-query';
@@ -49,7 +48,6 @@ export const usePagedRead = <Name extends PagedName>(
       (state.data?.pages.length ?? 0) > LONG_LIST_PAGES
         ? LONG_LIST_STALE_MS
         : 0,
-    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
 
   const pages = query.data?.pages;

@@ -11,7 +11,7 @@ import {
   endpoints,
   type InputOf,
 } from '@knotyard/contract/endpoints';
-import { failedWith } from '../services/apiError';
+import { isGoneError } from '../services/apiError';
 import { readKey, type ReadShape } from '../services/readKeys';
 import type { Read } from '../types/reads';
 import { useApi } from './useApi';
@@ -20,8 +20,6 @@ import { useViewerId } from './useSession';
 
 export interface ReadOptions {
   enabled?: boolean;
-  /** Go on showing the last input's answer until this one's arrives. */
-  keepPrevious?: boolean;
   /** Soon forgotten and never saved, like the answer to one keystroke. */
   transient?: boolean;
 }
@@ -76,8 +74,7 @@ export const useReadSource = <Name extends EndpointName>(
         fresh: queryClient.getQueryState(queryKey)?.isInvalidated,
       }),
     toRead: ({ data, error, fetchedAt }) => {
-      // `invalid` means a malformed deep link, which no retry can fix.
-      const isGone = failedWith(error, 'not_found', 'forbidden', 'invalid');
+      const isGone = isGoneError(error);
       return {
         data: isGone ? undefined : data,
         error,

@@ -16,7 +16,6 @@ interface WriteOptions<Name extends EndpointName> {
   refreshes?: EndpointName[];
   /** No toast: the form shows the failure itself. */
   quiet?: boolean;
-  onMutate?: (input: InputOf<Name>) => unknown;
   onSuccess?: (answer: AnswerOf<Name>, input: InputOf<Name>) => void;
   onError?: (error: Error, input: InputOf<Name>) => void;
 }
@@ -32,7 +31,7 @@ export type Write<Name extends EndpointName> = UseMutationResult<
 
 export const useWrite = <Name extends EndpointName>(
   name: Name,
-  { refreshes, quiet, onMutate, onSuccess, onError }: WriteOptions<Name> = {},
+  { refreshes, quiet, onSuccess, onError }: WriteOptions<Name> = {},
 ): Write<Name> => {
   const api = useApi();
   const cache = useCache();
@@ -41,7 +40,6 @@ export const useWrite = <Name extends EndpointName>(
 
   const mutation = useMutation<AnswerOf<Name>, Error, InputOf<Name>>({
     mutationFn: input => api.call(name, input),
-    onMutate,
     onSuccess: (answer, input) => {
       onSuccess?.(answer, input);
       refreshes?.forEach(read => cache.refresh(read));

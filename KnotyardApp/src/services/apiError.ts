@@ -27,3 +27,7 @@ export class ApiError extends Error {
 
 export const failedWith = (error: unknown, ...codes: FailureCode[]): boolean =>
   error instanceof ApiError && codes.some(code => code === error.code);
+
+/** True if no retry can load the record. `invalid` is a malformed deep link. */
+export const isGoneError = (error: unknown): boolean =>
+  failedWith(error, 'not_found', 'forbidden', 'invalid');

@@ -13,6 +13,7 @@ import { z } from 'zod';
 import type { EndpointGroup } from '@knotyard/contract/endpoint';
 import { endpoints } from '@knotyard/contract/endpoints';
 import { firstPages } from '../utils/firstPages';
+import { isGoneError } from './apiError';
 import { isVisibleTo } from './readKeys';
 import type { KeyValueStorage } from './services';
 
@@ -106,7 +107,9 @@ export const keepReadsSaved = async (
     ...options,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ state, meta }) =>
-        state.data !== undefined && !meta?.transient,
+        state.data !== undefined &&
+        !meta?.transient &&
+        !isGoneError(state.error),
     },
   });
 };

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { ada, ben } from '../../test/fixtures/basics';
 import { aProduct } from '../../test/fixtures/discover';
 import { createPhone } from '../../test/phone';
-import { renderApp, settle } from '../../test/renderApp';
+import { pullToRefresh, renderApp, settle } from '../../test/renderApp';
 import { completeSignIn } from '../../test/signIn';
 
 const upvote = () => screen.getByRole('button', { name: /^Upvote Postloom/ });
@@ -82,4 +82,15 @@ test('an answer for an account that has gone doesn’t reach the next one', asyn
   expect([...storage.items.values()].join()).not.toMatch(
     /token-of|"answer","1"\]/,
   );
+});
+
+test('a removed product does not reappear after an offline restart', async () => {
+  const { api, setOnline, restart } = await renderApp({ path: '/products/11' });
+  api.fail('getProduct', 'not_found');
+  await pullToRefresh();
+
+  await setOnline(false);
+  await restart();
+
+  expect(screen.getByText('Not saved on this phone')).toBeOnTheScreen();
 });

@@ -6,7 +6,8 @@ import {
   blockOfNoor,
   noor,
 } from '../../../test/fixtures/inbox';
-import { renderApp, settle } from '../../../test/renderApp';
+import { pullToRefresh, renderApp, settle } from '../../../test/renderApp';
+import { tap } from '../../../test/tap';
 
 const openBlockedUsers = () =>
   renderApp({
@@ -17,6 +18,7 @@ const openBlockedUsers = () =>
 
 it('unblocks someone, which brings their conversation back', async () => {
   const { user, api } = await openBlockedUsers();
+  api.answer('listBlocks', page([]));
   api.answer('listConversations', anInbox(aConversation()));
 
   await user.press(screen.getByLabelText('Unblock Noor Haddad'));
@@ -53,4 +55,17 @@ it('still lets a blocked person be reported', async () => {
   expect(api.inputsTo('fileReport')).toMatchObject([
     { targetType: 'person', targetId: noor.id, reason: 'abuse' },
   ]);
+});
+
+it('ignores a list response that predates the unblock', async () => {
+  const { api } = await openBlockedUsers();
+  const releaseList = api.delay('listBlocks');
+  await pullToRefresh();
+  api.answer('listBlocks', page([]));
+
+  await tap('Unblock Noor Haddad');
+  releaseList();
+  await settle();
+
+  expect(screen.getByText('Nobody is blocked')).toBeOnTheScreen();
 });

@@ -6,8 +6,8 @@ import { PersonRow } from '../../components/PersonRow';
 import { ProductRow } from '../../components/ProductRow';
 import { ToolRow } from '../../components/stacks/ToolRow';
 import { ThreadRow } from '../../components/ThreadRow';
-import { useOpenProduct } from '../../hooks/useProducts';
 import type { HitOf } from '../../hooks/useSearch';
+import { useOpenPage } from '../../hooks/useSummaries';
 
 interface SearchHitProps {
   hit: HitOf<SearchGroup>;
@@ -17,15 +17,24 @@ interface SearchHitProps {
 export const SearchHit: React.FC<SearchHitProps> = ({ hit, onOpen }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openProduct = useOpenProduct();
+  const openProduct = useOpenPage('Product');
+  const openFounder = useOpenPage('Founder');
+  const openThread = useOpenPage('Thread');
 
-  const open = (screen: 'Tool' | 'Founder' | 'Thread') => (): void => {
+  const createPressHandler = (openPage: () => void) => (): void => {
     onOpen?.();
-    navigation.navigate(screen, { id: hit.id });
+    openPage();
   };
 
   if ('category' in hit) {
-    return <ToolRow tool={hit} onPress={open('Tool')} />;
+    return (
+      <ToolRow
+        tool={hit}
+        onPress={createPressHandler(() =>
+          navigation.navigate('Tool', { id: hit.id }),
+        )}
+      />
+    );
   }
   if ('handle' in hit) {
     return (
@@ -38,20 +47,22 @@ export const SearchHit: React.FC<SearchHitProps> = ({ hit, onOpen }) => {
           }),
         })}
         leadsTo="screen"
-        onPress={open('Founder')}
+        onPress={createPressHandler(() => openFounder(hit))}
       />
     );
   }
   if ('title' in hit) {
-    return <ThreadRow thread={hit} onPress={open('Thread')} />;
+    return (
+      <ThreadRow
+        thread={hit}
+        onPress={createPressHandler(() => openThread(hit))}
+      />
+    );
   }
   return (
     <ProductRow
       product={hit}
-      onPress={product => {
-        onOpen?.();
-        openProduct(product);
-      }}
+      onPress={createPressHandler(() => openProduct(hit))}
     />
   );
 };

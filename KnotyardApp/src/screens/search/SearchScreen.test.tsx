@@ -118,3 +118,28 @@ it('omits the suggestion sections that have no data', async () => {
   expect(screen.queryByText('Fastest growing')).toBeNull();
   expect(screen.queryByText('Popular tools')).toBeNull();
 });
+
+it('does not show the previous query’s results while offline', async () => {
+  const { setOnline } = await openSearch({ search: ONE_OF_EACH });
+  await type('po');
+  await screen.findByText('On positioning');
+  await setOnline(false);
+
+  await type('kite');
+
+  expect(screen.queryByText('On positioning')).not.toBeOnTheScreen();
+  expect(screen.getByText('Not saved on this phone')).toBeOnTheScreen();
+});
+
+it.each([
+  ['On positioning', 'getThread'],
+  ['Maren Holt', 'getFounder'],
+])('shows the heading of %s before %s responds', async (name, endpoint) => {
+  const { api, user } = await openSearch({ search: ONE_OF_EACH });
+  api.delay(endpoint);
+  await type('po');
+
+  await user.press(await screen.findByText(name));
+
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+});
