@@ -9,6 +9,7 @@ import { formatMoneyRange } from '../../utils/formatMoneyRange';
 import { formatPercent } from '../../utils/formatNumber';
 import { Amount } from '../Amount';
 import { Card } from '../Card';
+import { getTrendStyle } from '../getTrendStyle';
 import { Icon } from '../Icon';
 import { Logo } from '../Logo';
 import { MrrBadge } from '../MrrBadge';
@@ -64,7 +65,7 @@ export const JobCard: React.FC<JobCardProps> = ({
             <MrrBadge named cents={company.verifiedMrr} />
             {growth !== null && (
               <Pill
-                tone={growth < 0 ? 'falling' : 'rising'}
+                tone={getTrendStyle(growth, 0).tone}
                 label={t('common.growth', {
                   percent: formatPercent(growth, 0),
                 })}

@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewTrend } from '@knotyard/contract/api/listings';
 import { formatNumber, formatPercent } from '../../utils/formatNumber';
+import { getTrendStyle } from '../getTrendStyle';
 import type { IconName } from '../Icon';
 import { Pill } from '../Pill';
 import { StatCard } from '../StatCard';
@@ -20,7 +21,6 @@ export const ViewsCard: React.FC<ViewsCardProps> = ({
   const { t } = useTranslation();
   const change = Math.round(changePct ?? 0);
   const percent = formatPercent(change);
-  const direction = change < 0 ? 'falling' : 'rising';
 
   return (
     <StatCard
@@ -30,7 +30,7 @@ export const ViewsCard: React.FC<ViewsCardProps> = ({
       note={
         changePct !== null && (
           <Pill
-            tone={change === 0 ? 'muted' : direction}
+            tone={getTrendStyle(change).tone}
             label={percent}
             spoken={t('listings.viewsChange', { percent, days })}
           />

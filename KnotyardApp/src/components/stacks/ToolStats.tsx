@@ -9,6 +9,7 @@ import {
   formatNumber,
 } from '../../utils/formatNumber';
 import { Definition } from '../Definition';
+import { getTrendStyle } from '../getTrendStyle';
 import { Pill } from '../Pill';
 import { StatCard } from '../StatCard';
 import { Text } from '../Text';
@@ -36,7 +37,7 @@ export const ToolStats: React.FC<ToolStatsProps> = ({
           note={
             recentChange !== 0 && (
               <Pill
-                tone={recentChange > 0 ? 'rising' : 'falling'}
+                tone={getTrendStyle(recentChange).tone}
                 label={change}
                 spoken={t('stacks.tool.recentChange', { change })}
               />

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { palettes } from '@knotyard/contract/tokens';
 import { ada, page } from '../../../test/fixtures/basics';
 import { aProduct } from '../../../test/fixtures/discover';
 import { aJob, anInvestor } from '../../../test/fixtures/stacks';
@@ -99,6 +100,24 @@ describe('jobs', () => {
     expect(screen.getByText('Revenue not verified')).toBeVisible();
     expect(screen.queryByText(/MRR|%/)).toBeNull();
   });
+
+  it.each([
+    [12, '+12%', 'rising'],
+    [0, '0%', 'muted'],
+    [-0.3, '0%', 'muted'],
+    [-12, '−12%', 'falling'],
+  ])(
+    'colour a growth of %d, shown as %s, as %s',
+    async (mrrGrowthPct, label, tone) => {
+      const company = aProduct({ mrrGrowthPct });
+
+      await open('Jobs', { answers: { listJobs: page([aJob({ company })]) } });
+
+      expect(screen.getByText(`${label} in 3 months`)).toHaveStyle({
+        color: palettes.light[tone],
+      });
+    },
+  );
 
   it('can be both remote and verified', async () => {
     const { press, api } = await open('Jobs');

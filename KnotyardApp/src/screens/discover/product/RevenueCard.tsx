@@ -6,6 +6,7 @@ import { websitePaths } from '@knotyard/contract/website';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Definition } from '../../../components/Definition';
+import { getTrendStyle } from '../../../components/getTrendStyle';
 import { MrrChart } from '../../../components/MrrChart/MrrChart';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
@@ -62,8 +63,7 @@ export const RevenueCard: React.FC<RevenueCardProps> = ({ product }) => {
         <Text variant="figure">{formatRoundMoney(verifiedMrr)}</Text>
         {mrrGrowthPct !== null && (
           <Pill
-            tone={mrrGrowthPct < 0 ? 'falling' : 'rising'}
-            icon={mrrGrowthPct < 0 ? 'arrow-trend-down' : 'arrow-trend-up'}
+            {...getTrendStyle(mrrGrowthPct)}
             label={t('common.growth', { percent: formatPercent(mrrGrowthPct) })}
           />
         )}

@@ -5,6 +5,7 @@ import type { Listing } from '@knotyard/contract/api/listings';
 import type { Launch } from '@knotyard/contract/api/products';
 import { websitePaths } from '@knotyard/contract/website';
 import { Chip } from '../../../components/Chip';
+import { getTrendStyle } from '../../../components/getTrendStyle';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Masthead } from '../../../components/Masthead';
@@ -58,10 +59,7 @@ export const DashboardHeader: React.FC<DashboardHeaderProps> = ({
         {facts.length > 0 && (
           <View style={layout.row}>
             {growth !== null && (
-              <Icon
-                name={growth < 0 ? 'arrow-trend-down' : 'arrow-trend-up'}
-                size={13}
-              />
+              <Icon name={getTrendStyle(growth).icon} size={13} />
             )}
             <Text style={layout.shrink}>{facts.join(' · ')}</Text>
           </View>
