@@ -1,28 +1,19 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Read } from '../types/reads';
-import { formatAgo } from '../utils/formatDate';
+import { useTimeAgo } from '../utils/useClock';
 import { Notice } from './Notice';
 
-interface OfflineBannerProps {
-  read: Pick<Read<unknown>, 'isOffline' | 'fetchedAt'>;
-}
+type OfflineBannerProps = Pick<Read<unknown>, 'fetchedAt'>;
 
-export const OfflineBanner: React.FC<OfflineBannerProps> = ({
-  read: { isOffline, fetchedAt },
-}) => {
+export const OfflineBanner: React.FC<OfflineBannerProps> = ({ fetchedAt }) => {
   const { t } = useTranslation();
+  const ago = useTimeAgo(fetchedAt);
   return (
-    isOffline && (
-      <Notice
-        icon="plane"
-        title={t('offline.title')}
-        detail={
-          fetchedAt
-            ? t('offline.saved', { ago: formatAgo(fetchedAt) })
-            : undefined
-        }
-      />
-    )
+    <Notice
+      icon="plane"
+      title={t('offline.title')}
+      detail={fetchedAt ? t('offline.saved', { ago }) : undefined}
+    />
   );
 };

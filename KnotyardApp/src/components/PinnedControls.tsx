@@ -9,14 +9,14 @@ interface PinnedControlsProps {
   children?: React.ReactNode;
 }
 
-/** What stays put above scrolling content: the Offline banner, then controls. */
+/** Renders the Offline banner and `children`, fixed above scrolling content. */
 export const PinnedControls: React.FC<PinnedControlsProps> = ({
   read,
   children,
 }) =>
   read.isOffline || children ? (
     <View style={styles.pinned}>
-      <OfflineBanner read={read} />
+      {read.isOffline && <OfflineBanner fetchedAt={read.fetchedAt} />}
       {children}
     </View>
   ) : null;

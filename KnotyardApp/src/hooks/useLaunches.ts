@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { BoardSort } from '@knotyard/contract/api/launches';
-import { useToday } from './useClock';
+import { useToday } from '../utils/useClock';
 import { type PagedRead, usePagedRead } from './usePagedRead';
 
 const TURNOVER_RETRY_MS = 30_000;

@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Conversation } from '@knotyard/contract/api/inbox';
-import { formatAgo } from '../../utils/formatDate';
+import { useTimeAgo } from '../../utils/useClock';
 import { Logo } from '../Logo';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
@@ -21,11 +21,12 @@ export const ConversationRow: React.FC<ConversationRowProps> = ({
 }) => {
   const { t } = useTranslation();
   const { otherParty, productName, lastMessage, unreadCount } = conversation;
+  const timeAgo = useTimeAgo(conversation.lastMessageAt);
   const name = otherPartyName(conversation);
   const body = lastMessage.body.replace(/\s+/g, ' ');
   const isOwn = lastMessage.senderId === conversation.participantIds[0];
   const facts = [
-    formatAgo(conversation.lastMessageAt),
+    timeAgo,
     productName && t('inbox.about', { name: productName }),
   ];
 

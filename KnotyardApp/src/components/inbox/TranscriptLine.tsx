@@ -1,33 +1,56 @@
 import React, { memo } from 'react';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { brand, radius, space } from '@knotyard/contract/tokens';
 import { themedStyles } from '../../styles/theme';
+import { formatDate } from '../../utils/formatDate';
+import { useClockValue } from '../../utils/useClock';
 import { Text } from '../Text';
+
+const formatDayLabel = (date: string, t: TFunction): string => {
+  if (isToday(date)) {
+    return t('inbox.today');
+  }
+  return isYesterday(date) ? t('inbox.yesterday') : formatDate(date);
+};
+
+interface DayLabelProps {
+  date: string;
+}
+
+const DayLabel: React.FC<DayLabelProps> = ({ date }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = useClockValue(() => formatDayLabel(date, t));
+  return (
+    <View style={styles.day}>
+      <Text variant="tag" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+};
 
 export interface TranscriptLineProps {
   body: string;
   sender: string;
   isOwn: boolean;
-  /** Above the first message of a day. */
-  day?: string;
-  /** Under the last message of a run. */
+  /** The message’s `sentAt` if it is the first of its local day. */
+  dayLabelDate?: string;
+  /** Shown under the last message of a group. */
   stamp?: string;
 }
 
 export const TranscriptLine: React.FC<TranscriptLineProps> = memo(
-  ({ body, sender, isOwn, day, stamp }) => {
+  ({ body, sender, isOwn, dayLabelDate, stamp }) => {
     const { t } = useTranslation();
     const styles = useStyles();
     return (
       <View style={[styles.line, isOwn && styles.ownLine]}>
-        {day ? (
-          <View style={styles.day}>
-            <Text variant="tag" tone="muted">
-              {day}
-            </Text>
-          </View>
-        ) : null}
+        {dayLabelDate ? <DayLabel date={dayLabelDate} /> : null}
         <View
           accessible
           role="article"

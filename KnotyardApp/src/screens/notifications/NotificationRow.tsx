@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Notification } from '@knotyard/contract/api/notifications';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { formatAgo } from '../../utils/formatDate';
+import { useTimeAgo } from '../../utils/useClock';
 import { KindDisc } from './KindDisc';
 
 interface NotificationRowProps {
@@ -17,6 +17,7 @@ export const NotificationRow: React.FC<NotificationRowProps> = ({
 }) => {
   const { t } = useTranslation();
   const { kind, title, detail, createdAt, readAt } = notification;
+  const timeAgo = useTimeAgo(createdAt);
 
   return (
     <Row
@@ -27,7 +28,7 @@ export const NotificationRow: React.FC<NotificationRowProps> = ({
       unreadLabel={readAt ? undefined : t('notifications.unread')}
       onPress={() => onOpen(notification)}>
       <Text variant="caption" tone="muted">
-        {formatAgo(createdAt)}
+        {timeAgo}
       </Text>
     </Row>
   );

@@ -9,7 +9,7 @@ import { LinkedText } from '../../../components/community/LinkedText';
 import { Pill } from '../../../components/Pill';
 import { useOpenPage } from '../../../hooks/useSummaries';
 import { useWebsite } from '../../../hooks/useWebsite';
-import { formatAgo } from '../../../utils/formatDate';
+import { useTimeAgo } from '../../../utils/useClock';
 import { ReportMenu } from '../../shared/ReportMenu/ReportMenu';
 import { Upvote } from '../../shared/Upvote';
 import { useAuthorItems } from '../useAuthorItems';
@@ -25,6 +25,7 @@ export const PostRow: React.FC<PostRowProps> = memo(({ post, isByStarter }) => {
   const { openLink } = useWebsite();
   const openFounder = useOpenPage('Founder');
   const authorItems = useAuthorItems();
+  const timeAgo = useTimeAgo(post.createdAt);
   const name = t('community.replies.by', { name: post.author.displayName });
 
   return (
@@ -32,7 +33,7 @@ export const PostRow: React.FC<PostRowProps> = memo(({ post, isByStarter }) => {
       <View style={styles.top}>
         <Byline
           author={post.author}
-          details={formatAgo(post.createdAt)}
+          details={timeAgo}
           badge={
             isByStarter && (
               <Pill tone="link" label={t('community.replies.author')} />

@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { useOpenPage } from '../../../hooks/useSummaries';
 import { useWebsite } from '../../../hooks/useWebsite';
 import { layout } from '../../../styles/layout';
-import { formatAgo } from '../../../utils/formatDate';
+import { useTimeAgo } from '../../../utils/useClock';
 import { Upvote } from '../../shared/Upvote';
 
 interface ThreadOpeningProps {
@@ -19,6 +19,7 @@ interface ThreadOpeningProps {
 export const ThreadOpening: React.FC<ThreadOpeningProps> = ({ thread }) => {
   const { openLink } = useWebsite();
   const openFounder = useOpenPage('Founder');
+  const timeAgo = useTimeAgo(thread.createdAt);
   return (
     <View style={styles.opening}>
       <KindPill kind={thread.kind} />
@@ -28,7 +29,7 @@ export const ThreadOpening: React.FC<ThreadOpeningProps> = ({ thread }) => {
       <View style={layout.row}>
         <Byline
           author={thread.author}
-          details={formatAgo(thread.createdAt)}
+          details={timeAgo}
           onPress={openFounder}
         />
         <Upvote targetType="thread" target={thread} name={thread.title} />

@@ -4,8 +4,8 @@ import { isTomorrow } from 'date-fns/isTomorrow';
 import { useTranslation } from 'react-i18next';
 import { shiftDay, startOf } from '@knotyard/contract/calendar';
 import { Text } from '../../../components/Text';
-import { useMinute } from '../../../hooks/useClock';
 import { formatTime } from '../../../utils/formatDate';
+import { useMinute } from '../../../utils/useClock';
 
 interface ClosingTimeProps {
   day: string;
