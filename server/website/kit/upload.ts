@@ -8,6 +8,9 @@ import type { FormRoute } from './route';
 
 export const UPLOAD_LIMIT = `${MAX_PICTURE_BYTES / 2 ** 20} MB`;
 
+// Above MAX_PICTURE_BYTES, so that a form with an oversized photo keeps its text.
+export const MAX_MULTIPART_BYTES = 32 * 2 ** 20;
+
 /**
  * Buffers up to `MAX_PICTURE_BYTES` and only counts the rest. Multer's own
  * `fileSize` limit aborts parsing, which loses the fields after the file.
@@ -33,8 +36,20 @@ const multipart = multer({
   fileFilter: (request, _file, accept) =>
     accept(null, Boolean(request.res?.locals.member)),
   // The listing editor sends four fields for each tier and each tool.
-  limits: { files: 1, fields: 300, fieldSize: 16 * 1024 },
+  limits: {
+    files: 1,
+    fileSize: MAX_MULTIPART_BYTES,
+    fields: 300,
+    fieldSize: 16 * 1024,
+  },
 });
+
+const createSizeRefusal = (fieldName: string): Refusal =>
+  refuseField(
+    fieldName,
+    `Choose a file of up to ${UPLOAD_LIMIT}.`,
+    'too_large',
+  );
 
 /** Reads the body of a form that takes a file, and gives the file by name. */
 export const readUpload = async (
@@ -46,6 +61,9 @@ export const readUpload = async (
   if (!name) {
     return {};
   }
+  if (Number(request.get('Content-Length')) > MAX_MULTIPART_BYTES) {
+    throw createSizeRefusal(name);
+  }
   await promisify(multipart.single(name))(request, response).catch(() => {
     // Without `_page` the form isn't rendered again from this partial body,
     // where submitting it would erase the fields that weren't parsed.
@@ -56,11 +74,7 @@ export const readUpload = async (
   // Its name is all that a refused form can show again.
   request.body = { ...request.body, [name]: file?.originalname };
   if (file && file.size > MAX_PICTURE_BYTES) {
-    throw refuseField(
-      name,
-      `Choose a file of up to ${UPLOAD_LIMIT}.`,
-      'too_large',
-    );
+    throw createSizeRefusal(name);
   }
   return { [name]: file?.buffer };
 };
