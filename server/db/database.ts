@@ -43,7 +43,7 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export interface DatabaseOptions {
+interface DatabaseOptions {
   url: string;
   publicUrl: string;
   clock: () => Date;
@@ -60,6 +60,20 @@ export const connectSequelize = (
     pool: { max: 8 },
     define: { timestamps: false, underscored: true },
     logging: false,
+    hooks: {
+      // Sequelize's URL parser ignores `?port=`, `?user=` and PGPORT, so it
+      // could otherwise connect to a different server than the pg pools.
+      beforeConnect: config => {
+        const { host, port, user, password, database } = new pg.Client(url);
+        Object.assign(config, {
+          host,
+          port,
+          username: user,
+          password,
+          database,
+        });
+      },
+    },
   });
 
 export const openDatabase = ({
