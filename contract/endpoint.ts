@@ -28,7 +28,7 @@ export const PATH_PARAMETER = /\{(\w+)\}/g;
 export const hasBody = ({ method }: Endpoint): boolean =>
   method !== 'GET' && method !== 'DELETE';
 
-export interface EndpointRequest {
+interface EndpointRequest {
   method: Endpoint['method'];
   path: string;
   query?: Record<string, unknown>;

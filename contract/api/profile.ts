@@ -14,7 +14,6 @@ export const profileInput = z.object({
       'Use two or more letters, digits, hyphens or underscores.',
     ),
 });
-export type ProfileInput = z.infer<typeof profileInput>;
 
 export const profileEndpoints = {
   getMe: {

@@ -22,7 +22,6 @@ export const RECENT_MONTHS = 6;
 export const AFTERMATH_MONTHS = 3;
 
 export const mrrBand = z.enum(['under1k', 'to10k', 'to100k', 'above100k']);
-export type MrrBand = z.infer<typeof mrrBand>;
 
 export const tool = z
   .object({ id, name: z.string(), category: z.string(), productCount: count })

@@ -21,7 +21,7 @@ interface Issuer {
   signingKey: KeyObject;
 }
 
-export interface LocalIdentityProvider {
+interface LocalIdentityProvider {
   settings: IdentityProviderSettings;
   /** The issuer itself, made when first needed since most runs never ask. */
   load(): Promise<Issuer>;

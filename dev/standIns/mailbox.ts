@@ -6,7 +6,7 @@ import { listen, stopListening } from '../listen';
 import { renderMailboxPage } from './mailboxPage';
 import type { Recorder } from './recorder';
 
-export interface Mailbox {
+interface Mailbox {
   smtpUrl: string;
   pageUrl: string;
   close(): Promise<void>;

@@ -1,7 +1,7 @@
 import { type CreationOptional, DataTypes } from 'sequelize';
 import type { ModelDefinition, Row } from './columns';
 
-export interface BillingLinkRow extends Row<BillingLinkRow> {
+interface BillingLinkRow extends Row<BillingLinkRow> {
   tokenHash: string;
   returnHash: string;
   productId: string;

@@ -1,7 +1,7 @@
 import { type CreationOptional, DataTypes } from 'sequelize';
 import { idColumn, type ModelDefinition, type Row } from './columns';
 
-export interface IdentityRow extends Row<IdentityRow> {
+interface IdentityRow extends Row<IdentityRow> {
   id: CreationOptional<string>;
   userId: string;
   issuer: string;

@@ -2,7 +2,7 @@ import type { NotificationKind } from '@knotyard/contract/api/notifications';
 import { type CreationOptional, DataTypes } from 'sequelize';
 import { idColumn, type ModelDefinition, type Row } from './columns';
 
-export interface NotificationRow extends Row<NotificationRow> {
+interface NotificationRow extends Row<NotificationRow> {
   id: CreationOptional<string>;
   userId: string;
   actorId: string | null;

@@ -1,7 +1,7 @@
 import { type CreationOptional, DataTypes } from 'sequelize';
 import { type ModelDefinition, type Row } from './columns';
 
-export interface PictureRow extends Row<PictureRow> {
+interface PictureRow extends Row<PictureRow> {
   id: CreationOptional<string>;
   webp: Buffer;
 }

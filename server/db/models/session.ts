@@ -1,7 +1,7 @@
 import { type CreationOptional, DataTypes } from 'sequelize';
 import { idColumn, type ModelDefinition, type Row } from './columns';
 
-export interface SessionRow extends Row<SessionRow> {
+interface SessionRow extends Row<SessionRow> {
   id: CreationOptional<string>;
   userId: string;
   parentId: string | null;

@@ -1,7 +1,7 @@
 import { type CreationOptional, DataTypes } from 'sequelize';
 import { idColumn, type ModelDefinition, type Row } from './columns';
 
-export interface StackReportRow extends Row<StackReportRow> {
+interface StackReportRow extends Row<StackReportRow> {
   id: CreationOptional<string>;
   month: string;
   title: string;

@@ -1,7 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { type ModelDefinition, type Row } from './columns';
 
-export interface TicketRow extends Row<TicketRow> {
+interface TicketRow extends Row<TicketRow> {
   tokenHash: string;
   purpose: string;
   sessionId: string;

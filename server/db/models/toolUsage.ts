@@ -1,7 +1,7 @@
 import { type CreationOptional, DataTypes } from 'sequelize';
 import { idColumn, type ModelDefinition, type Row } from './columns';
 
-export interface ToolUsageRow extends Row<ToolUsageRow> {
+interface ToolUsageRow extends Row<ToolUsageRow> {
   id: CreationOptional<string>;
   productId: string;
   toolId: string;

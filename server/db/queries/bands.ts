@@ -4,14 +4,13 @@ import {
   MIN_SAMPLE,
   mrrBand,
 } from '@knotyard/contract/api/tools';
+import { MILESTONE_CENTS } from '@knotyard/contract/milestones';
 import { statement } from '../statement';
 import { jsonObject } from './json';
 
-// $1K, $10K and $100K in cents. Each is the first value of the band above it.
-const BAND_STARTS = [100_000, 1_000_000, 10_000_000];
-
+/** Each milestone threshold is the inclusive lower bound of a band. */
 export const bandOf = (mrr: string): string =>
-  `('{${mrrBand.options}}'::text[])[1 + width_bucket(${mrr}, '{${BAND_STARTS}}'::bigint[])]`;
+  `('{${mrrBand.options}}'::text[])[1 + width_bucket(${mrr}, '{${MILESTONE_CENTS}}'::bigint[])]`;
 
 /** An aggregate, null when too few products stand behind it. */
 export const medianOf = (value: string): string =>

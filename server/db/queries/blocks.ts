@@ -5,7 +5,7 @@ import { isoInstant, jsonArray, jsonObject } from './json';
 import { pageQuery } from './page';
 import { personFields } from './presenters';
 
-export const hasBlocked = (blockerId: string, blockedId: string): string =>
+const hasBlocked = (blockerId: string, blockedId: string): string =>
   `exists (select from blocks
     where blocker_id = ${blockerId} and blocked_id = ${blockedId})`;
 

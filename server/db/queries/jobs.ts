@@ -61,7 +61,7 @@ export const ownJobs = statement<{ userId: string }, JsonText<OwnJob[]>>(
   )}`,
 );
 
-export interface KnownJob {
+interface KnownJob {
   id: string;
   productId: string;
   isOpen: boolean;

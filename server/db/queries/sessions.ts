@@ -1,7 +1,7 @@
 import { type JsonText, NOW, statement } from '../statement';
 import { jsonObject } from './json';
 
-export interface LiveSession {
+interface LiveSession {
   sessionId: string;
   userId: string;
   /** True when `last_used_at` is old enough to be worth a write. */

@@ -17,7 +17,7 @@ import {
 } from './providers';
 import type { Caller } from './sessions';
 
-export interface ProviderLink extends IdentityProvider {
+interface ProviderLink extends IdentityProvider {
   isLinked: boolean;
 }
 

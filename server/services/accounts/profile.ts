@@ -1,12 +1,12 @@
 import type { User } from '@knotyard/contract/api/people';
 import { profileInput } from '@knotyard/contract/api/profile';
-import { UniqueConstraintError } from 'sequelize';
 import { z } from 'zod';
 import { accountById } from '../../db/queries/accounts';
 import { parseJson } from '../../db/statement';
 import type { Context } from '../context';
+import { refuseDuplicate } from '../duplicates';
 import { storePicture } from '../pictures';
-import { found, parseInput, refuseField } from '../refusal';
+import { found, parseInput } from '../refusal';
 
 const profileChanges = profileInput.extend({
   avatar: z.instanceof(Buffer).nullable().optional(),
@@ -31,11 +31,7 @@ export const updateProfile = async (
     await context.db.models.User.update(
       { ...names, avatarId, profileChosen: true },
       { where: { id: userId } },
-    ).catch(error => {
-      throw error instanceof UniqueConstraintError
-        ? refuseField('handle', 'That handle is taken.', 'conflict')
-        : error;
-    });
+    ).catch(refuseDuplicate('handle', 'That handle is taken.'));
   });
 };
 

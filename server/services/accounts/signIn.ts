@@ -13,7 +13,7 @@ import { proveIdentity } from './providers';
 import { startSession } from './sessions';
 import { createUser, findOrCreateUser } from './users';
 
-export interface SignedIn {
+interface SignedIn {
   token: string;
   user: User;
 }

@@ -54,7 +54,7 @@ export const postShipUpdate = async (
   });
 };
 
-export const findOwnShipUpdate = async (
+const findOwnShipUpdate = async (
   context: Context,
   listing: ListingRef,
   id: string,

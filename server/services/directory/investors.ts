@@ -15,7 +15,7 @@ import { refuseDuplicate } from '../duplicates';
 import { readPage } from '../paging';
 import { found, parseInput } from '../refusal';
 
-export const MAX_PORTFOLIO = 200;
+const MAX_PORTFOLIO = 200;
 
 const NO_CHECK = 'Enter a check size above zero.';
 const check = z.int(NO_CHECK).positive(NO_CHECK);
@@ -39,7 +39,7 @@ const investorInput = investorTerms.safeExtend({
     .max(MAX_PORTFOLIO, `List at most ${MAX_PORTFOLIO} products.`)
     .optional(),
 });
-export type InvestorInput = z.input<typeof investorInput>;
+type InvestorInput = z.input<typeof investorInput>;
 
 export const readInvestors = (
   context: Context,

@@ -51,7 +51,7 @@ const jobInput = z
 export type JobInput = z.input<typeof jobInput>;
 
 /** A job, and the user who is acting on it. */
-export interface JobRef {
+interface JobRef {
   jobId: string;
   userId: string;
 }

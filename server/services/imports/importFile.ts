@@ -27,7 +27,7 @@ export const IMPORT_KINDS = new Map<string, ImportKind>(
   }),
 );
 
-export interface ImportResult {
+interface ImportResult {
   rowCount: number;
   ignoredHeadings: string[];
 }

@@ -14,7 +14,7 @@ interface MailLink {
   url: string;
 }
 
-export interface Letter {
+interface Letter {
   subject: string;
   heading: string;
   body: string;

@@ -18,7 +18,7 @@ export const OCCASIONS: Record<NotificationKind, string> = {
   message: 'you get a new message',
 };
 
-export interface Subscription {
+interface Subscription {
   userId: string;
   kind: NotificationKind;
 }

@@ -4,7 +4,7 @@ import type { MrrStep } from '../../db/queries/revenue';
 
 const GROWTH_MONTHS = 3;
 
-export type MonthlyMrr = Omit<MrrPoint, 'productId'>;
+type MonthlyMrr = Omit<MrrPoint, 'productId'>;
 
 export const mrrAt = (steps: MrrStep[], moment: Date | number): number =>
   steps.findLast(([from]) => from <= Number(moment))?.[1] ?? 0;

@@ -8,7 +8,7 @@ import {
 } from '@knotyard/contract/endpoints';
 import request from 'supertest';
 
-export type ApiClient = {
+type ApiClient = {
   [Name in EndpointName]: (input?: InputOf<Name>) => Promise<AnswerOf<Name>>;
 };
 
