@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { IMPORT_KINDS, importFile } from '../services/imports/importFile';
+import { scheduleLaunch } from '../services/launches/schedule';
+import { disconnect, listConnections } from '../services/revenue/connections';
+import { asOwner } from './support/builders';
+import { raceWithTransaction } from './support/concurrency';
 import { serverForEachTest } from './support/server';
 
 const server = serverForEachTest(() => ({
@@ -169,9 +173,68 @@ it('gives no product to another owner', async () => {
   ).rejects.toThrow('Row 2, owner email: Someone else');
 });
 
+describe('a billing account that its owner disconnected', () => {
+  const importProduct = website =>
+    run(
+      'products',
+      `name,website,owner email,billing source,billing account\nAster,${website},ada@example.com,till,acct-1`,
+    );
+
+  let ada;
+  beforeEach(async () => {
+    ada = await server.member('Ada');
+    await importProduct('aster.example');
+    const [{ id }] = await listConnections(server.context, ada.id);
+    await disconnect(server.context, ada.id, id);
+  });
+
+  it('stays disconnected when the same file is imported again', async () => {
+    await importProduct('aster.example');
+
+    expect(await listConnections(server.context, ada.id)).toEqual([]);
+  });
+
+  it('can be imported for another product', async () => {
+    await importProduct('other.example');
+
+    expect(await listConnections(server.context, ada.id)).toHaveLength(1);
+  });
+});
+
+it('refuses a cell with two email addresses', async () => {
+  await expect(
+    run(
+      'products',
+      'name,website,owner email\nAster,aster.example,Al <a@example.com>; Bo <b@example.com>',
+    ),
+  ).rejects.toThrow('Row 2, owner email: Enter an email address');
+});
+
+it('refuses a launch within 30 days of one that is scheduled concurrently', async () => {
+  const product = await server.product(await server.member('Ada'), 'Aster', {
+    websiteUrl: 'aster.example',
+  });
+
+  const importResult = raceWithTransaction(
+    server,
+    () =>
+      scheduleLaunch(server.context, asOwner(product), {
+        launchDate: '2026-04-01',
+      }),
+    () =>
+      run(
+        'products',
+        'name,website,owner email,launch date\nAster,aster.example,ada@example.com,2026-04-05',
+      ),
+  );
+
+  await expect(importResult).rejects.toThrow('at least 30 days apart');
+});
+
 it.each([
   [Buffer.from('name,category\nCafé,Food', 'latin1'), 'isn’t UTF-8'],
   [Buffer.from('\uFEFFname,category', 'utf16le'), 'isn’t UTF-8'],
+  [Buffer.from('name,category\nGo,Language', 'utf16le'), 'isn’t UTF-8'],
   ['name,kind\nGo,Language', 'no column for: category'],
   ['name,category,Name\nGo,Language,Rust', 'two columns for: name'],
   [

@@ -82,4 +82,8 @@ describe('dates', () => {
     expect(() => among('2026-03-25')).toThrow('ambiguous');
     expect(() => among('25/03/2026', '03/25/2026')).toThrow('ambiguous');
   });
+
+  it('infers no order from a column that mixes separators', () => {
+    expect(findDayOrder(['25.03.2026', '03/04/2026'])).toBeUndefined();
+  });
 });

@@ -7,6 +7,7 @@ export interface BillingAccountRow extends Row<BillingAccountRow> {
   account: string;
   ownerId: string;
   productId: string | null;
+  disconnectedProductId: string | null;
   linkedAt: Date | null;
   syncedAt: Date | null;
   counting: boolean;
@@ -21,6 +22,7 @@ export const defineBillingAccount: ModelDefinition<
     account: DataTypes.TEXT,
     ownerId: DataTypes.BIGINT,
     productId: DataTypes.BIGINT,
+    disconnectedProductId: DataTypes.BIGINT,
     linkedAt: DataTypes.DATE,
     syncedAt: DataTypes.DATE,
     counting: DataTypes.BOOLEAN,

@@ -52,7 +52,8 @@ const SECTIONS: Record<string, [where: string, columns: string]> = {
 
   billing_accounts: [
     OWNED,
-    'id, product_id, source_id, account, linked_at, synced_at, counting',
+    `id, product_id, disconnected_product_id, source_id, account, linked_at,
+    synced_at, counting`,
   ],
   billing_links: [
     OF_PRODUCT,

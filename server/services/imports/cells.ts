@@ -12,8 +12,9 @@ export const readDollars = (typed: string): number => readMoney(typed);
 export const readDate = (typed: string, { dayOrder }: Surroundings): string =>
   readDay(typed, dayOrder());
 
-export const readEmail = (typed: string): string =>
-  parseInput(email, typed.replace(/^mailto:|^.*<|>$/gi, ''));
+/** Accepts one address: bare, as `mailto:address` or as `Name <address>`. */
+export const readEmail = (cell: string): string =>
+  parseInput(email, cell.replace(/^mailto:|^[^@]*<|>$/gi, ''));
 
 export const readWebAddress = (typed: string): string =>
   parseInput(webAddress, typed);

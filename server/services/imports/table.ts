@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { parse } from 'csv-parse/sync';
 import { Refusal } from '../refusal';
 
@@ -5,7 +6,7 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const LINE_ENDS = ['\r\n', '\n', '\r'];
 const LINES_SEARCHED_FOR_HEADER = 30;
 
-export interface Columns {
+interface Columns {
   required: string[];
   optional: string[];
 }
@@ -18,20 +19,20 @@ export interface TableRow {
   overflows: boolean;
 }
 
-export interface Table {
+interface Table {
   rows: TableRow[];
   ignoredHeadings: string[];
 }
 
-const decode = (bytes: Uint8Array): string => {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes).normalize();
-  } catch {
+const decodeUtf8 = (bytes: Uint8Array): string => {
+  // UTF-16 without a byte-order mark can be valid UTF-8, but contains NUL bytes.
+  if (!isUtf8(bytes) || bytes.includes(0)) {
     throw new Refusal(
       'invalid',
       'This file isn’t UTF-8 text. Save it as “CSV UTF-8”.',
     );
   }
+  return new TextDecoder().decode(bytes).normalize();
 };
 
 const keyOf = (heading: string): string =>
@@ -84,7 +85,7 @@ export const readTable = (
   bytes: Uint8Array,
   { required, optional }: Columns,
 ): Table => {
-  const text = decode(bytes);
+  const text = decodeUtf8(bytes);
   const records = splitRecords(text, findSeparator(text, required));
   const isHeader = (record: string[]): boolean =>
     missingFrom(record, required).length === 0;

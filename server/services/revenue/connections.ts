@@ -1,5 +1,9 @@
 import { id } from '@knotyard/contract/fields';
-import { type ConnectionRow, connectionsOf } from '../../db/queries/billing';
+import {
+  type AccountRef,
+  type ConnectionRow,
+  connectionsOf,
+} from '../../db/queries/billing';
 import type { Context } from '../context';
 import { found } from '../refusal';
 import { unlinkBillingAccount } from './accounts';
@@ -34,7 +38,7 @@ export const listConnections = async (
   }));
 };
 
-/** Safe to repeat. */
+/** Unlinks an account at its owner's request. Idempotent. */
 export const disconnect = async (
   context: Context,
   userId: string,
@@ -46,6 +50,21 @@ export const disconnect = async (
   });
   const { productId } = found(account, 'connection');
   if (productId) {
-    await unlinkBillingAccount(context, accountId, productId);
+    await context.db.transaction(async () => {
+      await unlinkBillingAccount(context, accountId, productId);
+      await context.db.models.BillingAccount.update(
+        { disconnectedProductId: productId },
+        { where: { id: accountId } },
+      );
+    });
   }
 };
+
+/** The source isn't told of a `disconnect`, so it may still be sending events. */
+export const wasDisconnected = async (
+  { db }: Context,
+  { sourceId, account, productId }: AccountRef & { productId: string },
+): Promise<boolean> =>
+  (await db.models.BillingAccount.count({
+    where: { sourceId, account, disconnectedProductId: productId },
+  })) > 0;

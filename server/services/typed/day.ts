@@ -17,7 +17,8 @@ const FORMATS = {
   monthFirst: withEitherYear('M d'),
 };
 
-export type DayOrder = 'dayFirst' | 'monthFirst';
+const DAY_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DayOrder = (typeof DAY_ORDERS)[number];
 
 const wordsOf = (typed: string): string =>
   typed
@@ -46,20 +47,31 @@ const readAs = (
   kind: keyof typeof FORMATS,
 ): string | undefined => firstReading(typed, FORMATS[kind]);
 
-/** The order that a column's dates prove, as 25/03/2026 does, if they agree. */
+/**
+ * Infers the order from unambiguous dates such as 25/03/2026. Returns undefined
+ * if they disagree, or if mixed separators suggest more than one locale.
+ */
 export const findDayOrder = (column: string[]): DayOrder | undefined => {
-  const proves = (order: DayOrder, other: DayOrder): boolean =>
-    column.some(typed => readAs(typed, order) && !readAs(typed, other));
-  const isDayFirst = proves('dayFirst', 'monthFirst');
-  if (isDayFirst === proves('monthFirst', 'dayFirst')) {
-    return undefined;
+  const provenOrders = new Set<DayOrder>();
+  const separators = new Set<string | undefined>();
+  for (const cell of column) {
+    const [order, otherOrder] = DAY_ORDERS.filter(kind => readAs(cell, kind));
+    if (order) {
+      separators.add(/(?<=\d)\D/.exec(cell)?.[0]);
+      if (!otherOrder) {
+        provenOrders.add(order);
+      }
+    }
   }
-  return isDayFirst ? 'dayFirst' : 'monthFirst';
+  const [provenOrder] = provenOrders;
+  return provenOrders.size === 1 && separators.size === 1
+    ? provenOrder
+    : undefined;
 };
 
 /** YYYY-MM-DD from a date as people write it. */
 export const readDay = (typed: string, order?: DayOrder): string => {
-  const orders: DayOrder[] = order ? [order] : ['dayFirst', 'monthFirst'];
+  const orders = order ? [order] : DAY_ORDERS;
   const [reading, otherReading] = new Set(
     ['plain' as const, ...orders].flatMap(kind => readAs(typed, kind) ?? []),
   );

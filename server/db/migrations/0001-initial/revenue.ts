@@ -19,6 +19,8 @@ export const revenue = `
     owner_id bigint not null references users on delete cascade,
     -- Null once unlinked.
     product_id bigint references products on delete cascade,
+    -- The product that its owner last disconnected it from.
+    disconnected_product_id bigint references products on delete set null,
     -- By the source's clock. Null if the operator linked it.
     linked_at timestamptz,
     synced_at timestamptz,
@@ -28,6 +30,8 @@ export const revenue = `
   );
   create index on billing_accounts (product_id);
   create index on billing_accounts (owner_id);
+  create index on billing_accounts (disconnected_product_id)
+    where disconnected_product_id is not null;
 
   create table billing_events (
     account_id bigint references billing_accounts on delete cascade,

@@ -7,6 +7,7 @@ import { saveListings } from '../../listings/listings';
 import { addToStacks, type UsageInput } from '../../listings/stack';
 import { refuseField } from '../../refusal';
 import { linkBillingAccount } from '../../revenue/accounts';
+import { wasDisconnected } from '../../revenue/connections';
 import { websiteKeyOf } from '../../webAddress';
 import {
   readDate,
@@ -40,11 +41,11 @@ const saveBilling = async (
     const sourceId = context.settings.BILLING_SOURCES.find(({ id, name }) =>
       [id, name].some(known => known.toLowerCase() === source.toLowerCase()),
     )?.id;
-    await linkBillingAccount(context, {
-      productId,
-      sourceId: sourceId ?? source,
-      account,
-    });
+    const link = { productId, sourceId: sourceId ?? source, account };
+    // Relinking would publish revenue that the owner has withdrawn.
+    if (!(await wasDisconnected(context, link))) {
+      await linkBillingAccount(context, link);
+    }
   } else if (source || account) {
     throw refuseField(
       source ? 'account' : 'sourceId',
