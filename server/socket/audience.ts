@@ -1,7 +1,7 @@
 import type { LiveFrame } from '@knotyard/contract/api/live';
 import { LRUCache } from 'lru-cache';
 import type { Caller } from '../services/accounts/sessions';
-import type { Client } from './client';
+import { type Client, encodeFrame } from './client';
 
 const EVERYONE = 'everyone';
 const userRoom = (userId: string): string => `user ${userId}`;
@@ -44,9 +44,9 @@ export const createAudience = (): Audience => {
     },
     everyone: () => clientsIn(EVERYONE),
     send: (frames, userId) => {
-      const texts = frames.map(frame => JSON.stringify(frame));
+      const encodedFrames = frames.map(encodeFrame);
       const room = userId ? userRoom(userId) : EVERYONE;
-      clientsIn(room).forEach(client => client.send(texts));
+      clientsIn(room).forEach(client => client.send(encodedFrames));
     },
     endSession: sessionId => {
       endedSessions.set(sessionId, true);

@@ -2,7 +2,11 @@ import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
 import { SOCKET_LIMITS } from './limits';
 
-const HEARTBEAT = JSON.stringify({ event: 'heartbeat', data: {} });
+/** Encodes a frame once, however many clients it is sent to. */
+export const encodeFrame = (frame: object): Buffer =>
+  Buffer.from(JSON.stringify(frame));
+
+const HEARTBEAT = encodeFrame({ event: 'heartbeat', data: {} });
 const CLOSE_TIMEOUT_MS = 1_000;
 
 const CLOSE_CODES = {
@@ -15,7 +19,7 @@ export type CloseReason = keyof typeof CLOSE_CODES;
 
 /** One open socket, held to the limits. Nothing that it sends is read. */
 export interface Client {
-  send(frames: string[]): void;
+  send(frames: Buffer[]): void;
   /** Sends a heartbeat, or drops a client that left the last unanswered. */
   beat(): void;
   close(reason: CloseReason): void;
@@ -31,7 +35,7 @@ export const createClient = (socket: WebSocket, connection: Duplex): Client => {
     }
     // One write to the network, however many frames.
     connection.cork();
-    frames.forEach(frame => socket.send(frame));
+    frames.forEach(frame => socket.send(frame, { binary: false }));
     connection.uncork();
   };
 
