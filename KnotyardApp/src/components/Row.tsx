@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { UnreadDot } from './UnreadDot';
-import { useIsSingleColumn } from './useIsNarrow';
+import { useIsSingleColumn, useIsStacked } from './useIsNarrow';
 
 const ARROWS = {
   screen: 'chevron-right',
@@ -33,7 +33,6 @@ export interface RowProps {
   /** A control of its own, kept outside the row's pressable part. */
   action?: React.ReactNode;
   onPress?: () => void;
-  disabled?: boolean;
 }
 
 export const Row: React.FC<RowProps> = ({
@@ -49,12 +48,16 @@ export const Row: React.FC<RowProps> = ({
   leadsTo,
   action,
   onPress,
-  disabled,
 }) => {
   const isSingleColumn = useIsSingleColumn();
   const maxLines = isSingleColumn ? 4 : 2;
-  const style = [styles.body, Boolean(action) && styles.beforeAction];
-  const content = (
+  // Stacked, `leading` and `action` share a line above the full-width text.
+  const isStacked = useIsStacked() && Boolean(leading);
+  const style = [
+    styles.body,
+    Boolean(action) && !isStacked && styles.beforeAction,
+  ];
+  const prefix = (
     <>
       {rank !== undefined && (
         <Text variant="label" tone="muted" style={styles.rank}>
@@ -62,7 +65,21 @@ export const Row: React.FC<RowProps> = ({
         </Text>
       )}
       {alignTop ? <View style={styles.top}>{leading}</View> : leading}
-      <View style={styles.words}>
+    </>
+  );
+  const content = (
+    <>
+      {!isStacked && prefix}
+      <View style={styles.textColumn}>
+        {isStacked && (
+          <View
+            style={[
+              styles.prefixLine,
+              Boolean(action) && styles.prefixLineWithAction,
+            ]}>
+            {prefix}
+          </View>
+        )}
         <View style={styles.titleLine}>
           <Text
             variant="rowTitle"
@@ -93,13 +110,17 @@ export const Row: React.FC<RowProps> = ({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable disabled={disabled} onPress={onPress} style={style}>
+        <Touchable onPress={onPress} style={style}>
           {content}
         </Touchable>
       ) : (
         <View style={style}>{content}</View>
       )}
-      {action && <View style={styles.action}>{action}</View>}
+      {action && (
+        <View style={[styles.action, isStacked && styles.stackedAction]}>
+          {action}
+        </View>
+      )}
     </View>
   );
 };
@@ -119,7 +140,9 @@ const styles = StyleSheet.create({
   beforeAction: { paddingRight: space.xs },
   rank: { minWidth: 18, marginRight: -6 },
   top: { alignSelf: 'flex-start', paddingTop: 2 },
-  words: { flex: 1, gap: 1 },
+  prefixLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  prefixLineWithAction: { minHeight: size.button + space.sm },
+  textColumn: { flex: 1, gap: 1 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -128,4 +151,5 @@ const styles = StyleSheet.create({
   },
   trailing: { alignItems: 'flex-end', maxWidth: '45%' },
   action: { paddingRight: space.md, paddingVertical: space.sm },
+  stackedAction: { position: 'absolute', top: 0, right: 0 },
 });
