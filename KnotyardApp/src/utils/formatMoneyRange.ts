@@ -1,4 +1,4 @@
-import { formatMoney, formatNumber } from './formatNumber';
+import { formatNumber, getCurrencySymbol } from './formatNumber';
 
 const SCALES = [
   { suffix: 'M', size: 1_000_000, step: 10_000 },
@@ -6,16 +6,12 @@ const SCALES = [
 ];
 
 /** 82.5K, but only where that is the exact amount. */
-const shortened = (amount: number): string | undefined => {
+const formatAbbreviated = (amount: number): string | undefined => {
   const scale = SCALES.find(({ size }) => amount >= size);
   return scale && amount % scale.step === 0
     ? formatNumber(amount / scale.size, 2) + scale.suffix
     : undefined;
 };
-
-/** Empty for a currency that is written by its code alone. */
-const symbolOf = (currency: string): string =>
-  formatMoney(0, currency).replace('0', '').replace(currency, '').trim();
 
 /**
  * €80K–100K or $17.50–22.00, from minor units and never rounded. `digits` is
@@ -29,11 +25,13 @@ export const formatMoneyRange = (
 ): string => {
   const amounts = [min, max].map(minorUnits => minorUnits / 10 ** digits);
   const decimals = amounts.every(Number.isInteger) ? 0 : digits;
-  const inFull = (amount: number): string =>
+  const formatFull = (amount: number): string =>
     amount
       .toFixed(decimals)
       .replace(/^\d+/, whole => formatNumber(Number(whole)));
 
-  const ends = amounts.map(amounts.every(shortened) ? shortened : inFull);
-  return symbolOf(currency) + ends.join('–');
+  const bounds = amounts.map(
+    amounts.every(formatAbbreviated) ? formatAbbreviated : formatFull,
+  );
+  return getCurrencySymbol(currency) + bounds.join('–');
 };

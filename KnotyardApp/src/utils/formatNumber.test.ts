@@ -7,23 +7,21 @@ import {
 } from './formatNumber';
 
 test.each([
-  [450, 'USD', '$4.50'],
-  [86_000, 'USD', '$860'],
-  [100_000, 'USD', '$1K'],
-  [1_240_000, 'USD', '$12.4K'],
-  [12_345_600, 'USD', '$123K'],
-  [99_999_999, 'USD', '$1M'],
-  [8_000_000, 'EUR', '€80K'],
-  [7_000_000, 'JPY', '¥7M'],
-])('%i minor units of %s shorten to %s', (amount, currency, text) => {
-  expect(formatCompactMoney(amount, currency)).toBe(text);
+  [450, '$4.50'],
+  [86_000, '$860'],
+  [100_000, '$1K'],
+  [1_240_000, '$12.4K'],
+  [12_345_600, '$123K'],
+  [99_999_999, '$1M'],
+])('formatCompactMoney formats %i cents as %s', (cents, expected) => {
+  expect(formatCompactMoney(cents)).toBe(expected);
 });
 
-test('a price keeps its cents, and large revenue drops them', () => {
-  expect([1900, 1950].map(cents => formatMoney(cents))).toEqual([
-    '$19',
-    '$19.50',
-  ]);
+test('formatMoney omits only zero cents', () => {
+  expect([1900, 1950].map(formatMoney)).toEqual(['$19', '$19.50']);
+});
+
+test('formatRoundMoney omits the cents of a large amount', () => {
   expect([2160, 1_240_049].map(formatRoundMoney)).toEqual([
     '$21.60',
     '$12,400',

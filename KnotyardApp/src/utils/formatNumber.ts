@@ -3,78 +3,71 @@ import { LOCALE } from '../config/locale';
 const MINUS = '−';
 const SUFFIXES = ['', 'K', 'M', 'B', 'T'];
 
-// Making a formatter is slow on Hermes, and rows ask for the same few.
+const USD = { style: 'currency', currency: 'USD' } as const;
+
+// Constructing a formatter is slow on Hermes, and rows use the same few.
 const formatters = new Map<string, Intl.NumberFormat>();
 
-const formatter = (options: Intl.NumberFormatOptions): Intl.NumberFormat => {
+const getFormatter = (options: Intl.NumberFormatOptions): Intl.NumberFormat => {
   const key = JSON.stringify(options);
-  const made = formatters.get(key) ?? new Intl.NumberFormat(LOCALE, options);
-  formatters.set(key, made);
-  return made;
+  const formatter =
+    formatters.get(key) ?? new Intl.NumberFormat(LOCALE, options);
+  formatters.set(key, formatter);
+  return formatter;
 };
 
-const upTo = (digits: number): Intl.NumberFormatOptions => ({
+const limitFractionDigits = (digits: number): Intl.NumberFormatOptions => ({
   minimumFractionDigits: 0,
   maximumFractionDigits: digits,
 });
 
-const inCurrency = (currency: string): Intl.NumberFormatOptions => ({
-  style: 'currency',
-  currency,
-});
-
-const toMajorUnits = (minorUnits: number, currency: string): number => {
-  const { maximumFractionDigits = 2 } = formatter(
-    inCurrency(currency),
-  ).resolvedOptions();
-  return minorUnits / 10 ** maximumFractionDigits;
-};
-
 // Hermes on iOS has no compact notation.
-const shorten = (
+const formatWithSuffix = (
   value: number,
   options: Intl.NumberFormatOptions,
-  step = 0,
+  suffixIndex = 0,
 ): string => {
-  if (Math.round(value) >= 1000 && step < SUFFIXES.length - 1) {
-    return shorten(value / 1000, options, step + 1);
+  if (Math.round(value) >= 1000 && suffixIndex < SUFFIXES.length - 1) {
+    return formatWithSuffix(value / 1000, options, suffixIndex + 1);
   }
-  const digits = step > 0 && value < 100 ? 1 : 0;
-  return (
-    formatter({ ...options, ...upTo(digits) }).format(value) + SUFFIXES[step]
-  );
+  const digits = suffixIndex > 0 && value < 100 ? 1 : 0;
+  const formatter = getFormatter({
+    ...options,
+    ...limitFractionDigits(digits),
+  });
+  return formatter.format(value) + SUFFIXES[suffixIndex];
 };
 
 /** 1,284 or 71.7 */
 export const formatNumber = (value: number, digits = 1): string =>
-  formatter(upTo(digits)).format(value);
+  getFormatter(limitFractionDigits(digits)).format(value);
 
 /** 12.4K */
-export const formatCompact = (value: number): string => shorten(value, {});
+export const formatCompact = (value: number): string =>
+  formatWithSuffix(value, {});
 
-/** $12,400 or $19.50, from minor units. */
-export const formatMoney = (minorUnits: number, currency = 'USD'): string => {
-  const amount = toMajorUnits(minorUnits, currency);
-  return formatter({
-    ...inCurrency(currency),
-    ...(Number.isInteger(amount) && upTo(0)),
-  }).format(amount);
-};
+/** $12,400 or $19.50, from US cents. */
+export const formatMoney = (cents: number): string =>
+  getFormatter({
+    ...USD,
+    ...(cents % 100 === 0 && limitFractionDigits(0)),
+  }).format(cents / 100);
 
 /** $12,400 from US cents, which show only on a small amount: $21.60. */
 export const formatRoundMoney = (cents: number): string =>
   formatMoney(cents < 100_00 ? cents : Math.round(cents / 100) * 100);
 
-/** $12.4K, $860 or $4.50, from minor units. */
-export const formatCompactMoney = (
-  minorUnits: number,
-  currency = 'USD',
-): string => {
-  const amount = toMajorUnits(minorUnits, currency);
-  return amount < 10
-    ? formatMoney(minorUnits, currency)
-    : shorten(amount, inCurrency(currency));
-};
+/** $12.4K, $860 or $4.50, from US cents. */
+export const formatCompactMoney = (cents: number): string =>
+  cents < 10_00 ? formatMoney(cents) : formatWithSuffix(cents / 100, USD);
+
+/** Empty for a `currency` that is written with its ISO 4217 code alone. */
+export const getCurrencySymbol = (currency: string): string =>
+  getFormatter({ style: 'currency', currency, ...limitFractionDigits(0) })
+    .format(0)
+    .replace('0', '')
+    .replace(currency, '')
+    .trim();
 
 /** +12 or −6 */
 export const formatChange = (change: number, digits = 1): string => {
