@@ -42,10 +42,10 @@ describe.each([
   });
 
   it('keeps a new session in memory', async () => {
-    const { api, user } = await renderApp({ services });
+    const { api } = await renderApp({ services });
 
     await tap(/^Upvote Postloom/);
-    await completeSignIn(user, ben);
+    await completeSignIn(ben);
 
     expect(api.calls).toContainEqual(
       expect.objectContaining({ name: 'castVote', token: tokenOf(ben) }),

@@ -21,7 +21,7 @@ interface RecordedCall extends Omit<CallOptions, 'signal'> {
   input: object;
 }
 
-export interface MemoryApi extends Api {
+interface MemoryApi extends Api {
   calls: RecordedCall[];
   /** The input of each call to one endpoint, in order. */
   inputsTo(name: EndpointName): object[];

@@ -1,10 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { settle } from './renderApp';
-
-export const press = async (user, name) => {
-  await user.press(screen.getByRole('button', { name }));
-  await settle();
-};
+import { tap } from './tap';
 
 // Not `user.paste`, which would blur a code field that has already gone.
 export const fillIn = async (label, text) => {
@@ -12,13 +8,13 @@ export const fillIn = async (label, text) => {
   await settle();
 };
 
-export const askForCode = async (user, email) => {
+export const askForCode = async email => {
   await fillIn('Email address', email);
-  await press(user, 'Email me a code');
+  await tap('Email me a code');
 };
 
 /** Goes through the open sign-in sheet, as `ada` or `ben`. */
-export const completeSignIn = async (user, { email }) => {
-  await askForCode(user, email);
+export const completeSignIn = async ({ email }) => {
+  await askForCode(email);
   await fillIn('Code', '123456');
 };

@@ -44,7 +44,7 @@ test('with no keychain and no disk, a sign-in still lasts until the app closes',
   });
 
   await user.press(upvote());
-  await completeSignIn(user, ben);
+  await completeSignIn(ben);
 
   expect(api.calls.find(call => call.name === 'castVote').token).toBe(
     'token-of-ben',
@@ -74,7 +74,7 @@ test('an answer for an account that has gone doesn’t reach the next one', asyn
   await liveEvents.reconnect();
   expect(screen.getByText('Sign in again to continue')).toBeOnTheScreen();
   api.answer('getMyVotes', { launch: [], thread: [], post: [] });
-  await completeSignIn(user, ben);
+  await completeSignIn(ben);
   release();
   await settle(2000);
 

@@ -42,9 +42,9 @@ it('continues a list that is longer than its first page', async () => {
 });
 
 it('signs a visitor in, then hands their message to the website', async () => {
-  const { user, api } = await open();
+  const { api } = await open();
   await tap('Message');
-  await completeSignIn(user, ada);
+  await completeSignIn(ada);
 
   expect(api.inputsTo('createHandoff')).toEqual([
     { path: '/conversations/new?to=50' },

@@ -3,35 +3,32 @@ import { palettes } from '@knotyard/contract/tokens';
 import { ada, page } from '../../../test/fixtures/basics';
 import { aProduct } from '../../../test/fixtures/discover';
 import { aJob, anInvestor } from '../../../test/fixtures/stacks';
-import { renderApp, settle } from '../../../test/renderApp';
+import { renderApp } from '../../../test/renderApp';
+import { tap } from '../../../test/tap';
 
 const open = async (part, setup = {}) => {
   const app = await renderApp({ path: '/directory', ...setup });
-  const press = async (role, name) => {
-    await app.user.press(screen.getByRole(role, { name }));
-    await settle();
-  };
-  await press('tab', part);
-  return { ...app, press };
+  await tap(part, 'tab');
+  return app;
 };
 
 describe('investors', () => {
   it('show a check range, and a portfolio that leads to its products', async () => {
-    const { press } = await open('Investors');
+    await open('Investors');
     expect(screen.getByText('$100K–500K')).toBeVisible();
     expect(screen.queryByRole('button', { name: /Northlight/ })).toBeNull();
 
-    await press('button', 'Postloom');
+    await tap('Postloom');
 
     expect(screen.getByRole('heading', { name: 'Postloom' })).toBeVisible();
   });
 
   it('lead to their own page when they have an account', async () => {
-    const { press, api } = await open('Investors', {
+    const { api } = await open('Investors', {
       answers: { listInvestors: page([anInvestor({ userId: '50' })]) },
     });
 
-    await press('button', /Northlight/);
+    await tap(/Northlight/);
 
     expect(api.inputsTo('getFounder')).toEqual([{ id: '50' }]);
   });
@@ -41,39 +38,39 @@ describe('investors', () => {
       id,
       name: `Holding ${id}`,
     }));
-    const { press } = await open('Investors', {
+    await open('Investors', {
       answers: { listInvestors: page([anInvestor({ portfolioProducts })]) },
     });
     expect(screen.getAllByText(/Holding/)).toHaveLength(5);
 
-    await press('button', '2 more');
+    await tap('2 more');
 
     expect(screen.getAllByText(/Holding/)).toHaveLength(7);
   });
 
   it('are filtered by type and check size, with a way back from no matches', async () => {
-    const { press, api } = await open('Investors', {
+    const { api } = await open('Investors', {
       answers: {
         listInvestors: ({ type }) => page(type ? [] : [anInvestor()]),
       },
     });
 
-    await press('tab', 'Angels');
-    await press('radio', '$50K–250K');
+    await tap('Angels', 'tab');
+    await tap('$50K–250K', 'radio');
     expect(api.inputsTo('listInvestors').at(-1)).toEqual({
       type: 'angel',
       checkFromCents: 5_000_000,
       checkToCents: 25_000_000,
     });
 
-    await press('button', 'Clear filters');
+    await tap('Clear filters');
     expect(screen.getByText('Northlight Fund')).toBeVisible();
   });
 });
 
 describe('jobs', () => {
   it('show pay beside the employer’s verified MRR and growth', async () => {
-    const { press, browser } = await open('Jobs');
+    const { browser } = await open('Jobs');
     for (const text of [
       'Postloom · Berlin · Remote',
       '€80K–100K',
@@ -84,7 +81,7 @@ describe('jobs', () => {
       expect(screen.getByText(text)).toBeVisible();
     }
 
-    await press('link', 'Apply for Backend engineer at Postloom');
+    await tap('Apply for Backend engineer at Postloom', 'link');
 
     expect(browser.opened).toEqual(['https://postloom.example/jobs']);
   });
@@ -120,26 +117,26 @@ describe('jobs', () => {
   );
 
   it('can be both remote and verified', async () => {
-    const { press, api } = await open('Jobs');
+    const { api } = await open('Jobs');
 
-    await press('checkbox', 'Remote');
-    await press('checkbox', 'Verified revenue');
+    await tap('Remote', 'checkbox');
+    await tap('Verified revenue', 'checkbox');
     expect(api.inputsTo('listJobs').at(-1)).toEqual({
       remote: true,
       verified: true,
     });
 
-    await press('button', 'All');
+    await tap('All');
     expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
   });
 
   it('can be reported', async () => {
-    const { press, api } = await open('Jobs', { signedInAs: ada });
+    const { api } = await open('Jobs', { signedInAs: ada });
 
-    await press('button', 'More options for Backend engineer');
-    await press('menuitem', 'Report job');
-    await press('radio', /Spam/);
-    await press('button', 'Send report');
+    await tap('More options for Backend engineer');
+    await tap('Report job', 'menuitem');
+    await tap(/Spam/, 'radio');
+    await tap('Send report');
 
     expect(api.calls.at(-1).input).toMatchObject({
       targetType: 'job',

@@ -3,31 +3,25 @@ import { page } from '../../../test/fixtures/basics';
 import { aPriceChange, harborhost } from '../../../test/fixtures/stacks';
 import { failing } from '../../../test/memoryApi';
 import { renderApp, settle } from '../../../test/renderApp';
+import { tap } from '../../../test/tap';
 
-const open = async (path, answers?) => {
-  const app = await renderApp({ path, answers });
-  const press = async (role, name) => {
-    await app.user.press(screen.getByRole(role, { name }));
-    await settle();
-  };
-  return { ...app, press };
-};
+const open = (path, answers?) => renderApp({ path, answers });
 
 describe('Stacks & Tools', () => {
   it('leads from a tool’s row to its page', async () => {
-    const { press } = await open('/tools');
+    await open('/tools');
     expect(screen.getByText('Hosting · 1,412 products')).toBeVisible();
 
-    await press('button', /Harborhost/);
+    await tap(/Harborhost/);
 
     expect(screen.getByRole('heading', { name: 'Harborhost' })).toBeVisible();
   });
 
   it('keeps its chips while a category loads', async () => {
-    const { press, api } = await open('/tools');
+    const { api } = await open('/tools');
     api.delay('listTools');
 
-    await press('radio', 'Database');
+    await tap('Database', 'radio');
 
     expect(api.inputsTo('listTools').at(-1)).toEqual({ category: 'Database' });
     expect(screen.getByRole('radio', { name: 'Database' })).toBeChecked();
@@ -35,11 +29,11 @@ describe('Stacks & Tools', () => {
   });
 
   it('says how tools get here when there are none', async () => {
-    const { press, browser } = await open('/tools', {
+    const { browser } = await open('/tools', {
       listTools: { ...page([]), categories: [] },
     });
 
-    await press('button', 'List a product');
+    await tap('List a product');
 
     expect(browser.opened).toEqual(['https://knotyard.example/products/new']);
   });
@@ -61,14 +55,14 @@ describe('a tool’s page', () => {
   });
 
   it('shows switches each way, recent or of all time', async () => {
-    const { press } = await open('/tools/31');
+    await open('/tools/31');
     expect(screen.getByText('To Dockside · mostly Dec 2025')).toBeVisible();
     expect(screen.getByText('To Barebox · peaked Nov 2025')).toBeVisible();
     expect(screen.getByText('And 2 to other tools')).toBeVisible();
 
-    await press('tab', 'In · 0');
+    await tap('In · 0', 'tab');
     expect(screen.getByText(/No product switched to it/)).toBeVisible();
-    await press('button', 'Last 6 months');
+    await tap('Last 6 months');
     expect(screen.getByText('From Barebox · Aug 2024')).toBeVisible();
   });
 
@@ -110,18 +104,18 @@ describe('a tool’s page', () => {
     [/Postloom/, 'Postloom'],
     ['See all', 'Built with Harborhost'],
   ])('leads from %s to %s, and back', async (control, name) => {
-    const { press } = await open('/tools/31');
+    await open('/tools/31');
 
-    await press('button', control);
+    await tap(control);
     expect(screen.getByRole('heading', { name })).toBeVisible();
-    await press('button', 'Back');
+    await tap('Back');
     expect(screen.getByRole('heading', { name: 'Harborhost' })).toBeVisible();
   });
 
   it('leads to the other tools of its category', async () => {
-    const { press, api } = await open('/tools/31');
+    const { api } = await open('/tools/31');
 
-    await press('button', 'All tools in Hosting');
+    await tap('All tools in Hosting');
 
     expect(api.inputsTo('listTools')).toEqual([{ category: 'Hosting' }]);
     expect(screen.getByRole('radio', { name: 'Hosting' })).toBeChecked();
@@ -133,9 +127,9 @@ describe('a tool’s page', () => {
     [/worked out: Price changes/, /doesn’t show that the price was why/],
     [/worked out: What its users spend/, /A band needs 5 products/],
   ])('explains its figures behind %s', async (control, explanation) => {
-    const { press } = await open('/tools/31');
+    await open('/tools/31');
 
-    await press('button', control);
+    await tap(control);
 
     expect(screen.getByText(explanation)).toBeOnTheScreen();
   });
@@ -150,13 +144,13 @@ describe('a tool’s page', () => {
   });
 
   it('recovers from a timeout', async () => {
-    const { press, api } = await open('/tools/31', {
+    const { api } = await open('/tools/31', {
       getTool: failing('timeout'),
     });
     await settle(10_000);
     api.answer('getTool', harborhost);
 
-    await press('button', 'Try again');
+    await tap('Try again');
 
     expect(screen.getByText('1,412')).toBeVisible();
   });

@@ -142,17 +142,17 @@ describe('after a 401 on send', () => {
   };
 
   it('restores the draft for the same account', async () => {
-    const { user } = await sendWithExpiredSession();
+    await sendWithExpiredSession();
 
-    await completeSignIn(user, ada);
+    await completeSignIn(ada);
 
     expect(field()).toHaveDisplayValue(TEXT);
   });
 
   it('does not restore the draft for another account', async () => {
-    const { user } = await sendWithExpiredSession();
+    await sendWithExpiredSession();
 
-    await completeSignIn(user, ben);
+    await completeSignIn(ben);
 
     expect(field()).toHaveDisplayValue('');
   });

@@ -2,14 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { ada, aUser, ben, tokenOf } from '../../../test/fixtures/basics';
 import { failing } from '../../../test/memoryApi';
 import { pullToRefresh, renderApp } from '../../../test/renderApp';
-import { completeSignIn, press } from '../../../test/signIn';
+import { completeSignIn } from '../../../test/signIn';
+import { tap } from '../../../test/tap';
 
 const openMe = (answers?) =>
   renderApp({ path: '/me', signedInAs: ada, answers });
 
-const signOut = async user => {
-  await press(user, 'Sign out');
-  await press(user, 'Sign out of this phone');
+const signOut = async () => {
+  await tap('Sign out');
+  await tap('Sign out of this phone');
 };
 
 it('shows the profile with its Knots and role', async () => {
@@ -38,12 +39,12 @@ it('hands each of its website pages off, signed in', async () => {
     'Privacy Policy': '/privacy',
     'Contact us': '/contact',
   };
-  const { user, api, closeBrowser } = await openMe({
+  const { api, closeBrowser } = await openMe({
     getMe: aUser({ email: null }),
   });
 
   for (const name of Object.keys(pages)) {
-    await press(user, name);
+    await tap(name);
     await closeBrowser();
   }
 
@@ -53,7 +54,7 @@ it('hands each of its website pages off, signed in', async () => {
 });
 
 it('asks a provider’s newcomer for a name, though no sheet was open', async () => {
-  const { user, browser } = await renderApp({
+  const { browser } = await renderApp({
     path: '/me',
     answers: {
       signIn: { token: 'new', user: aUser({ profileChosen: false }) },
@@ -61,16 +62,16 @@ it('asks a provider’s newcomer for a name, though no sheet was open', async ()
   });
   browser.openAuth.mockResolvedValue('app.knotyard://signin/return?code=abc');
 
-  await press(user, 'Continue with Gangway');
+  await tap('Continue with Gangway');
 
   expect(screen.getByLabelText('Handle')).toBeOnTheScreen();
 });
 
 it('can sign out when the profile won’t load', async () => {
-  const { user, api, vault } = await openMe({ getMe: failing('timeout') });
+  const { api, vault } = await openMe({ getMe: failing('timeout') });
   expect(screen.getByText('This is taking too long.')).toBeOnTheScreen();
 
-  await signOut(user);
+  await signOut();
 
   expect(
     screen.getByRole('button', { name: 'Continue with email' }),
@@ -82,13 +83,13 @@ it('can sign out when the profile won’t load', async () => {
 });
 
 it('shows the next account nothing of one that left with a request in flight', async () => {
-  const { user, api, storage, setOnline, restart } = await openMe();
+  const { api, storage, setOnline, restart } = await openMe();
   const release = api.delay('getMe');
   await pullToRefresh();
 
-  await signOut(user);
-  await press(user, 'Continue with email');
-  await completeSignIn(user, ben);
+  await signOut();
+  await tap('Continue with email');
+  await completeSignIn(ben);
   release();
 
   for (const next of [() => setOnline(false), restart]) {

@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { ada, aUser, page, tokenOf } from '../../../test/fixtures/basics';
 import { renderApp, settle } from '../../../test/renderApp';
-import {
-  askForCode,
-  completeSignIn,
-  fillIn,
-  press,
-} from '../../../test/signIn';
+import { askForCode, completeSignIn, fillIn } from '../../../test/signIn';
+import { tap } from '../../../test/tap';
 
 const REASON = 'Sign in to upvote Postloom';
 const CODE_STEP = 'Check your email';
@@ -16,22 +12,22 @@ const ONE_VOTE = [{ targetType: 'launch', targetId: '101' }];
 
 const openByVoting = async (answers?) => {
   const app = await renderApp({ answers });
-  await press(app.user, /^Upvote Postloom/);
+  await tap(/^Upvote Postloom/);
   return app;
 };
 
 const openAtCode = async () => {
   const app = await openByVoting();
-  await askForCode(app.user, ada.email);
+  await askForCode(ada.email);
   return app;
 };
 
 describe('by mailed code', () => {
   it('gives its reason, takes a pasted code, and casts the waiting vote', async () => {
-    const { user, api } = await openByVoting();
+    const { api } = await openByVoting();
     expect(screen.getByRole('heading', { name: REASON })).toBeOnTheScreen();
 
-    await askForCode(user, ' Ada@Example.com ');
+    await askForCode(' Ada@Example.com ');
     await fillIn('Code', '123 456');
 
     expect(api.inputsTo('signIn')).toEqual([
@@ -42,9 +38,9 @@ describe('by mailed code', () => {
   });
 
   it('keeps a mistyped address, and says what is wrong with it', async () => {
-    const { user, api } = await openByVoting();
+    const { api } = await openByVoting();
 
-    await askForCode(user, 'ada@');
+    await askForCode('ada@');
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       /Enter an email address/,
@@ -74,19 +70,19 @@ describe('by mailed code', () => {
   });
 
   it('returns to the code after a stray tap outside, but never unasked', async () => {
-    const { user, restart } = await openAtCode();
+    const { restart } = await openAtCode();
 
-    await press(user, 'Close');
-    await press(user, /^Upvote Postloom/);
+    await tap('Close');
+    await tap(/^Upvote Postloom/);
     expect(screen.getByText(CODE_STEP)).toBeOnTheScreen();
 
-    await press(user, 'Close');
+    await tap('Close');
     await restart();
     expect(screen.queryByText(CODE_STEP)).toBeNull();
   });
 
   it('shows a wrong code, and takes a new one for the new attempt', async () => {
-    const { user, api } = await openAtCode();
+    const { api } = await openAtCode();
     api.fail('signIn', 'wrong_code', {
       field: 'code',
       sentence: 'That code isn’t right.',
@@ -97,7 +93,7 @@ describe('by mailed code', () => {
     );
 
     api.answer('requestCode', { attempt: 'second' });
-    await press(user, 'Send a new code');
+    await tap('Send a new code');
     expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
     await fillIn('Code', '222222');
 
@@ -108,9 +104,9 @@ describe('by mailed code', () => {
   });
 
   it('goes back to change the address', async () => {
-    const { user } = await openAtCode();
+    await openAtCode();
 
-    await press(user, 'Change address');
+    await tap('Change address');
 
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue(
       ada.email,
@@ -118,25 +114,25 @@ describe('by mailed code', () => {
   });
 
   it('offers to send again or use a provider when the mail is refused', async () => {
-    const { user, api } = await openByVoting();
+    const { api } = await openByVoting();
     api.fail('requestCode', 'mail_refused', { sentence: NOT_SENT });
 
-    await askForCode(user, ada.email);
+    await askForCode(ada.email);
     expect(screen.getByRole('alert')).toHaveTextContent(NOT_SENT);
     expect(
       screen.getByRole('button', { name: 'Continue with Gangway' }),
     ).toBeEnabled();
 
     api.answer('requestCode', { attempt: 'second' });
-    await press(user, 'Send it again');
+    await tap('Send it again');
     expect(screen.getByText(CODE_STEP)).toBeOnTheScreen();
   });
 
   it('offers a provider when a second code is refused', async () => {
-    const { user, api } = await openAtCode();
+    const { api } = await openAtCode();
     api.fail('requestCode', 'mail_refused', { sentence: NOT_SENT });
 
-    await press(user, 'Send a new code');
+    await tap('Send a new code');
 
     expect(screen.getByRole('alert')).toHaveTextContent(NOT_SENT);
     expect(
@@ -147,10 +143,10 @@ describe('by mailed code', () => {
 
 describe('by provider', () => {
   it('posts the provider’s answer with its own attempt', async () => {
-    const { user, api, browser } = await openByVoting();
+    const { api, browser } = await openByVoting();
     browser.openAuth.mockResolvedValue(`${RETURN}?code=abc&state=xyz#_=_`);
 
-    await press(user, 'Continue with Gangway');
+    await tap('Continue with Gangway');
 
     expect(browser.openAuth).toHaveBeenCalledWith(
       'https://gangway.example/auth',
@@ -169,10 +165,10 @@ describe('by provider', () => {
   it.each([null, `${RETURN}?state=xyz&error=access_denied`])(
     'takes %s as a cancel',
     async link => {
-      const { user, api, browser } = await openByVoting();
+      const { api, browser } = await openByVoting();
       browser.openAuth.mockResolvedValue(link);
 
-      await press(user, 'Continue with Gangway');
+      await tap('Continue with Gangway');
 
       expect(api.inputsTo('signIn')).toEqual([]);
       expect(screen.queryByRole('alert')).toBeNull();
@@ -183,12 +179,12 @@ describe('by provider', () => {
   );
 
   it('says when the provider is down', async () => {
-    const { user, api } = await openByVoting();
+    const { api } = await openByVoting();
     api.fail('startProviderSignIn', 'provider_unreachable', {
       sentence: 'Gangway isn’t answering.',
     });
 
-    await press(user, 'Continue with Gangway');
+    await tap('Continue with Gangway');
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Gangway isn’t answering.',
@@ -210,13 +206,13 @@ describe('a newcomer', () => {
   };
 
   it('picks a name and handle before their vote is cast', async () => {
-    const { user, api } = await openByVoting(answers);
-    await completeSignIn(user, newcomer);
+    const { api } = await openByVoting(answers);
+    await completeSignIn(newcomer);
     expect(screen.getByLabelText('Handle')).toHaveDisplayValue('');
     expect(api.inputsTo('castVote')).toEqual([]);
 
     await fillIn('Name', 'Zoë O’Hara');
-    await press(user, 'Save and continue');
+    await tap('Save and continue');
 
     expect(api.inputsTo('updateProfile')).toEqual([
       { displayName: 'Zoë O’Hara', handle: 'zoeohara' },
@@ -226,12 +222,12 @@ describe('a newcomer', () => {
 
   it('may leave that for later, and is reminded under Me', async () => {
     const { user, api } = await openByVoting(answers);
-    await completeSignIn(user, newcomer);
+    await completeSignIn(newcomer);
 
-    await press(user, 'Not now');
+    await tap('Not now');
     await user.press(screen.getByRole('tab', { name: 'Me' }));
     await settle();
-    await press(user, /Choose your name/);
+    await tap(/Choose your name/);
 
     expect(api.inputsTo('castVote')).toEqual(ONE_VOTE);
     expect(screen.getByLabelText('Name')).toBeOnTheScreen();

@@ -176,7 +176,7 @@ describe('signed out', () => {
       thread: [],
       post: [],
     }));
-    await completeSignIn(user, ben);
+    await completeSignIn(ben);
 
     expect(api.inputsTo('castVote')).toEqual([target]);
     expectVote(11, true);
@@ -186,7 +186,7 @@ describe('signed out', () => {
     const { api, user } = await renderApp();
 
     await user.press(upvoteOf('Tidepool'));
-    await completeSignIn(user, ada);
+    await completeSignIn(ada);
 
     expect(voteCalls(api)).toEqual([]);
     expect(upvoteOf('Tidepool')).toBeDisabled();

@@ -65,7 +65,7 @@ it('carries a visitor on to the report once they have signed in', async () => {
 
   await chooseReport(user);
   expect(screen.getByText('Sign in to report this')).toBeOnTheScreen();
-  await completeSignIn(user, ada);
+  await completeSignIn(ada);
 
   expect(
     screen.getByRole('heading', { name: 'Report product' }),
@@ -94,9 +94,9 @@ describe('after a 401 on submit', () => {
   };
 
   it('restores the note for the same account', async () => {
-    const { user } = await submitWithExpiredSession();
+    await submitWithExpiredSession();
 
-    await completeSignIn(user, ada);
+    await completeSignIn(ada);
 
     expect(note()).toHaveDisplayValue('Sells followers');
   });
@@ -112,7 +112,7 @@ describe('after a 401 on submit', () => {
   it('gives another account an empty form', async () => {
     const { user } = await submitWithExpiredSession();
 
-    await completeSignIn(user, ben);
+    await completeSignIn(ben);
     expect(screen.queryByLabelText('Note (optional)')).not.toBeOnTheScreen();
     await chooseReport(user);
 
