@@ -4,7 +4,7 @@ import { layout } from '../styles/layout';
 import { GridCard } from './GridCard';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
-import { Text } from './Text';
+import { LabelledValue } from './LabelledValue';
 
 interface StatCardProps {
   icon: IconName;
@@ -26,12 +26,7 @@ export const StatCard: React.FC<StatCardProps> = ({
       <IconDisc icon={icon} size={28} />
       {note}
     </View>
-    <View accessible>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
-      <Text variant="section">{value}</Text>
-    </View>
+    <LabelledValue label={label} value={value} />
   </GridCard>
 );
 

@@ -1,6 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Thread } from '@knotyard/contract/api/threads';
+import { joinDetails } from '../utils/joinDetails';
 import { Row } from './Row';
 
 interface ThreadRowProps {
@@ -13,10 +14,10 @@ export const ThreadRow: React.FC<ThreadRowProps> = ({ thread, onPress }) => {
   return (
     <Row
       title={thread.title}
-      subtitle={t('community.pair', {
-        first: t(`community.threads.kind.${thread.kind}`),
-        second: t('community.replies.count', { count: thread.replyCount }),
-      })}
+      subtitle={joinDetails([
+        t(`community.threads.kind.${thread.kind}`),
+        t('community.replies.count', { count: thread.replyCount }),
+      ])}
       leadsTo="screen"
       onPress={() => onPress(thread)}
     />

@@ -1,6 +1,14 @@
 import i18next from 'i18next';
 import { LOCALE } from './locale';
-import { common, errors, offline, tabs, time, votes } from './strings/common';
+import {
+  common,
+  errors,
+  offline,
+  tabs,
+  time,
+  votes,
+  websiteActions,
+} from './strings/common';
 import { community } from './strings/community';
 import { directory } from './strings/directory';
 import { discover } from './strings/discover';
@@ -33,6 +41,7 @@ const translation = {
   tabs,
   time,
   votes,
+  websiteActions,
 };
 
 declare module 'i18next' {

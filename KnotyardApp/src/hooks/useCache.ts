@@ -10,7 +10,7 @@ import type { ItemOf, PagedName } from './usePagedRead';
 import { useViewerId } from './useSession';
 
 /** Each method reaches every cached read whose input includes `input`. */
-export interface ReadCache {
+interface ReadCache {
   /** The items that `usePagedRead` holds at this moment. Fetches nothing. */
   peekItems<Name extends PagedName>(
     name: Name,

@@ -7,6 +7,7 @@ import { radius, size, space } from '@knotyard/contract/tokens';
 import { layout } from '../../styles/layout';
 import { formatMoneyRange } from '../../utils/formatMoneyRange';
 import { formatPercent } from '../../utils/formatNumber';
+import { joinDetails } from '../../utils/joinDetails';
 import { Amount } from '../Amount';
 import { Card } from '../Card';
 import { getTrendStyle } from '../getTrendStyle';
@@ -43,9 +44,7 @@ export const JobCard: React.FC<JobCardProps> = ({
       <EntryHeading
         logo={<Logo name={company.name} url={company.logoUrl} />}
         title={title}
-        subtitle={[company.name, location, remoteNote]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinDetails([company.name, location, remoteNote])}
         trailing={<View style={styles.menuSpace} />}
         onPress={() => onOpenCompany(company)}
       />

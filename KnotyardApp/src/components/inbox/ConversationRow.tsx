@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Conversation } from '@knotyard/contract/api/inbox';
+import { joinDetails } from '../../utils/joinDetails';
 import { useTimeAgo } from '../../utils/useClock';
 import { Logo } from '../Logo';
 import { Pill } from '../Pill';
@@ -25,7 +26,7 @@ export const ConversationRow: React.FC<ConversationRowProps> = ({
   const name = otherPartyName(conversation);
   const body = lastMessage.body.replace(/\s+/g, ' ');
   const isOwn = lastMessage.senderId === conversation.participantIds[0];
-  const facts = [
+  const details = [
     timeAgo,
     productName && t('inbox.about', { name: productName }),
   ];
@@ -54,11 +55,11 @@ export const ConversationRow: React.FC<ConversationRowProps> = ({
         variant="caption"
         tone="muted"
         numberOfLines={1}
-        style={styles.facts}>
-        {facts.filter(Boolean).join(' · ')}
+        style={styles.details}>
+        {joinDetails(details)}
       </Text>
     </Row>
   );
 };
 
-const styles = StyleSheet.create({ facts: { marginTop: 2 } });
+const styles = StyleSheet.create({ details: { marginTop: 2 } });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { FollowedPriceChange } from '@knotyard/contract/api/tools';
 import { space } from '@knotyard/contract/tokens';
 import { layout } from '../../styles/layout';
+import { joinDetails } from '../../utils/joinDetails';
 import { Chip } from '../Chip';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
@@ -42,9 +43,7 @@ export const PriceHistory: React.FC<PriceHistoryProps> = ({
                 <PricePill change={change} />
               </View>
               <Text tone="muted">
-                {[describeDate(change), change.note]
-                  .filter(Boolean)
-                  .join(' · ')}
+                {joinDetails([describeDate(change), change.note])}
               </Text>
               {!isUpcoming(change) && <Text>{describeLeavers(change)}</Text>}
               <View style={layout.chips}>

@@ -1,6 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackPriceChange } from '@knotyard/contract/api/tools';
+import { joinDetails } from '../../utils/joinDetails';
 import { Logo } from '../Logo';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
@@ -30,10 +31,10 @@ export const StackPriceChanges: React.FC<StackPriceChangesProps> = ({
               key={change.id}
               title={change.toolName}
               badge={<PricePill change={change} />}
-              subtitle={t('stacks.ownPrices.line', {
-                prices: describePrices(change),
-                day: describeDate(change),
-              })}
+              subtitle={joinDetails([
+                describePrices(change),
+                describeDate(change),
+              ])}
               leading={<Logo name={change.toolName} />}
               leadsTo="screen"
               onPress={() => onOpenTool(change.toolId)}

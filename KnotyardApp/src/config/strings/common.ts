@@ -4,7 +4,6 @@ export const common = {
   cancel: 'Cancel',
   done: 'Done',
   gotIt: 'Got it',
-  more: 'More',
   share: 'Share',
   seeAll: 'See all',
   loading: 'Loading',
@@ -24,6 +23,15 @@ export const tabs = {
   Search: 'Search',
   Inbox: 'Inbox',
   Me: 'Me',
+} as const;
+
+export const websiteActions = {
+  newProduct: 'List a product',
+  newArticle: 'Write an article',
+  newThread: 'New thread',
+  revenueSources: 'Connect your revenue',
+  investing: 'Apply as an investor',
+  profile: 'Edit profile',
 } as const;
 
 export const offline = {

@@ -9,7 +9,6 @@ export const community = {
   },
   write: 'Write',
   handle: '@{{handle}}',
-  pair: '{{first}} · {{second}}',
   manage: 'Manage on website',
   sort: { label: 'Order', newest: 'Newest', oldest: 'Oldest', top: 'Top' },
   blockedAuthor: {
@@ -19,7 +18,6 @@ export const community = {
   },
   articles: {
     one: 'Article',
-    write: 'Write an article',
     readingTime: '{{count}} min read',
     moreBy: 'See their products and writing',
     emptyTitle: 'No articles yet',
@@ -27,7 +25,6 @@ export const community = {
   },
   threads: {
     one: 'Thread',
-    start: 'New thread',
     filter: 'Kind of thread',
     all: 'All',
     allTitle: 'All threads',
@@ -64,7 +61,6 @@ export const community = {
     emptyBody:
       'Products appear here as their verified MRR passes $1K, $10K and $100K.',
   },
-  connectRevenue: 'Connect your revenue',
   leaderboards: {
     label: 'Leaderboard',
     knots: 'Knots',
@@ -117,11 +113,6 @@ export const community = {
       products: 'Products appear here once they’re listed.',
       articles: 'Articles appear here once they’re published.',
       threads: 'Threads appear here once they’re started.',
-    },
-    add: {
-      products: 'List a product',
-      articles: 'Write an article',
-      threads: 'New thread',
     },
   },
 } as const;

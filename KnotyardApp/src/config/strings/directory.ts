@@ -22,7 +22,6 @@ export const directory = {
     moreHoldings: '{{total}} more',
     emptyTitle: 'No investors yet',
     emptyBody: 'Funds and angels appear here once Knotyard has verified them.',
-    apply: 'Apply as an investor',
     noMatchTitle: 'No investors match',
     noMatchBody: 'Try another type or check size.',
   },

@@ -3,7 +3,6 @@ export const listings = {
   seeAll: 'See all listings',
   emptyTitle: 'No products yet',
   emptyBody: 'List one to see its views, revenue and investor interest here.',
-  add: 'List a product',
   signInTitle: 'Sign in to follow your listings',
   signInBody: 'See their views, revenue and launches, and who is watching.',
   viewsThisWeek_one: '{{count, number}} view this week',

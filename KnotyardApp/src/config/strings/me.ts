@@ -2,7 +2,6 @@ export const me = {
   promptTitle: 'Join the yard',
   promptBody:
     'Sign in to upvote launches, follow your listings and answer investors.',
-  editProfile: 'Edit profile',
   chooseName: 'Choose your name',
   chooseNameWhy: 'For now, people see one that we made up.',
   addEmail: 'Add an email address',

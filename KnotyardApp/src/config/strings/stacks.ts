@@ -15,7 +15,6 @@ export const stacks = {
   emptyTitle: 'No tools yet',
   emptyBody:
     'Tools appear here as founders list what their products are built with.',
-  listProduct: 'List a product',
   notEnough: 'Not enough data yet',
   band: {
     under1k: 'Under $1K',
@@ -100,7 +99,6 @@ export const stacks = {
   ownPrices: {
     title: 'Prices in your stack',
     none: `No price change is recorded for your tools in the last ${RECENT_MONTHS} months.`,
-    line: '{{prices}} · {{day}}',
   },
   reports: {
     title: 'Monthly Stack Reports',

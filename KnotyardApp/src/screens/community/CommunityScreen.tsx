@@ -2,13 +2,12 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
-import { websitePaths } from '@knotyard/contract/website';
 import { Masthead } from '../../components/Masthead';
 import { Menu } from '../../components/Menu/Menu';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useWebsite } from '../../hooks/useWebsite';
 import { layout } from '../../styles/layout';
+import { useWebsiteAction } from '../shared/useWebsiteAction';
 import { ArticleList } from './sections/ArticleList';
 import { Leaderboards } from './sections/Leaderboards';
 import { MilestoneFeed } from './sections/MilestoneFeed';
@@ -26,7 +25,8 @@ type SectionName = keyof typeof SECTIONS;
 
 export const CommunityScreen: React.FC = () => {
   const { t } = useTranslation();
-  const { openWebsite } = useWebsite();
+  const newThreadAction = useWebsiteAction('newThread');
+  const newArticleAction = useWebsiteAction('newArticle');
   const isOffline = useIsOffline();
   const [section, setSection] = useState<SectionName>('threads');
   const ChosenSection = SECTIONS[section];
@@ -40,18 +40,8 @@ export const CommunityScreen: React.FC = () => {
             icon="pen-to-square"
             label={t('community.write')}
             items={[
-              {
-                icon: 'comments',
-                label: t('community.threads.start'),
-                disabled: isOffline,
-                onPress: () => openWebsite(websitePaths.newThread),
-              },
-              {
-                icon: 'pen-nib',
-                label: t('community.articles.write'),
-                disabled: isOffline,
-                onPress: () => openWebsite(websitePaths.newArticle),
-              },
+              { ...newThreadAction, icon: 'comments', disabled: isOffline },
+              { ...newArticleAction, icon: 'pen-nib', disabled: isOffline },
             ]}
           />
         }

@@ -2,7 +2,6 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
-import { websitePaths } from '@knotyard/contract/website';
 import { InvestorCard } from '../../components/directory/InvestorCard';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import { ItemList } from '../../components/ItemList/ItemList';
@@ -15,17 +14,17 @@ import {
 } from '../../hooks/useFounders';
 import { useViewerId } from '../../hooks/useSession';
 import { useSummary } from '../../hooks/useSummaries';
-import { useWebsite } from '../../hooks/useWebsite';
 import type { ScreenProps } from '../../types/routes';
+import { useWebsiteAction } from '../shared/useWebsiteAction';
 import { FounderAction } from './founder/FounderAction';
 import { FounderMasthead } from './founder/FounderMasthead';
 import { FounderStats } from './founder/FounderStats';
 import { WorkRow } from './founder/WorkRow';
 
 const KINDS = {
-  products: { icon: 'sailboat', newPath: websitePaths.newProduct },
-  articles: { icon: 'pen-nib', newPath: websitePaths.newArticle },
-  threads: { icon: 'comments', newPath: websitePaths.newThread },
+  products: { icon: 'sailboat', newPage: 'newProduct' },
+  articles: { icon: 'pen-nib', newPage: 'newArticle' },
+  threads: { icon: 'comments', newPage: 'newThread' },
 } as const;
 
 export const FounderScreen: React.FC<ScreenProps<'Founder'>> = ({
@@ -34,15 +33,15 @@ export const FounderScreen: React.FC<ScreenProps<'Founder'>> = ({
 }) => {
   const { id } = route.params;
   const { t } = useTranslation();
-  const { openWebsite } = useWebsite();
   const [kind, setKind] = useState<WorkKind>('products');
+  const newWorkAction = useWebsiteAction(KINDS[kind].newPage);
   const read = useFounder(id);
   const work = useFounderWork(id, read, kind);
   const person = useSummary('Founder', id, read);
   const isViewer = useViewerId() === id;
-  const isCovered = useBlockedIds().has(id) && kind !== 'products';
+  const isHiddenByBlock = useBlockedIds().has(id) && kind !== 'products';
 
-  const empty: EmptyStateProps = isCovered
+  const empty: EmptyStateProps = isHiddenByBlock
     ? {
         icon: 'ban',
         title: t('community.blockedAuthor.title'),
@@ -52,19 +51,14 @@ export const FounderScreen: React.FC<ScreenProps<'Founder'>> = ({
         icon: KINDS[kind].icon,
         title: t(`community.founder.emptyTitle.${kind}`),
         body: t(`community.founder.emptyBody.${kind}`),
-        ...(isViewer && {
-          action: {
-            label: t(`community.founder.add.${kind}`),
-            onPress: () => openWebsite(KINDS[kind].newPath),
-          },
-        }),
+        action: isViewer ? newWorkAction : undefined,
       };
 
   return (
     <>
       <FounderMasthead person={person} role={read.data?.role} />
       <ItemList
-        read={isCovered ? { ...read, data: [] } : work}
+        read={isHiddenByBlock ? { ...read, data: [] } : work}
         header={
           read.data && (
             <View style={styles.profile}>

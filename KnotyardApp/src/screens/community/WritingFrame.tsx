@@ -6,13 +6,12 @@ import type { Thread } from '@knotyard/contract/api/threads';
 import { space } from '@knotyard/contract/tokens';
 import { sharedPaths } from '@knotyard/contract/website';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useBlockedIds } from '../../hooks/useBlocks';
 import { useOpenPage } from '../../hooks/useSummaries';
-import { useWebsite } from '../../hooks/useWebsite';
 import { layout } from '../../styles/layout';
 import { ReportMenu } from '../shared/ReportMenu/ReportMenu';
+import { ShareButton } from '../shared/ShareButton';
 import { useAuthorItems } from './useAuthorItems';
 
 interface WritingFrameProps {
@@ -28,7 +27,6 @@ export const WritingFrame: React.FC<WritingFrameProps> = ({
   children,
 }) => {
   const { t } = useTranslation();
-  const { sharePage } = useWebsite();
   const openFounder = useOpenPage('Founder');
   const authorItems = useAuthorItems();
   const blockedIds = useBlockedIds();
@@ -41,11 +39,7 @@ export const WritingFrame: React.FC<WritingFrameProps> = ({
     const path = sharedPaths[type](id);
     return (
       <>
-        <IconButton
-          icon="arrow-up-from-bracket"
-          label={t('common.share')}
-          onPress={() => sharePage(title, path)}
-        />
+        <ShareButton title={title} path={path} />
         <ReportMenu
           targetType={type}
           targetId={id}

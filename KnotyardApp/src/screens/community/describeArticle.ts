@@ -1,12 +1,13 @@
 import { t } from 'i18next';
 import type { Article } from '@knotyard/contract/api/articles';
 import { formatAgo } from '../../utils/formatDate';
+import { joinDetails } from '../../utils/joinDetails';
 
 /** 4 min read · 2 days ago */
 export const describeArticle = (article: Article): string =>
-  t('community.pair', {
-    first: t('community.articles.readingTime', {
+  joinDetails([
+    t('community.articles.readingTime', {
       count: article.readingMinutes,
     }),
-    second: formatAgo(article.publishedAt),
-  });
+    formatAgo(article.publishedAt),
+  ]);

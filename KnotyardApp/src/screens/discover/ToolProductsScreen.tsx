@@ -1,20 +1,19 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { websitePaths } from '@knotyard/contract/website';
 import { ItemList } from '../../components/ItemList/ItemList';
 import { ProductRow } from '../../components/ProductRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useOpenProduct } from '../../hooks/useProducts';
+import { useOpenPage } from '../../hooks/useSummaries';
 import { useTool, useToolProducts } from '../../hooks/useTools';
-import { useWebsite } from '../../hooks/useWebsite';
 import type { ScreenProps } from '../../types/routes';
+import { useWebsiteAction } from '../shared/useWebsiteAction';
 
 export const ToolProductsScreen: React.FC<ScreenProps<'ToolProducts'>> = ({
   route,
 }) => {
   const { t } = useTranslation();
-  const { openWebsite } = useWebsite();
-  const openProduct = useOpenProduct();
+  const newProductAction = useWebsiteAction('newProduct');
+  const openProduct = useOpenPage('Product');
   const { data: tool, isGone } = useTool(route.params.id);
   const products = useToolProducts(route.params.id);
 
@@ -35,10 +34,7 @@ export const ToolProductsScreen: React.FC<ScreenProps<'ToolProducts'>> = ({
           icon: 'cubes',
           title: t('stacks.tool.unusedTitle'),
           body: t('stacks.tool.unused'),
-          action: {
-            label: t('stacks.listProduct'),
-            onPress: () => openWebsite(websitePaths.newProduct),
-          },
+          action: newProductAction,
         }}
       />
     </>

@@ -14,7 +14,7 @@ import { ToolSkeleton } from '../../components/stacks/ToolSkeleton';
 import { ToolStats } from '../../components/stacks/ToolStats';
 import { ToolSwitches } from '../../components/stacks/ToolSwitches';
 import { useIsNarrow } from '../../components/useIsNarrow';
-import { useOpenProduct } from '../../hooks/useProducts';
+import { useOpenPage } from '../../hooks/useSummaries';
 import { useTool } from '../../hooks/useTools';
 import type { ScreenProps } from '../../types/routes';
 
@@ -26,7 +26,7 @@ export const ToolScreen: React.FC<ScreenProps<'Tool'>> = ({
   route,
 }) => {
   const { t } = useTranslation();
-  const openProduct = useOpenProduct();
+  const openProduct = useOpenPage('Product');
   const isNarrow = useIsNarrow();
   const read = useTool(route.params.id);
   const handleOpenTool = (id: string): void => navigation.push('Tool', { id });

@@ -2,7 +2,6 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
-import { websitePaths } from '@knotyard/contract/website';
 import { Card } from '../../components/Card';
 import { FilterChips } from '../../components/FilterChips';
 import { GradientDisc } from '../../components/GradientDisc';
@@ -11,15 +10,15 @@ import { Row } from '../../components/Row';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ToolRow } from '../../components/stacks/ToolRow';
 import { useTools } from '../../hooks/useTools';
-import { useWebsite } from '../../hooks/useWebsite';
 import type { ScreenProps } from '../../types/routes';
+import { useWebsiteAction } from '../shared/useWebsiteAction';
 
 export const ToolsScreen: React.FC<ScreenProps<'Tools'>> = ({
   navigation,
   route,
 }) => {
   const { t } = useTranslation();
-  const { openWebsite } = useWebsite();
+  const newProductAction = useWebsiteAction('newProduct');
   const openedOn = route.params?.category;
   const [category, setCategory] = useState(openedOn);
   const tools = useTools(category);
@@ -75,10 +74,7 @@ export const ToolsScreen: React.FC<ScreenProps<'Tools'>> = ({
           icon: 'layer-group',
           title: t('stacks.emptyTitle'),
           body: t('stacks.emptyBody'),
-          action: {
-            label: t('stacks.listProduct'),
-            onPress: () => openWebsite(websitePaths.newProduct),
-          },
+          action: newProductAction,
         }}
       />
     </>

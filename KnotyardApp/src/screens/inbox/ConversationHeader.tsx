@@ -10,6 +10,7 @@ import { otherPartyName } from '../../components/inbox/otherPartyName';
 import type { MenuItem } from '../../components/Menu/MenuPopover';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useIsNarrow } from '../../components/useIsNarrow';
+import { joinDetails } from '../../utils/joinDetails';
 import { ReportMenu } from '../shared/ReportMenu/ReportMenu';
 
 interface ConversationHeaderProps {
@@ -28,7 +29,7 @@ export const ConversationHeader: React.FC<ConversationHeaderProps> = ({
 
   const { id, otherParty, productId, productName } = conversation;
   const name = otherPartyName(conversation);
-  const facts = [
+  const details = [
     isNarrow && isInvestor(otherParty) && t('inbox.investor'),
     productName && t('inbox.about', { name: productName }),
   ];
@@ -52,7 +53,7 @@ export const ConversationHeader: React.FC<ConversationHeaderProps> = ({
     <ScreenHeader
       back
       title={name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       badge={!isNarrow && <InvestorBadge of={otherParty} />}
       actions={
         <ReportMenu

@@ -8,6 +8,7 @@ import { ToolRow } from '../../components/stacks/ToolRow';
 import { ThreadRow } from '../../components/ThreadRow';
 import type { HitOf } from '../../hooks/useSearch';
 import { useOpenPage } from '../../hooks/useSummaries';
+import { joinDetails } from '../../utils/joinDetails';
 
 interface SearchHitProps {
   hit: HitOf<SearchGroup>;
@@ -40,12 +41,12 @@ export const SearchHit: React.FC<SearchHitProps> = ({ hit, onOpen }) => {
     return (
       <PersonRow
         person={hit}
-        subtitle={t('community.pair', {
-          first: t('community.knots.count', { count: hit.knots }),
-          second: t('community.founder.productCount', {
+        subtitle={joinDetails([
+          t('community.knots.count', { count: hit.knots }),
+          t('community.founder.productCount', {
             count: hit.productCount,
           }),
-        })}
+        ])}
         leadsTo="screen"
         onPress={createPressHandler(() => openFounder(hit))}
       />

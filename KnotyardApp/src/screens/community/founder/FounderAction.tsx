@@ -1,13 +1,12 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { websitePaths } from '@knotyard/contract/website';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { useBlockedIds, useUnblock } from '../../../hooks/useBlocks';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useViewerId } from '../../../hooks/useSession';
-import { useWebsite } from '../../../hooks/useWebsite';
 import { MessageButton } from '../../shared/MessageButton';
+import { useWebsiteAction } from '../../shared/useWebsiteAction';
 
 interface FounderActionProps {
   id: string;
@@ -16,7 +15,7 @@ interface FounderActionProps {
 /** Message, or what takes its place for oneself and for someone blocked. */
 export const FounderAction: React.FC<FounderActionProps> = ({ id }) => {
   const { t } = useTranslation();
-  const { openWebsite } = useWebsite();
+  const editProfileAction = useWebsiteAction('profile');
   const viewerId = useViewerId();
   const isOffline = useIsOffline();
   const isBlocked = useBlockedIds().has(id);
@@ -27,9 +26,8 @@ export const FounderAction: React.FC<FounderActionProps> = ({ id }) => {
       <Button
         variant="outlined"
         icon="pen"
-        label={t('me.editProfile')}
         disabled={isOffline}
-        onPress={() => openWebsite(websitePaths.profile)}
+        {...editProfileAction}
       />
     );
   }

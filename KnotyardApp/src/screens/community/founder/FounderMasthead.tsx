@@ -2,11 +2,10 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Person, Role } from '@knotyard/contract/api/people';
 import { sharedPaths } from '@knotyard/contract/website';
-import { IconButton } from '../../../components/IconButton';
 import { Masthead } from '../../../components/Masthead';
 import { ProfileSummary } from '../../../components/ProfileSummary';
-import { useWebsite } from '../../../hooks/useWebsite';
 import { ReportMenu } from '../../shared/ReportMenu/ReportMenu';
+import { ShareButton } from '../../shared/ShareButton';
 
 interface FounderMastheadProps {
   person?: Person;
@@ -18,7 +17,6 @@ export const FounderMasthead: React.FC<FounderMastheadProps> = ({
   role,
 }) => {
   const { t } = useTranslation();
-  const { sharePage } = useWebsite();
   if (!person) {
     return <Masthead back title={t('community.founder.role.founder')} />;
   }
@@ -29,11 +27,7 @@ export const FounderMasthead: React.FC<FounderMastheadProps> = ({
       back
       actions={
         <>
-          <IconButton
-            icon="arrow-up-from-bracket"
-            label={t('common.share')}
-            onPress={() => sharePage(displayName, sharedPaths.founder(id))}
-          />
+          <ShareButton title={displayName} path={sharedPaths.founder(id)} />
           <ReportMenu
             targetType="person"
             targetId={id}

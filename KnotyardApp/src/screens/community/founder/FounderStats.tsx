@@ -6,24 +6,10 @@ import { monthOf } from '@knotyard/contract/calendar';
 import { space } from '@knotyard/contract/tokens';
 import { Card } from '../../../components/Card';
 import { KnotsExplainer } from '../../../components/community/KnotsExplainer';
-import { Text } from '../../../components/Text';
+import { LabelledValue } from '../../../components/LabelledValue';
 import { layout } from '../../../styles/layout';
 import { formatMonth } from '../../../utils/formatDate';
 import { formatNumber } from '../../../utils/formatNumber';
-
-interface FigureProps {
-  label: string;
-  value: string;
-}
-
-const Figure: React.FC<FigureProps> = ({ label, value }) => (
-  <View accessible>
-    <Text variant="caption" tone="muted">
-      {label}
-    </Text>
-    <Text variant="section">{value}</Text>
-  </View>
-);
 
 interface FounderStatsProps {
   founder: Founder;
@@ -33,16 +19,16 @@ export const FounderStats: React.FC<FounderStatsProps> = ({ founder }) => {
   const { t } = useTranslation();
   return (
     <Card style={layout.spread}>
-      <Figure
+      <LabelledValue
         label={t('community.founder.products')}
         value={formatNumber(founder.productCount)}
       />
-      <Figure
+      <LabelledValue
         label={t('community.founder.joined')}
         value={formatMonth(monthOf(new Date(founder.createdAt)))}
       />
       <View style={styles.knots}>
-        <Figure
+        <LabelledValue
           label={t('community.leaderboards.knots')}
           value={formatNumber(founder.knots)}
         />

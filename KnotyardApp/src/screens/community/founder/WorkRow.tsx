@@ -3,7 +3,6 @@ import { ProductRow } from '../../../components/ProductRow';
 import { Row } from '../../../components/Row';
 import { ThreadRow } from '../../../components/ThreadRow';
 import type { Work } from '../../../hooks/useFounders';
-import { useOpenProduct } from '../../../hooks/useProducts';
 import { useOpenPage } from '../../../hooks/useSummaries';
 import { describeArticle } from '../describeArticle';
 
@@ -12,7 +11,7 @@ interface WorkRowProps {
 }
 
 export const WorkRow: React.FC<WorkRowProps> = ({ work }) => {
-  const openProduct = useOpenProduct();
+  const openProduct = useOpenPage('Product');
   const openThread = useOpenPage('Thread');
   const openArticle = useOpenPage('Article');
 

@@ -1,17 +1,16 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { websitePaths } from '@knotyard/contract/website';
 import { WritingCard } from '../../../components/community/WritingCard';
 import { ItemList } from '../../../components/ItemList/ItemList';
 import { Text } from '../../../components/Text';
 import { useArticles } from '../../../hooks/useArticles';
 import { useOpenPage } from '../../../hooks/useSummaries';
-import { useWebsite } from '../../../hooks/useWebsite';
+import { useWebsiteAction } from '../../shared/useWebsiteAction';
 import { describeArticle } from '../describeArticle';
 
 export const ArticleList: React.FC = () => {
   const { t } = useTranslation();
-  const { openWebsite } = useWebsite();
+  const newArticleAction = useWebsiteAction('newArticle');
   const openArticle = useOpenPage('Article');
   const openFounder = useOpenPage('Founder');
   const read = useArticles();
@@ -39,10 +38,7 @@ export const ArticleList: React.FC = () => {
         icon: 'pen-nib',
         title: t('community.articles.emptyTitle'),
         body: t('community.articles.emptyBody'),
-        action: {
-          label: t('community.articles.write'),
-          onPress: () => openWebsite(websitePaths.newArticle),
-        },
+        action: newArticleAction,
       }}
     />
   );

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ProductSummary } from '@knotyard/contract/api/products';
 import { ProductRow } from '../../../components/ProductRow';
 import { Text } from '../../../components/Text';
-import { useOpenProduct } from '../../../hooks/useProducts';
+import { useOpenPage } from '../../../hooks/useSummaries';
 import { formatAgo } from '../../../utils/formatDate';
 
 interface FeedRowProps {
@@ -28,7 +28,7 @@ export const FeedRow: React.FC<FeedRowProps> = ({
     }
     subtitle={undefined}
 
-    onPress={useOpenProduct()}>
+    onPress={useOpenPage('Product')}>
     {children}
   </ProductRow>
 );

@@ -1,6 +1,5 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { websitePaths } from '@knotyard/contract/website';
 import { KnotsExplainer } from '../../../components/community/KnotsExplainer';
 import { ItemList } from '../../../components/ItemList/ItemList';
 import { PersonRow } from '../../../components/PersonRow';
@@ -9,12 +8,12 @@ import { Text } from '../../../components/Text';
 import { useKnotsLeaders } from '../../../hooks/useFounders';
 import { useViewerId } from '../../../hooks/useSession';
 import { useOpenPage } from '../../../hooks/useSummaries';
-import { useWebsite } from '../../../hooks/useWebsite';
 import { formatNumber } from '../../../utils/formatNumber';
+import { useWebsiteAction } from '../../shared/useWebsiteAction';
 
 export const KnotsLeaders: React.FC = () => {
   const { t } = useTranslation();
-  const { openWebsite } = useWebsite();
+  const newArticleAction = useWebsiteAction('newArticle');
   const openFounder = useOpenPage('Founder');
   const viewerId = useViewerId();
   const read = useKnotsLeaders();
@@ -48,10 +47,7 @@ export const KnotsLeaders: React.FC = () => {
         icon: 'ranking-star',
         title: t('community.leaderboards.knotsEmptyTitle'),
         body: t('community.leaderboards.knotsEmptyBody'),
-        action: {
-          label: t('community.articles.write'),
-          onPress: () => openWebsite(websitePaths.newArticle),
-        },
+        action: newArticleAction,
       }}
     />
   );

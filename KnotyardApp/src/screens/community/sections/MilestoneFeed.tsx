@@ -6,12 +6,12 @@ import { Pill } from '../../../components/Pill';
 import { useMilestones } from '../../../hooks/useFeeds';
 import { layout } from '../../../styles/layout';
 import { formatCompactMoney } from '../../../utils/formatNumber';
-import { useConnectRevenueAction } from '../../shared/useConnectRevenueAction';
+import { useWebsiteAction } from '../../shared/useWebsiteAction';
 import { FeedRow } from './FeedRow';
 
 export const MilestoneFeed: React.FC = () => {
   const { t } = useTranslation();
-  const connectRevenue = useConnectRevenueAction();
+  const connectRevenueAction = useWebsiteAction('revenueSources');
   const read = useMilestones();
 
   return (
@@ -35,7 +35,7 @@ export const MilestoneFeed: React.FC = () => {
         icon: 'trophy',
         title: t('community.milestones.emptyTitle'),
         body: t('community.milestones.emptyBody'),
-        action: connectRevenue,
+        action: connectRevenueAction,
       }}
     />
   );

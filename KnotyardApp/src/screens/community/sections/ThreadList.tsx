@@ -6,7 +6,6 @@ import {
   type ThreadSort,
   threadSort,
 } from '@knotyard/contract/api/threads';
-import { websitePaths } from '@knotyard/contract/website';
 import { KindPill } from '../../../components/community/KindPill';
 import { SortLine } from '../../../components/community/SortLine';
 import { WritingCard } from '../../../components/community/WritingCard';
@@ -15,13 +14,14 @@ import { ItemList } from '../../../components/ItemList/ItemList';
 import { Text } from '../../../components/Text';
 import { useOpenPage } from '../../../hooks/useSummaries';
 import { useThreads } from '../../../hooks/useThreads';
-import { useWebsite } from '../../../hooks/useWebsite';
 import { formatAgo } from '../../../utils/formatDate';
+import { joinDetails } from '../../../utils/joinDetails';
 import { Upvote } from '../../shared/Upvote';
+import { useWebsiteAction } from '../../shared/useWebsiteAction';
 
 export const ThreadList: React.FC = () => {
   const { t } = useTranslation();
-  const { openWebsite } = useWebsite();
+  const newThreadAction = useWebsiteAction('newThread');
   const openThread = useOpenPage('Thread');
   const openFounder = useOpenPage('Founder');
   const [kind, setKind] = useState<ThreadKind>();
@@ -63,10 +63,10 @@ export const ThreadList: React.FC = () => {
       renderItem={thread => (
         <WritingCard
           author={thread.author}
-          details={t('community.pair', {
-            first: t('community.replies.count', { count: thread.replyCount }),
-            second: formatAgo(thread.createdAt),
-          })}
+          details={joinDetails([
+            t('community.replies.count', { count: thread.replyCount }),
+            formatAgo(thread.createdAt),
+          ])}
           action={
             <Upvote targetType="thread" target={thread} name={thread.title} />
           }
@@ -80,10 +80,7 @@ export const ThreadList: React.FC = () => {
         icon: 'comments',
         title: t(`community.threads.emptyTitle.${kind ?? 'all'}`),
         body: t('community.threads.emptyBody'),
-        action: {
-          label: t('community.threads.start'),
-          onPress: () => openWebsite(websitePaths.newThread),
-        },
+        action: newThreadAction,
       }}
     />
   );

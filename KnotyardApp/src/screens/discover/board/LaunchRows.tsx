@@ -4,7 +4,7 @@ import type { BoardEntry } from '@knotyard/contract/api/launches';
 import { MrrBadge } from '../../../components/MrrBadge';
 import { ProductRow } from '../../../components/ProductRow';
 import { Text } from '../../../components/Text';
-import { useOpenProduct } from '../../../hooks/useProducts';
+import { useOpenPage } from '../../../hooks/useSummaries';
 import { formatCompactMoney } from '../../../utils/formatNumber';
 import { Upvote } from '../../shared/Upvote';
 
@@ -25,7 +25,7 @@ export const LaunchRow: React.FC<LaunchRowProps> = memo(({ entry }) => (
         ownerId={entry.product.ownerId}
       />
     }
-    onPress={useOpenProduct()}
+    onPress={useOpenPage('Product')}
   />
 ));
 
@@ -52,7 +52,7 @@ export const ThenAndNowRow: React.FC<LaunchRowProps> = memo(
             </Text>
           </>
         }
-        onPress={useOpenProduct()}
+        onPress={useOpenPage('Product')}
       />
     );
   },

@@ -5,13 +5,12 @@ import {
   type InvestorType,
   investorType,
 } from '@knotyard/contract/api/directory';
-import { websitePaths } from '@knotyard/contract/website';
 import { InvestorCard } from '../../../components/directory/InvestorCard';
 import { FilterChips } from '../../../components/FilterChips';
 import { ItemList } from '../../../components/ItemList/ItemList';
 import { UnderlineTabs } from '../../../components/UnderlineTabs';
 import { useInvestors } from '../../../hooks/useDirectory';
-import { useWebsite } from '../../../hooks/useWebsite';
+import { useWebsiteAction } from '../../shared/useWebsiteAction';
 
 const CHECK_SIZES = {
   any: {},
@@ -25,7 +24,7 @@ type CheckSize = keyof typeof CHECK_SIZES;
 export const InvestorList: React.FC = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { openWebsite } = useWebsite();
+  const investingAction = useWebsiteAction('investing');
   const [type, setType] = useState<InvestorType>();
   const [size, setSize] = useState<CheckSize>('any');
   const investors = useInvestors({ type, ...CHECK_SIZES[size] });
@@ -87,10 +86,7 @@ export const InvestorList: React.FC = () => {
               icon: 'seedling',
               title: t('directory.investors.emptyTitle'),
               body: t('directory.investors.emptyBody'),
-              action: {
-                label: t('directory.investors.apply'),
-                onPress: () => openWebsite(websitePaths.investing),
-              },
+              action: investingAction,
             }
       }
     />

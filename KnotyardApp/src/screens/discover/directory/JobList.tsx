@@ -1,25 +1,26 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { websitePaths } from '@knotyard/contract/website';
 import { Chip } from '../../../components/Chip';
 import { Definition } from '../../../components/Definition';
 import { JobCard } from '../../../components/directory/JobCard';
 import { ItemList } from '../../../components/ItemList/ItemList';
 import { SideScroll } from '../../../components/SideScroll';
 import { useJobs } from '../../../hooks/useDirectory';
-import { useOpenProduct } from '../../../hooks/useProducts';
+import { useOpenPage } from '../../../hooks/useSummaries';
 import { useWebsite } from '../../../hooks/useWebsite';
 import { layout } from '../../../styles/layout';
 import { ReportMenu } from '../../shared/ReportMenu/ReportMenu';
+import { useWebsiteAction } from '../../shared/useWebsiteAction';
 
 const FILTERS = ['remote', 'verified'] as const;
 const UNFILTERED = { remote: false, verified: false };
 
 export const JobList: React.FC = () => {
   const { t } = useTranslation();
-  const { openLink, openWebsite } = useWebsite();
-  const openProduct = useOpenProduct();
+  const { openLink } = useWebsite();
+  const newProductAction = useWebsiteAction('newProduct');
+  const openProduct = useOpenPage('Product');
   const [filters, setFilters] = useState(UNFILTERED);
   const jobs = useJobs(filters);
   const isFiltered = filters.remote || filters.verified;
@@ -92,10 +93,7 @@ export const JobList: React.FC = () => {
               icon: 'briefcase',
               title: t('directory.jobs.emptyTitle'),
               body: t('directory.jobs.emptyBody'),
-              action: {
-                label: t('stacks.listProduct'),
-                onPress: () => openWebsite(websitePaths.newProduct),
-              },
+              action: newProductAction,
             }
       }
     />

@@ -7,8 +7,8 @@ import { Button } from '../../../components/Button';
 import { useViewerId } from '../../../hooks/useSession';
 import { useWebsite } from '../../../hooks/useWebsite';
 import { layout } from '../../../styles/layout';
+import { findLiveLaunch } from '../../../utils/findLiveLaunch';
 import { Upvote } from '../../shared/Upvote';
-import { liveLaunchOf } from './liveLaunch';
 
 interface ProductActionsProps {
   product: Product;
@@ -18,7 +18,7 @@ export const ProductActions: React.FC<ProductActionsProps> = ({ product }) => {
   const { t } = useTranslation();
   const viewerId = useViewerId();
   const { openLink, openWebsite } = useWebsite();
-  const launch = liveLaunchOf(product);
+  const launch = findLiveLaunch(product.launches);
 
   return (
     <>

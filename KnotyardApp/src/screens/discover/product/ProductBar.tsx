@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import type { ProductSummary } from '@knotyard/contract/api/products';
 import { palettes } from '@knotyard/contract/tokens';
 import { sharedPaths } from '@knotyard/contract/website';
-import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { useWebsite } from '../../../hooks/useWebsite';
 import { PaletteContext, useScheme } from '../../../styles/theme';
 import { ReportMenu } from '../../shared/ReportMenu/ReportMenu';
+import { ShareButton } from '../../shared/ShareButton';
 
 // On the tint, buttons take the card's colour: their own would sink into it.
 const ON_TINT = {
@@ -27,15 +26,13 @@ export const ProductBar: React.FC<ProductBarProps> = ({
 }) => {
   const { t } = useTranslation();
   const colors = ON_TINT[useScheme()];
-  const { sharePage } = useWebsite();
 
   const title = product?.name ?? t('product.title');
   const actions = product && (
     <>
-      <IconButton
-        icon="arrow-up-from-bracket"
-        label={t('common.share')}
-        onPress={() => sharePage(product.name, sharedPaths.product(product.id))}
+      <ShareButton
+        title={product.name}
+        path={sharedPaths.product(product.id)}
       />
       <ReportMenu
         targetType="product"

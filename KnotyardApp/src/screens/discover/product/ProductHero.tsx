@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { useOpenPage } from '../../../hooks/useSummaries';
 import { layout } from '../../../styles/layout';
 import { themedStyles } from '../../../styles/theme';
-import { liveLaunchOf } from './liveLaunch';
+import { findLiveLaunch } from '../../../utils/findLiveLaunch';
 
 const LONG_NAME = 18;
 
@@ -21,7 +21,7 @@ const Byline: React.FC<BylineProps> = ({ product }) => {
   const styles = useStyles();
   const openFounder = useOpenPage('Founder');
   const { handle } = product.owner;
-  const rank = liveLaunchOf(product)?.rank;
+  const rank = findLiveLaunch(product.launches)?.rank;
 
   return (
     <Pressable

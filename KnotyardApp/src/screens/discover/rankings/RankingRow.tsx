@@ -11,7 +11,7 @@ import { MrrBadge } from '../../../components/MrrBadge';
 import { ProductRow } from '../../../components/ProductRow';
 import { Text } from '../../../components/Text';
 import { useIsNarrow } from '../../../components/useIsNarrow';
-import { useOpenProduct } from '../../../hooks/useProducts';
+import { useOpenPage } from '../../../hooks/useSummaries';
 import { layout } from '../../../styles/layout';
 import {
   formatCompactMoney,
@@ -75,7 +75,7 @@ export const RankingRow: React.FC<RankingRowProps> = memo(
             )}
           </>
         }
-        onPress={useOpenProduct()}>
+        onPress={useOpenPage('Product')}>
         {metric !== 'mrr' && (
           <View style={layout.row}>
             <MrrBadge named={!isNarrow} cents={product.verifiedMrr} />

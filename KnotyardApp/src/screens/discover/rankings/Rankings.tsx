@@ -5,13 +5,13 @@ import {
   rankingMetric,
 } from '@knotyard/contract/api/rankings';
 import { MILESTONE_CENTS } from '@knotyard/contract/milestones';
-import { Definition } from '../../../components/Definition';
 import { FilterChips } from '../../../components/FilterChips';
 import { ItemList } from '../../../components/ItemList/ItemList';
+import { MetricDefinition } from '../../../components/MetricDefinition';
 import { UnderlineTabs } from '../../../components/UnderlineTabs';
 import { type RankingFilter, useRanking } from '../../../hooks/useRankings';
 import { formatCompactMoney } from '../../../utils/formatNumber';
-import { useConnectRevenueAction } from '../../shared/useConnectRevenueAction';
+import { useWebsiteAction } from '../../shared/useWebsiteAction';
 import { RankingRow } from './RankingRow';
 
 const keyOf = (entry: RankingEntry): string => entry.product.id;
@@ -30,7 +30,7 @@ export const Rankings: React.FC<RankingsProps> = ({ filter, onChange }) => {
     (entry: RankingEntry) => <RankingRow entry={entry} metric={metric} />,
     [metric],
   );
-  const connectRevenue = useConnectRevenueAction();
+  const connectRevenueAction = useWebsiteAction('revenueSources');
   const showAnySize = {
     label: t('rankings.showAnySize'),
     onPress: () => onChange({ metric, minMrr: 0 }),
@@ -66,18 +66,12 @@ export const Rankings: React.FC<RankingsProps> = ({ filter, onChange }) => {
           />
         </>
       }
-      header={
-        <Definition
-          title={t(`metrics.${metric}.title`)}
-          summary={t(`metrics.${metric}.summary`)}
-          body={t(`metrics.${metric}.body`)}
-        />
-      }
+      header={<MetricDefinition metric={metric} />}
       empty={{
         icon: 'ranking-star',
         title: t('rankings.emptyTitle'),
         body: t(minMrr ? 'rankings.emptySizeBody' : 'rankings.emptyBody'),
-        action: minMrr ? showAnySize : connectRevenue,
+        action: minMrr ? showAnySize : connectRevenueAction,
       }}
     />
   );

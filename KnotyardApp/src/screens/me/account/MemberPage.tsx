@@ -1,13 +1,12 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { websitePaths } from '@knotyard/contract/website';
 import { Chip } from '../../../components/Chip';
 import { DetailPage } from '../../../components/DetailPage';
 import { Masthead } from '../../../components/Masthead';
 import { ProfileSummary } from '../../../components/ProfileSummary';
 import { useCache } from '../../../hooks/useCache';
 import { useViewer } from '../../../hooks/useViewer';
-import { useWebsite } from '../../../hooks/useWebsite';
+import { useWebsiteAction } from '../../shared/useWebsiteAction';
 import { MyListingsSection } from '../listings/MyListingsSection';
 import { AboutSection } from './AboutSection';
 import { AccountSections } from './AccountSections';
@@ -22,7 +21,7 @@ export const MemberPage: React.FC<MemberPageProps> = ({ viewerId }) => {
   const { t } = useTranslation();
   const cache = useCache();
   const viewer = useViewer();
-  const { openWebsite } = useWebsite();
+  const editProfileAction = useWebsiteAction('profile');
   // Null counts as an answer, so settings and Sign out never wait for one.
   const user = viewer.data ?? null;
 
@@ -32,14 +31,7 @@ export const MemberPage: React.FC<MemberPageProps> = ({ viewerId }) => {
 
   return (
     <>
-      <Masthead
-        title={t('tabs.Me')}
-        actions={
-          <Chip
-            label={t('me.editProfile')}
-            onPress={() => openWebsite(websitePaths.profile)}
-          />
-        }>
+      <Masthead title={t('tabs.Me')} actions={<Chip {...editProfileAction} />}>
         {user && (
           <ProfileSummary person={user} role={user.role} knots={user.knots} />
         )}

@@ -13,7 +13,9 @@ import { Text } from '../../../components/Text';
 import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useWebsite } from '../../../hooks/useWebsite';
 import { layout } from '../../../styles/layout';
+import { findLiveLaunch } from '../../../utils/findLiveLaunch';
 import { formatRoundMoney, formatPercent } from '../../../utils/formatNumber';
+import { joinDetails } from '../../../utils/joinDetails';
 
 interface DashboardHeaderProps {
   listing: Listing | undefined;
@@ -32,15 +34,15 @@ export const DashboardHeader: React.FC<DashboardHeaderProps> = ({
   }
 
   const { id, name, verifiedMrr, mrrGrowthPct: growth } = listing;
-  const rank = launches?.find(({ status }) => status === 'live')?.rank;
+  const rank = findLiveLaunch(launches ?? [])?.rank;
   const edit = {
     label: t('listings.edit'),
     onPress: () => openWebsite(websitePaths.editProduct(id)),
   };
-  const facts = [
+  const details = joinDetails([
     growth !== null && t('common.growth', { percent: formatPercent(growth) }),
-    rank && t('listings.rankToday', { rank }),
-  ].filter(Boolean);
+    rank ? t('listings.rankToday', { rank }) : undefined,
+  ]);
 
   return (
     <Masthead
@@ -56,12 +58,12 @@ export const DashboardHeader: React.FC<DashboardHeaderProps> = ({
         ) : (
           <Text variant="figure">{formatRoundMoney(verifiedMrr)}</Text>
         )}
-        {facts.length > 0 && (
+        {details !== '' && (
           <View style={layout.row}>
             {growth !== null && (
               <Icon name={getTrendStyle(growth).icon} size={13} />
             )}
-            <Text style={layout.shrink}>{facts.join(' · ')}</Text>
+            <Text style={layout.shrink}>{details}</Text>
           </View>
         )}
       </View>

@@ -1,0 +1,4 @@
+/** Joins the truthy `details` with a middle dot: "Question · 3 replies". */
+export const joinDetails = (
+  details: (string | false | null | undefined)[],
+): string => details.filter(Boolean).join(' · ');
