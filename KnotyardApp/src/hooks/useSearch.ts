@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import {
   MIN_QUERY_LENGTH,
@@ -13,6 +13,7 @@ import {
 import type { ListRead, Read } from '../types/reads';
 import { usePagedRead } from './usePagedRead';
 import { useRead } from './useRead';
+import { useViewerId } from './useSession';
 import { useStoreDispatch, useStoreSelector } from './useStore';
 
 const DEBOUNCE_MS = 300;
@@ -33,14 +34,24 @@ interface SearchText {
 export const useSearchText = (): SearchText => {
   const [typed, setTyped] = useState('');
   const [query, setQuery] = useState('');
-  const setQuerySoon = useDebouncedCallback(setQuery, DEBOUNCE_MS);
+  const setQueryDebounced = useDebouncedCallback(setQuery, DEBOUNCE_MS);
+  const isSignedOut = useViewerId() === null;
+
+  // The Search tab stays mounted, and would show this query to the next account.
+  useEffect(() => {
+    if (isSignedOut) {
+      setQueryDebounced.cancel();
+      setTyped('');
+      setQuery('');
+    }
+  }, [isSignedOut, setQueryDebounced]);
 
   const type = (text: string): void => {
     setTyped(text);
     if (countCodePoints(text.trim()) >= MIN_QUERY_LENGTH) {
-      setQuerySoon(text.trim());
+      setQueryDebounced(text.trim());
     } else {
-      setQuerySoon.cancel();
+      setQueryDebounced.cancel();
       setQuery('');
     }
   };
@@ -53,7 +64,7 @@ export const useSearchText = (): SearchText => {
     type,
     submit: text => {
       type(text);
-      setQuerySoon.flush();
+      setQueryDebounced.flush();
     },
   };
 };

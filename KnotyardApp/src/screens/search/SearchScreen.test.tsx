@@ -4,6 +4,8 @@ import { aFounder, aThread } from '../../../test/fixtures/community';
 import { aProduct, postloom } from '../../../test/fixtures/discover';
 import { harborhost } from '../../../test/fixtures/stacks';
 import { renderApp, settle } from '../../../test/renderApp';
+import { completeSignIn } from '../../../test/signIn';
+import { tap } from '../../../test/tap';
 
 const NOTHING = { products: [], tools: [], founders: [], threads: [] };
 const thread = aThread({ title: 'On positioning' });
@@ -142,4 +144,28 @@ it.each([
   await user.press(await screen.findByText(name));
 
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+});
+
+it('clears the query on sign-out', async () => {
+  await openSearch({ search: NOTHING }, ada);
+  await type('kite');
+
+  await tap('Me', 'tab');
+  await tap('Sign out');
+  await tap('Sign out of this phone');
+  await tap('Search', 'tab');
+
+  expect(screen.getByLabelText('Search Knotyard')).toHaveDisplayValue('');
+});
+
+it('keeps a visitor’s query on sign-in', async () => {
+  await openSearch({ search: NOTHING });
+  await type('kite');
+
+  await tap('Me', 'tab');
+  await tap('Continue with email');
+  await completeSignIn(ada);
+  await tap('Search', 'tab');
+
+  expect(screen.getByLabelText('Search Knotyard')).toHaveDisplayValue('kite');
 });
