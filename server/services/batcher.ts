@@ -1,3 +1,6 @@
+// After this, a batch starts anyway, so that one hung query can't block its key.
+const MAX_WAIT_MS = 1_000;
+
 interface Batch {
   items: unknown[];
   hasStarted: boolean;
@@ -17,6 +20,15 @@ export interface Batcher {
   ): Promise<Result>;
 }
 
+const waitForBatch = (batch?: Batch): Promise<void> =>
+  new Promise(resolve => {
+    const timer = setTimeout(resolve, MAX_WAIT_MS);
+    void Promise.allSettled([batch?.result]).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+
 export const createBatcher = (): Batcher => {
   const latestBatches = new Map<string, Batch>();
 
@@ -34,7 +46,7 @@ export const createBatcher = (): Batcher => {
 
       const items = [item];
       const batch: Batch = { items, hasStarted: false };
-      const result = Promise.allSettled([latest?.result])
+      const result = waitForBatch(latest)
         .then(() => {
           batch.hasStarted = true;
           return runBatch(items);

@@ -1,5 +1,8 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createBatcher } from '../services/batcher';
+
+jest.useFakeTimers();
+
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 let batcher, startedBatches;
 beforeEach(() => {
@@ -37,6 +40,15 @@ it('runs the items added during a batch as the next batch', async () => {
 it('runs batches with different keys concurrently', async () => {
   addItem('a', 'first');
   addItem('b', 'second');
+
+  expect(await getStartedItems()).toEqual([['a'], ['b']]);
+});
+
+it('starts the next batch when the previous one hangs', async () => {
+  addItem('a');
+  await flushPromises();
+  addItem('b');
+  await jest.runAllTimersAsync();
 
   expect(await getStartedItems()).toEqual([['a'], ['b']]);
 });

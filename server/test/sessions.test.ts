@@ -215,3 +215,18 @@ it('sweeps away what has lapsed, and nothing else', async () => {
   }
   expect(await isLive(bo)).toBe(true);
 });
+
+it('gives each caller in a batch of lookups their own session', async () => {
+  const bo = await server.member('Bo');
+  const callers = await Promise.all(
+    [ada.token, 'unknown', bo.token].map(token =>
+      findCaller(server.context, token),
+    ),
+  );
+
+  expect(callers.map(caller => caller?.userId)).toEqual([
+    ada.id,
+    undefined,
+    bo.id,
+  ]);
+});

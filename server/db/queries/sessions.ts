@@ -1,7 +1,7 @@
 import { type JsonText, NOW, statement } from '../statement';
 import { jsonObject } from './json';
 
-interface LiveSession {
+export interface LiveSession {
   sessionId: string;
   userId: string;
   /** True when `last_used_at` is old enough to be worth a write. */
@@ -12,20 +12,22 @@ export const isLiveSession = (session: string): string => `(
   ${session}.last_used_at > ${NOW} - interval '30 days'
   and ${session}.created_at > ${NOW} - interval '1 year')`;
 
-export const sessionByToken = statement<
-  { tokenHash: string },
-  JsonText<LiveSession>
+/** The live sessions among `tokenHashes`, keyed by token hash. */
+export const sessionsByToken = statement<
+  { tokenHashes: string[] },
+  JsonText<Partial<Record<string, LiveSession>>>
 >(`
-  select ${jsonObject<LiveSession>({
+  select json_object_agg(session.token_hash, ${jsonObject<LiveSession>({
     sessionId: 'session.id::text',
     userId: 'session.user_id::text',
     needsTouch: `session.last_used_at < ${NOW} - interval '1 hour'`,
-  })}
+  })})
   from sessions session
   join users on users.id = session.user_id and users.suspended_at is null
   left join sessions parent on parent.id = session.parent_id
-  where session.token_hash = $tokenHash and ${isLiveSession('session')}
-    and (parent.id is null or ${isLiveSession('parent')})`);
+  where session.token_hash = any ($tokenHashes::text[]) and ${isLiveSession('session')}
+    and (parent.id is null or ${isLiveSession('parent')})
+  having count(*) > 0`);
 
 export interface SpentTicket {
   sessionId: string;

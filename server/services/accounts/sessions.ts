@@ -1,4 +1,4 @@
-import { sessionByToken } from '../../db/queries/sessions';
+import { type LiveSession, sessionsByToken } from '../../db/queries/sessions';
 import { parseJson } from '../../db/statement';
 import type { Context } from '../context';
 import { hashToken, newToken } from './tokens';
@@ -33,17 +33,32 @@ export const startSession = async (
   return token;
 };
 
+/** Concurrent requests share one query. */
+const findSession = async (
+  { db, batcher }: Context,
+  tokenHash: string,
+): Promise<LiveSession | undefined> => {
+  const sessions = await batcher.add(
+    'sessions',
+    tokenHash,
+    async tokenHashes => {
+      const json = await db.read(sessionsByToken, { tokenHashes });
+      return json && parseJson(json);
+    },
+  );
+  return sessions?.[tokenHash];
+};
+
 export const findCaller = async (
-  { db, clock }: Context,
+  context: Context,
   token: string,
 ): Promise<Caller | undefined> => {
-  const session = await db.read(sessionByToken, {
-    tokenHash: hashToken(token),
-  });
+  const { db, clock } = context;
+  const session = await findSession(context, hashToken(token));
   if (!session) {
     return undefined;
   }
-  const { needsTouch, ...caller } = parseJson(session);
+  const { needsTouch, ...caller } = session;
   if (needsTouch) {
     await db.models.Session.update(
       { lastUsedAt: clock() },
