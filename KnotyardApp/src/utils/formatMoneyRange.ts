@@ -1,4 +1,4 @@
-import { formatNumber, getCurrencySymbol } from './formatNumber';
+import { formatNumber, getCurrencyPrefix } from './formatNumber';
 
 const SCALES = [
   { suffix: 'M', size: 1_000_000, step: 10_000 },
@@ -33,5 +33,5 @@ export const formatMoneyRange = (
   const bounds = amounts.map(
     amounts.every(formatAbbreviated) ? formatAbbreviated : formatFull,
   );
-  return getCurrencySymbol(currency) + bounds.join('–');
+  return getCurrencyPrefix(currency) + bounds.join('–');
 };

@@ -62,7 +62,7 @@ export const formatCompactMoney = (cents: number): string =>
   cents < 10_00 ? formatMoney(cents) : formatWithSuffix(cents / 100, USD);
 
 /** Empty for a `currency` that is written with its ISO 4217 code alone. */
-export const getCurrencySymbol = (currency: string): string =>
+export const getCurrencyPrefix = (currency: string): string =>
   getFormatter({ style: 'currency', currency, ...limitFractionDigits(0) })
     .format(0)
     .replace('0', '')

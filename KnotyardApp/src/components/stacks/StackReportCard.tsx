@@ -1,6 +1,6 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { StackReportSummary } from '@knotyard/contract/api/stackReports';
+import type { StackReport } from '@knotyard/contract/api/stackReports';
 import { pastelFor } from '@knotyard/contract/pastelFor';
 import { brand, radius, size } from '@knotyard/contract/tokens';
 import { formatMonth } from '../../utils/formatDate';
@@ -9,7 +9,7 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 
 interface StackReportCardProps {
-  report: StackReportSummary;
+  report: StackReport;
   onPress: (id: string) => void;
 }
 

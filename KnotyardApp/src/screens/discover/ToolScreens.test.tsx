@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { emitDeepLink } from '../../../test/deepLinks';
 import { page } from '../../../test/fixtures/basics';
 import { aPriceChange, harborhost } from '../../../test/fixtures/stacks';
 import { failing } from '../../../test/memoryApi';
@@ -26,6 +27,14 @@ describe('Stacks & Tools', () => {
     expect(api.inputsTo('listTools').at(-1)).toEqual({ category: 'Database' });
     expect(screen.getByRole('radio', { name: 'Database' })).toBeChecked();
     expect(screen.queryByText('Harborhost')).toBeNull();
+  });
+
+  it('applies the category of a link that arrives while it is open', async () => {
+    await open('/tools');
+
+    await emitDeepLink('/tools?category=Database');
+
+    expect(screen.getByRole('radio', { name: 'Database' })).toBeChecked();
   });
 
   it('says how tools get here when there are none', async () => {

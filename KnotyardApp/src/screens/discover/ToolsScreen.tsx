@@ -19,17 +19,17 @@ export const ToolsScreen: React.FC<ScreenProps<'Tools'>> = ({
 }) => {
   const { t } = useTranslation();
   const newProductAction = useWebsiteAction('newProduct');
-  const openedOn = route.params?.category;
-  const [category, setCategory] = useState(openedOn);
+  const category = route.params?.category;
+  const [initialCategory] = useState(category);
   const tools = useTools(category);
 
-  // Every answer names the categories; the chips stay while the next one loads.
+  // Kept in state, so that the chips stay while the next response loads.
   const [categories, setCategories] = useState<string[]>([]);
   if (tools.firstPage && tools.firstPage.categories !== categories) {
     setCategories(tools.firstPage.categories);
   }
-  // The one it opened on leads, so that its chip is in view.
-  const names = [...new Set([undefined, openedOn, ...categories])];
+  // `initialCategory` is listed first, so that its chip is in view.
+  const names = [...new Set([undefined, initialCategory, ...categories])];
 
   return (
     <>
@@ -53,7 +53,7 @@ export const ToolsScreen: React.FC<ScreenProps<'Tools'>> = ({
                 label: value ?? t('stacks.all'),
               }))}
               value={category}
-              onChange={setCategory}
+              onChange={value => navigation.setParams({ category: value })}
             />
           )
         }

@@ -232,6 +232,18 @@ describe('a newcomer', () => {
     expect(api.inputsTo('castVote')).toEqual(ONE_VOTE);
     expect(screen.getByLabelText('Name')).toBeOnTheScreen();
   });
+
+  it('keeps a typed name when the sheet is dismissed', async () => {
+    await openByVoting(answers);
+    await completeSignIn(newcomer);
+    await fillIn('Name', 'Zoë');
+
+    await tap('Close');
+    await tap('Me', 'tab');
+    await tap(/Choose your name/);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Zoë');
+  });
 });
 
 it('waits for a connection', async () => {

@@ -23,19 +23,29 @@ export const SignInSheet: React.FC = () => {
   // Fetched ahead, so that the sheet doesn't grow under a finger.
   useProviders();
 
-  // Kept here, so that a stray tap outside the sheet loses neither.
+  // Kept here, so that dismissing the sheet doesn't discard what was typed.
   const [email, setEmail] = useState('');
+  const [displayName, setDisplayName] = useState('');
   const [awaited, setAwaited] = useAwaitedCode();
   useEffect(() => {
     if (isSignedIn) {
       setEmail('');
       setAwaited(null);
+    } else {
+      setDisplayName('');
     }
   }, [isSignedIn, setAwaited]);
 
   const chooseStep = (): [title: string, step: React.ReactElement] => {
     if (isSignedIn) {
-      return [t('signIn.nameTitle'), <NameStep onDone={closeSignIn} />];
+      return [
+        t('signIn.nameTitle'),
+        <NameStep
+          displayName={displayName}
+          onChangeDisplayName={setDisplayName}
+          onDone={closeSignIn}
+        />,
+      ];
     }
     if (awaited) {
       const handleBack = (): void => {

@@ -11,6 +11,8 @@ import { useCache } from '../../../hooks/useCache';
 import { useSubmit } from '../../../hooks/useSubmit';
 
 interface NameStepProps {
+  displayName: string;
+  onChangeDisplayName: (displayName: string) => void;
   onDone: () => void;
 }
 
@@ -21,11 +23,14 @@ const suggestHandle = (displayName: string): string =>
     .replace(/[^a-z0-9]/g, '')
     .slice(0, MAX_LENGTH.handle);
 
-export const NameStep: React.FC<NameStepProps> = ({ onDone }) => {
+export const NameStep: React.FC<NameStepProps> = ({
+  displayName,
+  onChangeDisplayName,
+  onDone,
+}) => {
   const { t } = useTranslation();
   const cache = useCache();
   const secondField = useRef<TextInput>(null);
-  const [displayName, setDisplayName] = useState('');
   const [typedHandle, setTypedHandle] = useState<string>();
   const handle = typedHandle ?? suggestHandle(displayName);
 
@@ -44,7 +49,7 @@ export const NameStep: React.FC<NameStepProps> = ({ onDone }) => {
         error={form.faultIn('displayName')}
         value={displayName}
         onChange={form.clearFaults}
-        onChangeText={setDisplayName}
+        onChangeText={onChangeDisplayName}
         onSubmitEditing={() => secondField.current?.focus()}
         submitBehavior="submit"
         enterKeyHint="next"
