@@ -8,13 +8,10 @@ export const stackReport = z
     month,
     title: z.string(),
     summary: z.string().describe('The month in a sentence, as plain text'),
-    body: z.string().describe('Markdown'),
+    body: z.string().describe('Markdown; in a list, only its opening'),
   })
   .meta({ id: 'StackReport' });
 export type StackReport = z.infer<typeof stackReport>;
-
-export const stackReportSummary = stackReport.omit({ body: true });
-export type StackReportSummary = z.infer<typeof stackReportSummary>;
 
 export const stackReportEndpoints = {
   listStackReports: {
@@ -23,7 +20,7 @@ export const stackReportEndpoints = {
     access: 'public',
     summary: 'Monthly stack reports, newest first',
     input: paged,
-    answer: pageOf(stackReportSummary),
+    answer: pageOf(stackReport),
   },
   getStackReport: {
     method: 'GET',

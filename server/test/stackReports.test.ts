@@ -37,6 +37,15 @@ const shown = markdown =>
     );
 
 describe('a monthly report', () => {
+  it('is listed with the first 200 characters of its body', async () => {
+    await using(['Harbor', '2025-01']);
+    const [{ body }] = await reportsAt('2026-04-01T00:00:00Z');
+
+    const { items } = await server.visitor.listStackReports();
+
+    expect(items[0].body).toBe(`${body.slice(0, 200)}…`);
+  });
+
   it('tells the month’s figures in prose and tables', async () => {
     await addTools(server, 'Database', ['PostgreSQL']);
     await using(['Harbor', '2025-01', '2026-03'], ['Dockside', '2026-03']);

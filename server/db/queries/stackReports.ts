@@ -1,10 +1,8 @@
-import type {
-  StackReport,
-  StackReportSummary,
-} from '@knotyard/contract/api/stackReports';
+import type { StackReport } from '@knotyard/contract/api/stackReports';
 import type { StackPriceChange } from '@knotyard/contract/api/tools';
 import type { AnswerOf } from '@knotyard/contract/endpoints';
 import { type JsonText, statement } from '../statement';
+import { openingOf } from './community/writing';
 import { type Fields, jsonArray, jsonObject } from './json';
 import { pageQuery } from './page';
 import { SWITCHES, toolName } from './switches';
@@ -14,16 +12,17 @@ const LEADERS_IN_CATEGORY = 3;
 const MOVERS = 5;
 const COMMONEST_SWITCHES = 10;
 
-const SUMMARY_FIELDS: Fields<StackReportSummary> = {
+const LIST_FIELDS: Fields<StackReport> = {
   id: 'id::text',
   month: 'month',
   title: 'title',
   summary: 'summary',
+  body: openingOf('body'),
 };
 
 export const stackReportPages = pageQuery<object, AnswerOf<'listStackReports'>>(
   {
-    item: jsonObject(SUMMARY_FIELDS),
+    item: jsonObject(LIST_FIELDS),
     from: 'stack_reports',
     where: 'true',
     key: { month: 'text' },
@@ -35,7 +34,7 @@ export const stackReportById = statement<
   { id: string },
   JsonText<StackReport>
 >(`
-  select ${jsonObject<StackReport>({ ...SUMMARY_FIELDS, body: 'body' })}
+  select ${jsonObject<StackReport>({ ...LIST_FIELDS, body: 'body' })}
   from stack_reports where id = $id`);
 
 /** The first month with both a listed product and a tool in use. */
