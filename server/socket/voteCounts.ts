@@ -2,7 +2,7 @@ import type { LiveFrame } from '@knotyard/contract/api/live';
 import { LRUCache } from 'lru-cache';
 
 // Counted from the end of a broadcast, so that many sockets can't starve requests.
-const COOLDOWN_MS = 100;
+const COOLDOWN_MS = 50;
 
 type CountFrame = Extract<LiveFrame, { event: 'vote.count' }>;
 
