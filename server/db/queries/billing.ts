@@ -42,13 +42,16 @@ export interface EventRow {
 export interface Storing {
   productId: string | null;
   isNew: boolean;
+  /** The account's row lock keeps this from changing before the commit. */
+  isSynced: boolean;
 }
 
 /** Gives no row for an unlinked account, but for a repeat or its unlinking. */
 export const insertEvents = statement<AccountRef & { rows: string }, Storing>(`
   with target as (
-    select id, product_id from billing_accounts
+    select id, product_id, synced_at from billing_accounts
     where source_id = $sourceId and account = $account
+    for share
   ), arrived as (
     select * from json_populate_recordset(null::billing_events, $rows::json)
   ), stored as (
@@ -60,7 +63,8 @@ export const insertEvents = statement<AccountRef & { rows: string }, Storing>(`
     on conflict do nothing
     returning true
   )
-  select product_id as "productId", exists (select from stored) as "isNew"
+  select product_id as "productId", exists (select from stored) as "isNew",
+    synced_at is not null as "isSynced"
   from target
   where product_id is not null or exists (select from stored) or exists (
     select from billing_events

@@ -67,8 +67,9 @@ export const storeMoneyEvents = async (
     ...figuresIn(event),
     reported: event.data,
   }));
-  const { productId } = await store(context, account, rows);
-  if (productId) {
+  const { productId, isSynced } = await store(context, account, rows);
+  // A backfill changes no figure until its account.synced, which queues a refresh.
+  if (productId && isSynced) {
     await queueThrottledJob(context, 'refreshRevenue', { productId });
   }
 };
