@@ -1,10 +1,16 @@
+import { AsyncResource } from 'node:async_hooks';
 import { removePost } from '../services/community/posts';
 import { removeThread } from '../services/community/threads';
+import { importFile } from '../services/imports/importFile';
+import { products } from '../services/imports/kinds/products';
 import { deleteListing } from '../services/listings/listings';
 import { setVote } from '../services/votes';
 import { asOwner } from './support/builders';
 import { asAuthor, openThread, reply } from './support/community';
-import { raceWithTransaction } from './support/concurrency';
+import {
+  raceWithTransaction,
+  waitForBlockedQuery,
+} from './support/concurrency';
 import { findCounterMismatches } from './support/schema';
 import { serverForEachTest } from './support/server';
 
@@ -53,3 +59,29 @@ it.each(Object.keys(targetFactories))(
     expect(await findCounterMismatches(server)).toEqual([]);
   },
 );
+
+it('deletes a listing without a deadlock while an import updates it', async () => {
+  const product = await server.product(await server.member('Ada'), 'Aster', {
+    websiteUrl: 'aster.example',
+  });
+  const startDeletion = AsyncResource.bind(() =>
+    deleteListing(server.context, asOwner(product)),
+  );
+  let deletion;
+  const finishOnceDeletionIsBlocked = async context => {
+    deletion = startDeletion();
+    await waitForBlockedQuery(server);
+    await products.finish(context);
+  };
+
+  await importFile(
+    server.context,
+    { ...products, finish: finishOnceDeletionIsBlocked },
+    Buffer.from(
+      'name,website,owner email\nAster,aster.example,ada@example.com',
+    ),
+  );
+  await deletion;
+
+  expect(await server.sql('select from products')).toEqual([]);
+});

@@ -4,6 +4,9 @@ import { waitUntil } from './waitUntil';
 const BLOCKED_QUERIES = `select from pg_stat_activity
   where datname = current_database() and wait_event_type = 'Lock'`;
 
+export const waitForBlockedQuery = server =>
+  waitUntil(async () => (await server.sql(BLOCKED_QUERIES)).length > 0);
+
 /**
  * Runs `operation` in a transaction, and commits only once `competitor` is
  * blocked by one of its locks. Returns the result of `competitor`.
@@ -15,7 +18,7 @@ export const raceWithTransaction = async (server, operation, competitor) => {
   await server.context.db.transaction(async () => {
     await operation();
     pendingResult = startCompetitor();
-    await waitUntil(async () => (await server.sql(BLOCKED_QUERIES)).length > 0);
+    await waitForBlockedQuery(server);
   });
   return pendingResult;
 };
