@@ -5,7 +5,7 @@ const PROBE_INTERVAL_MS = 1_000;
 // Timer ticks, not elapsed time, so that a blocked event loop is not a timeout.
 const PROBE_TIMEOUT_TICKS = 3;
 
-export interface Watchdog {
+interface Watchdog {
   /** Pass as pg's `stream` option. */
   createSocket(): Socket;
   stop(): Promise<void>;

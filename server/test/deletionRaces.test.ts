@@ -4,6 +4,7 @@ import { removeThread } from '../services/community/threads';
 import { importFile } from '../services/imports/importFile';
 import { products } from '../services/imports/kinds/products';
 import { deleteListing } from '../services/listings/listings';
+import { deleteAccount } from '../services/privacy/deletion';
 import { setVote } from '../services/votes';
 import { asOwner } from './support/builders';
 import { asAuthor, openThread, reply } from './support/community';
@@ -60,28 +61,32 @@ it.each(Object.keys(targetFactories))(
   },
 );
 
-it('deletes a listing without a deadlock while an import updates it', async () => {
-  const product = await server.product(await server.member('Ada'), 'Aster', {
-    websiteUrl: 'aster.example',
-  });
-  const startDeletion = AsyncResource.bind(() =>
-    deleteListing(server.context, asOwner(product)),
-  );
-  let deletion;
-  const finishOnceDeletionIsBlocked = async context => {
-    deletion = startDeletion();
-    await waitForBlockedQuery(server);
-    await products.finish(context);
-  };
+it.each([
+  ['listing', product => deleteListing(server.context, asOwner(product))],
+  ['owner', product => deleteAccount(server.context, product.ownerId)],
+])(
+  'deletes the %s without a deadlock while an import updates the product',
+  async (_, deleteRecord) => {
+    const product = await server.product(await server.member('Ada'), 'Aster', {
+      websiteUrl: 'aster.example',
+    });
+    const startDeletion = AsyncResource.bind(deleteRecord);
+    let deletion;
+    const finishOnceDeletionIsBlocked = async context => {
+      deletion = startDeletion(product);
+      await waitForBlockedQuery(server);
+      await products.finish(context);
+    };
 
-  await importFile(
-    server.context,
-    { ...products, finish: finishOnceDeletionIsBlocked },
-    Buffer.from(
-      'name,website,owner email\nAster,aster.example,ada@example.com',
-    ),
-  );
-  await deletion;
+    await importFile(
+      server.context,
+      { ...products, finish: finishOnceDeletionIsBlocked },
+      Buffer.from(
+        'name,website,owner email\nAster,aster.example,ada@example.com',
+      ),
+    );
+    await deletion;
 
-  expect(await server.sql('select from products')).toEqual([]);
-});
+    expect(await server.sql('select from products')).toEqual([]);
+  },
+);

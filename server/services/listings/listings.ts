@@ -4,7 +4,6 @@ import { MAX_LENGTH } from '@knotyard/contract/limits';
 import { Transaction } from 'sequelize';
 import { z } from 'zod';
 import type { ProductRow } from '../../db/models/product';
-import { lockImports } from '../../db/queries/imports';
 import type { Context } from '../context';
 import { refuseDuplicate } from '../duplicates';
 import { acquireModerationLocks } from '../moderation/locks';
@@ -147,8 +146,6 @@ export const deleteListing = (
 ): Promise<void> =>
   context.db.transaction(async () => {
     const product = await findOwnListing(context, listing);
-    // An import locks products before boards, the opposite order to this.
-    await context.db.query(lockImports, {});
     await acquireModerationLocks(context);
     await product.destroy();
     await context.db.models.Notification.destroy({
