@@ -7,20 +7,16 @@ import {
 } from './config/lifecycle';
 import { connectDependencies, runCommand } from './config/production';
 import { readSettings } from './config/settings';
-import { requireMigrated } from './db/migrate';
 import { createHttpServer } from './httpServer';
 import { startWorker } from './jobs/worker';
 import { serveMetrics } from './metrics';
 
 runCommand(async () => {
   const settings = readSettings(process.env);
-  await requireMigrated(settings.DATABASE_URL);
+  const dependencies = await connectDependencies(settings);
 
   const httpServer = createHttpServer();
-  const { context, close } = await serveKnotyard(
-    httpServer,
-    connectDependencies(settings),
-  );
+  const { context, close } = await serveKnotyard(httpServer, dependencies);
   handleConnectionRejections(context.logger);
   const worker = await startWorker(context);
   const metricsServer = await serveMetrics(httpServer, context);

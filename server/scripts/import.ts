@@ -6,7 +6,7 @@ import { readSettings } from '../config/settings';
 import { closeContext, openContext } from '../services/context';
 import { IMPORT_KINDS, importFile } from '../services/imports/importFile';
 
-const MOST_MEGABYTES = 50;
+const MAX_FILE_MEGABYTES = 50;
 
 // An import serves, signs and sends nothing, so it doesn't ask for these.
 const UNUSED_SETTINGS = {
@@ -29,14 +29,14 @@ runCommand(async () => {
     const kinds = [...IMPORT_KINDS.keys()].join('|');
     throw new Error(`Usage: npm run import -- ${kinds} FILE`);
   }
-  // npm runs scripts from the root, and keeps the caller's folder in INIT_CWD.
+  // npm runs scripts from the root, and keeps the caller's directory in INIT_CWD.
   const path = resolve(process.env.INIT_CWD ?? '', file);
-  if ((await stat(path)).size > MOST_MEGABYTES * 1e6) {
-    throw new Error(`This file is over ${MOST_MEGABYTES} MB. Split it.`);
+  if ((await stat(path)).size > MAX_FILE_MEGABYTES * 1e6) {
+    throw new Error(`This file is over ${MAX_FILE_MEGABYTES} MB. Split it.`);
   }
 
   const settings = readSettings({ ...UNUSED_SETTINGS, ...process.env });
-  const context = openContext(connectDependencies(settings));
+  const context = openContext(await connectDependencies(settings));
   const { rowCount, ignoredHeadings } = await importFile(
     context,
     kind,
