@@ -1,9 +1,4 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Modal, Platform } from 'react-native';
 import { emitDeepLink } from '../../test/deepLinks';
 import { ada } from '../../test/fixtures/basics';
@@ -42,7 +37,7 @@ describe('a sheet', () => {
   it('returns with its input after the sheet above it closes', async () => {
     await submitReportWithExpiredSession();
 
-    await completeSignIn(userEvent.setup(), ada);
+    await completeSignIn(ada);
 
     expect(screen.getByDisplayValue('It links to a casino.')).toBeOnTheScreen();
   });
