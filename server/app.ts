@@ -21,7 +21,7 @@ import {
 import { serveSockets } from './socket/serveSockets';
 import { createWebsiteRouter } from './website/router';
 
-export interface Knotyard {
+interface Knotyard {
   context: Context;
   /** Drains in-flight requests, then closes every connection. */
   close(): Promise<void>;

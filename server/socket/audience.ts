@@ -8,7 +8,7 @@ const userRoom = (userId: string): string => `user ${userId}`;
 const sessionRoom = (sessionId: string): string => `session ${sessionId}`;
 
 /** The clients of this process. */
-export interface Audience {
+interface Audience {
   /** Gives the function by which the client leaves. */
   join(client: Client, caller?: Caller): () => void;
   everyone(): Client[];

@@ -4,7 +4,7 @@ import { Refusal } from '../services/refusal';
 const RETRY_AFTER_SECONDS = 30;
 
 /** Counts a connection against `who` while it lasts, refusing one too many. */
-export type Quota = (who: string, connection: Duplex) => void;
+type Quota = (who: string, connection: Duplex) => void;
 
 export const createQuota = (limit: number): Quota => {
   const held = new Map<string, number>();
