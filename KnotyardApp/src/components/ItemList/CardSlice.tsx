@@ -5,6 +5,7 @@ import { Card } from '../Card';
 import { RowDivider } from '../RowDivider';
 
 const OVERHANG = -space.xl;
+const DIVIDER_HEIGHT = 1;
 
 interface CardSliceProps {
   isFirst: boolean;
@@ -31,9 +32,19 @@ export const CardSlice: React.FC<CardSliceProps> = ({
   </View>
 );
 
+/**
+ * The shadow above the first slice. It is not part of that slice, whose height
+ * must stay the same when a row is prepended, or the list would shift.
+ */
+export const CardTopShadow: React.FC = () => (
+  <View style={[styles.slice, styles.shadowSlice]}>
+    <Card flush style={[styles.card, styles.shadowCard]} />
+  </View>
+);
+
 const styles = StyleSheet.create({
   slice: { paddingHorizontal: space.gutter, overflow: 'hidden' },
-  first: { paddingTop: space.xs },
+  first: { paddingTop: DIVIDER_HEIGHT },
   last: { paddingBottom: space.sm },
   card: {
     position: 'absolute',
@@ -42,6 +53,8 @@ const styles = StyleSheet.create({
     bottom: OVERHANG,
     left: space.gutter,
   },
-  top: { top: space.xs },
+  top: { top: 0 },
   bottom: { bottom: space.sm },
+  shadowSlice: { height: space.xs },
+  shadowCard: { top: space.xs },
 });

@@ -14,7 +14,7 @@ import { PinnedControls } from '../PinnedControls';
 import { ReadFallback } from '../ReadFallback';
 import { type ListShape, Skeleton } from '../Skeleton';
 import { useReadScroller } from '../useReadScroller';
-import { CardSlice } from './CardSlice';
+import { CardSlice, CardTopShadow } from './CardSlice';
 import { ListEnd } from './ListEnd';
 import { useTopFollower } from './useTopFollower';
 
@@ -115,6 +115,7 @@ export const ItemList = <Item,>({
           <>
             {header && <View style={layout.gutter}>{header}</View>}
             <Block>{staleNotice}</Block>
+            {shape === 'rows' && lastIndex >= 0 && <CardTopShadow />}
           </>
         }
         ListEmptyComponent={
