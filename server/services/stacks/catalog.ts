@@ -42,11 +42,12 @@ export const findTool = async ({ db }: Context, id: string): Promise<ToolRow> =>
 const findOrAddTool = async (
   context: Context,
   name: string,
+  categoryIfNew = UNSORTED_CATEGORY,
 ): Promise<ToolRow> => {
   const names = [name];
   await context.db.query(addMissingTools, {
     names,
-    category: UNSORTED_CATEGORY,
+    category: categoryIfNew,
   });
   const [tool] = await context.db.query(toolsNamed, { names });
   return findTool(context, found(tool, 'tool').id);
@@ -85,10 +86,8 @@ export const saveTool = (
   input: ToolInput,
 ): Promise<ToolRow> =>
   context.db.transaction(async () => {
-    const { id } = await findOrAddTool(
-      context,
-      parseInput(toolInput, input).name,
-    );
+    const { name, category } = parseInput(toolInput, input);
+    const { id } = await findOrAddTool(context, name, category);
     return updateTool(context, id, input);
   });
 
