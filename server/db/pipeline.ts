@@ -1,0 +1,57 @@
+import type pg from 'pg';
+
+// A query waits for those before it in its batch, so batches stay small.
+const MAX_BATCH_SIZE = 8;
+
+type RunQuery = (config: pg.QueryArrayConfig) => Promise<pg.QueryArrayResult>;
+
+interface PendingQuery {
+  config: pg.QueryArrayConfig;
+  resolve(result: pg.QueryArrayResult): void;
+  reject(error: unknown): void;
+}
+
+const runBatch = async (
+  pool: pg.Pool,
+  batch: PendingQuery[],
+): Promise<void> => {
+  const client = await pool.connect();
+  const socket = client.connection.stream;
+  socket.cork();
+  const results = batch.map(({ config, resolve, reject }) => {
+    const result = client.query(config);
+    result.then(resolve, reject);
+    return result;
+  });
+  socket.uncork();
+
+  const outcomes = await Promise.allSettled(results);
+  // Like `pool.query`, discards a connection on which a query has failed.
+  client.release(outcomes.some(({ status }) => status === 'rejected'));
+};
+
+/**
+ * Sends the queries of one event loop iteration in a shared socket write, which
+ * costs more than a short query does. Each still succeeds or fails on its own.
+ * `pool` must have pg's `pipeline` option.
+ */
+export const createPipeline = (pool: pg.Pool): RunQuery => {
+  const queue: PendingQuery[] = [];
+
+  const flushQueue = (): void => {
+    while (queue.length > 0) {
+      const batch = queue.splice(0, MAX_BATCH_SIZE);
+      runBatch(pool, batch).catch(error =>
+        batch.forEach(({ reject }) => reject(error)),
+      );
+    }
+  };
+
+  return config =>
+    new Promise((resolve, reject) => {
+      if (queue.length === 0) {
+        setImmediate(flushQueue);
+      }
+      queue.push({ config, resolve, reject });
+    });
+};
