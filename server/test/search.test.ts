@@ -159,6 +159,19 @@ it('pages through common and rare matches in exactly that order', async () => {
   ).toMatchObject(expected);
 });
 
+it('finds an entry below the top ones by any prefix of its last word', async () => {
+  const word = 'internationalization';
+  await addTools(`Easy Web ${word}`);
+  await server.sql(`insert into tools (name, category)
+    select 'Filler ' || n, 'Other' from generate_series(1, 100) n`);
+
+  for (let length = 1; length <= word.length; length++) {
+    expect(await tools(`web ${word.slice(0, length)}`)).toEqual([
+      `Easy Web ${word}`,
+    ]);
+  }
+});
+
 it('finds a founder by handle first, and never by address', async () => {
   await ada.api.updateProfile({
     displayName: 'Augusta King',

@@ -59,10 +59,10 @@ const entryTable = (table: string): string => `
     alias text collate "C",
     terms tsvector not null
   );
-  create index on search_${table} (standing);
-  create index on search_${table} (name, standing) include (id);
+  create index on search_${table} (standing) include (id, name, alias);
+  create index on search_${table} (name, standing) include (id, alias);
   create index on search_${table} (alias, standing) where alias is not null;
-  create index on search_${table} using gin (terms) with (fastupdate = off);
+  create index on search_${table} using gin (search_keys(terms)) with (fastupdate = off);
 
   create trigger learn after insert on search_${table}
     referencing new table as entries execute function learn_words();
@@ -114,7 +114,7 @@ const keepInStep = ({
 
 const isUnused = SEARCHABLES.map(
   ({ table }) => `not exists (
-    select from search_${table} where terms @@ quote_literal(word)::tsquery)`,
+    select from search_${table} where search_keys(terms) @@ quote_literal(word)::tsquery)`,
 ).join(' and ');
 
 export const search = `

@@ -9,6 +9,7 @@ const WORD = '[.]?[[:alnum:]%_]+(?:[+][+]|#)?';
 
 const SHORTEST_FORGIVEN = 4;
 const MOST_QUERY_WORDS = 12;
+const MAX_PREFIX_KEY_LENGTH = 12;
 
 export const searchText = `
   create extension if not exists unaccent;
@@ -28,6 +29,16 @@ export const searchText = `
   return array_to_tsvector(array(select search_words(
     folded || ' ' || translate(folded, '._%', '   ') || ' ' || translate(folded, '._-', '')
   )));
+
+  -- What is indexed: the terms, and their prefixes as \`n*\`, \`ne*\`... GIN can skip
+  -- through one key's rows, but for \`ne:*\` it reads every row of every match.
+  -- The cost keeps the planner from calling this for each row instead.
+  create function search_keys(terms tsvector) returns tsvector
+  language sql immutable cost 10000
+  return terms || array_to_tsvector(array(
+    select left(term, prefix_length) || '*'
+    from unnest(tsvector_to_array(terms)) term,
+      generate_series(1, least(length(term), ${MAX_PREFIX_KEY_LENGTH})) prefix_length));
 
   -- Not unique, so that two writers of one new word don't wait for each other.
   create table search_vocabulary (word text collate "C" not null);
@@ -54,26 +65,36 @@ export const searchText = `
   end $$;
 
   -- Every word must match. The one still being typed matches as a prefix, and
-  -- one that nothing holds matches its neighbours.
-  create function search_query(folded text) returns tsquery
+  -- one that nothing holds matches its neighbours. The two queries are
+  -- equivalent: one applies to an entry's terms, the other to its search_keys.
+  create function search_query(folded text, out terms tsquery, out keys tsquery)
   language plpgsql stable as $$
   declare
     typed text;
     is_open boolean;
-    choices text[];
-    parts text[];
+    term_query text;
+    key_query text;
+    corrections text;
+    term_parts text[];
+    key_parts text[];
   begin
     for typed in select search_words(folded) limit ${MOST_QUERY_WORDS} loop
       is_open := right(folded, length(typed)) = typed;
-      choices := array[quote_literal(typed) || case when is_open then ':*' else '' end];
+      term_query := quote_literal(typed) || case when is_open then ':*' else '' end;
+      key_query := case when is_open and length(typed) <= ${MAX_PREFIX_KEY_LENGTH}
+        then quote_literal(typed || '*') else term_query end;
+      corrections := null;
       if typed ${UNICODE} ~ '^[[:alpha:]]{${SHORTEST_FORGIVEN},30}$' and not coalesce((
         select word = typed or is_open and starts_with(word, typed)
         from search_vocabulary where word >= typed order by word limit 1
       ), false) then
-        choices := choices || array(select quote_literal(search_neighbours(typed)));
+        select string_agg('|' || quote_literal(word), '') into corrections
+        from search_neighbours(typed) word;
       end if;
-      parts := parts || ('(' || array_to_string(choices, '|') || ')');
+      term_parts := term_parts || concat('(', term_query, corrections, ')');
+      key_parts := key_parts || concat('(', key_query, corrections, ')');
     end loop;
-    return array_to_string(parts, '&')::tsquery;
+    terms := array_to_string(term_parts, '&');
+    keys := array_to_string(key_parts, '&');
   end $$;
 `;

@@ -2,7 +2,7 @@ import { MIN_QUERY_LENGTH } from '@knotyard/contract/api/search';
 
 /** Opens any statement that uses `bestMatches`. */
 export const WITH_ASKED = `with asked as materialized (
-  select name, search_query(name) as terms from search_fold($q) name)`;
+  select name, terms, keys from search_fold($q) name, search_query(name))`;
 
 const NAME = '(select name from asked)';
 const IS_LONG_ENOUGH = `length(${NAME}) >= ${MIN_QUERY_LENGTH}`;
@@ -14,14 +14,25 @@ const TIERS = [
   { condition: `name = ${NAME}`, isIndexedInOrder: true },
   { condition: HAS_ALIAS, isIndexedInOrder: true },
   { condition: `${IS_LONG_ENOUGH} and ${HAS_PREFIX}` },
-  { condition: `${IS_LONG_ENOUGH} and terms @@ (select terms from asked)` },
+  {
+    condition: `${IS_LONG_ENOUGH} and terms @@ (select terms from asked)`,
+    indexCondition: `${IS_LONG_ENOUGH} and search_keys(terms) @@ (select keys from asked)`,
+  },
 ];
 
 const ABOVE_ALL = Number.MAX_SAFE_INTEGER;
 
-// What is common turns up among the top entries, and what doesn't is rare
-// enough to fetch whole. Either way the result is exact.
-const TOP_ENTRIES_PER_MATCH = 80;
+// A common query finds its matches among the top entries; any other has few
+// enough to fetch and sort. The result is exact either way, and the best cutoff
+// grows with the square root of the table's size.
+const TOP_ENTRIES_PER_MATCH = {
+  products: 80,
+  users: 80,
+  threads: 80,
+  tools: 10,
+};
+
+export type SearchTable = keyof typeof TOP_ENTRIES_PER_MATCH;
 
 interface Cursor {
   tier: string;
@@ -33,15 +44,15 @@ interface Cursor {
  * a `union all` in turn, and no more of them than the limit needs.
  */
 export const bestMatches = (
-  table: string,
+  table: SearchTable,
   limit: number,
   after: Cursor = { tier: 'null', standing: 'null' },
 ): string => {
-  const branches = TIERS.flatMap(({ condition, isIndexedInOrder }, index) => {
+  const branches = TIERS.flatMap((definition, index) => {
+    const { condition, indexCondition = condition } = definition;
     const tier = TIERS.length - index;
-    const isInTier = [
+    const isEligible = [
       `(${tier} > ${after.tier}) is not true`,
-      condition,
       ...TIERS.slice(0, index).map(
         better => `(${better.condition}) is not true`,
       ),
@@ -52,15 +63,18 @@ export const bestMatches = (
       select id, ${tier} as tier, standing from ${source}
       order by standing desc limit ${limit})`;
 
-    if (isIndexedInOrder) {
-      return best(`${remaining} and ${isInTier}`);
+    if (definition.isIndexedInOrder) {
+      return best(`${remaining} and ${condition} and ${isEligible}`);
     }
-    const top = limit * TOP_ENTRIES_PER_MATCH;
+    const top = limit * TOP_ENTRIES_PER_MATCH[table];
     const inOrder = `from ${remaining} order by standing desc`;
     return [
-      best(`(select * ${inOrder} limit ${top}) top where ${isInTier}`),
+      best(
+        `(select * ${inOrder} limit ${top}) top where ${condition} and ${isEligible}`,
+      ),
       // `offset 0` keeps the planner from walking the whole table in order.
-      best(`(select id, standing from search_${table} where ${isInTier} offset 0) rest
+      best(`(select id, standing from search_${table}
+          where ${indexCondition} and ${isEligible} offset 0) rest
         where standing < (select standing ${inOrder} offset ${top - 1} limit 1)`),
     ];
   });

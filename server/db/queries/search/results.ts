@@ -12,10 +12,10 @@ import { jsonArray, jsonObject } from '../json';
 import { type PageQuery, pageQuery } from '../page';
 import { productFields } from '../presenters';
 import { toolFields } from '../tools';
-import { bestMatches, WITH_ASKED } from './matches';
+import { bestMatches, type SearchTable, WITH_ASKED } from './matches';
 
 interface Group {
-  table: string;
+  table: SearchTable;
   fields: Record<string, string>;
   join?: string;
 }
