@@ -58,14 +58,19 @@ const WATCHES = `watches watch
   join investors investor on investor.id = watch.investor_id
   join users account on account.id = investor.user_id`;
 
-const WATCH_COUNTS = `watch.product_id = $productId and watch.since is not null
-  and investor.approved_at is not null and account.suspended_at is null
-  and account.id not in ${cutOffFrom('$userId')}`;
+// Read once, so that counting watchers joins no investor or account to each.
+const HIDDEN_INVESTOR_IDS = `(
+  select id from investors where user_id = any (array(
+    select id from users where suspended_at is not null
+    union all ${cutOffFrom('$userId')})))`;
+
+const IS_VISIBLE_WATCH = `watch.product_id = $productId and watch.since is not null
+  and watch.investor_id not in ${HIDDEN_INVESTOR_IDS}`;
 
 export const watcherPages = pageQuery<OwnListing, AnswerOf<'listWatchers'>>({
   item: watcherJson,
   from: WATCHES,
-  where: WATCH_COUNTS,
+  where: IS_VISIBLE_WATCH,
   key: { 'watch.since': 'timestamptz', 'watch.investor_id': 'bigint' },
   direction: 'desc',
 });
@@ -75,10 +80,10 @@ export const ownDashboard = statement<OwnListing, JsonText<Dashboard>>(`
     ...listingFields,
     views30Days: viewTrendOf('product', 30),
     investorViews7Days: investorViewsOf('product', 7),
-    watcherCount: `(select count(*) from ${WATCHES} where ${WATCH_COUNTS})`,
+    watcherCount: `(select count(*) from watches watch where ${IS_VISIBLE_WATCH})`,
     watchers: jsonArray(
       watcherJson,
-      `from ${WATCHES} where ${WATCH_COUNTS}
+      `from ${WATCHES} where ${IS_VISIBLE_WATCH}
       order by watch.since desc, watch.investor_id desc limit ${LATEST_WATCHERS}`,
     ),
     launches: jsonArray(

@@ -13,6 +13,7 @@ export const accounts = `
     suspended_at timestamptz,
     created_at timestamptz not null
   );
+  create index on users (id) where suspended_at is not null;
 
   create trigger drop_avatar after update of avatar_id or delete on users
     for each row execute function drop_unused_picture('avatar_id');
