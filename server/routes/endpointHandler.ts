@@ -9,14 +9,14 @@ import type { Context } from '../services/context';
 import { notFound, parseInput, Refusal } from '../services/refusal';
 import { routes } from '.';
 import type { ResponseCache } from './responseCache';
-import { encodeJsonBody, type JsonBody, sendJsonBody } from './jsonBody';
+import { encodeJsonBody, sendJsonBody } from './jsonBody';
 import type { Call, Route } from './route';
 
 // Per private endpoint. The rest of a burst queues here, not in the connection
 // pools, where it would time out and delay every other request.
 const MAX_CONCURRENT_CALLS = 64;
 
-type LoadBody = (request: Request) => Promise<JsonBody>;
+type LoadJson = (request: Request) => Promise<string>;
 
 const readInput = (endpoint: Endpoint, request: Request): object => {
   const fields = hasBody(endpoint)
@@ -31,8 +31,8 @@ const readInput = (endpoint: Endpoint, request: Request): object => {
   }
 };
 
-const limitConcurrency = (loadBody: LoadBody): LoadBody =>
-  fastq.promise(loadBody, MAX_CONCURRENT_CALLS).push;
+const limitConcurrency = (loadJson: LoadJson): LoadJson =>
+  fastq.promise(loadJson, MAX_CONCURRENT_CALLS).push;
 
 /** Authenticates, validates, calls the endpoint's route and sends its result. */
 export const createEndpointHandler = (
@@ -44,20 +44,18 @@ export const createEndpointHandler = (
   const { access, method } = endpoint;
   const route = routes[name] as Route<EndpointName>;
 
-  const callRoute: LoadBody = async request => {
+  const callRoute: LoadJson = async request => {
     const caller = await identifyCaller(context, access, request);
     const input = readInput(endpoint, request);
     const call = { context, caller, input, request } as Call<EndpointName>;
     const result = await route(call);
-    return encodeJsonBody(
-      typeof result === 'string' ? result : (JSON.stringify(result) ?? ''),
-    );
+    return typeof result === 'string' ? result : (JSON.stringify(result) ?? '');
   };
 
   if (access === 'public' && method === 'GET') {
     return async (request, response) => {
       const body = request.headers['cache-control']?.includes('no-cache')
-        ? await callRoute(request)
+        ? cache.encode(await callRoute(request))
         : await cache.get(dayOf(context.clock()) + request.url, () =>
             callRoute(request),
           );
@@ -66,10 +64,10 @@ export const createEndpointHandler = (
     };
   }
 
-  const loadBody =
+  const loadJson =
     access === 'private' ? limitConcurrency(callRoute) : callRoute;
   return async (request, response) => {
-    const body = await loadBody(request);
+    const body = encodeJsonBody(await loadJson(request));
     // So that the caller's next read includes this write.
     if (access === 'private' && method !== 'GET') {
       cache.clear();

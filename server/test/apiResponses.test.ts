@@ -55,6 +55,14 @@ describe('a public response', () => {
     expect((await getBoard({ 'If-None-Match': etag })).status).toBe(200);
   });
 
+  it('is compressed again when its data changes', async () => {
+    await getBoard({ 'Accept-Encoding': 'gzip' });
+    await bo.api.castVote({ targetType: 'launch', targetId: launch.id });
+    const { body } = await getBoard({ 'Accept-Encoding': 'gzip' });
+
+    expect(body.items[0]).toMatchObject({ id: launch.id, upvotes: 1 });
+  });
+
   it('can’t be sniffed, framed or run as a document', async () => {
     expect((await getBoard()).headers).toMatchObject({
       'content-security-policy': "default-src 'none';frame-ancestors 'none'",
