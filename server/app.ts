@@ -3,11 +3,9 @@ import compression from 'compression';
 import helmet from 'helmet';
 import { drainHttpServer, type ExpressServer } from './httpServer';
 import { createAccessLog } from './middleware/accessLog';
-import { apiSecurityHeaders } from './middleware/apiSecurityHeaders';
 import { createErrorHandler, sendJsonError } from './middleware/errorHandler';
 import { createResponseCache } from './routes/responseCache';
 import { createApiRouter } from './routes/apiRouter';
-import { BILLING_PATH, serveBilling } from './routes/billing';
 import { createOpenApiRouter } from './routes/openApi';
 import { createPictureRouter } from './routes/pictures';
 import { createProviderCallbackRouter } from './routes/providerCallback';
@@ -39,8 +37,6 @@ export const serveKnotyard = async (
   app.disable('x-powered-by');
   app.set('trust proxy', context.settings.TRUST_PROXY);
   app.use(createAccessLog(context.logger));
-  app.use(API_ROOT, apiSecurityHeaders);
-  app.post(BILLING_PATH, ...serveBilling(context));
   app.use(API_ROOT, createApiRouter(context, responseCache));
   // The API above compresses its own responses, so that it can cache them.
   app.use(helmet(), compression());

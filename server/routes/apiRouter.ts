@@ -6,10 +6,12 @@ import {
 import { type EndpointName, endpoints } from '@knotyard/contract/endpoints';
 import cors from 'cors';
 import express, { Router } from 'express';
+import { apiSecurityHeaders } from '../middleware/apiSecurityHeaders';
 import { createErrorHandler, sendJsonError } from '../middleware/errorHandler';
 import { MAX_JSON_BYTES } from '../services/bodyLimits';
 import type { Context } from '../services/context';
 import { notFound } from '../services/refusal';
+import { BILLING_PATH, serveBilling } from './billing';
 import type { ResponseCache } from './responseCache';
 import { createEndpointHandler } from './endpointHandler';
 
@@ -21,6 +23,10 @@ const createResourceRouters = (
   cache: ResponseCache,
 ): Map<string, Router> => {
   const routers = new Map<string, Router>();
+  routers.set(
+    getResourceName(BILLING_PATH),
+    Router().post(BILLING_PATH, ...serveBilling(context)),
+  );
   const readBody = express.json({ limit: MAX_JSON_BYTES });
   for (const name of Object.keys(endpoints) as EndpointName[]) {
     const endpoint: Endpoint = endpoints[name];
@@ -42,6 +48,7 @@ export const createApiRouter = (
 ): Router => {
   const resourceRouters = createResourceRouters(context, cache);
   const router = Router();
+  router.use(apiSecurityHeaders);
   // Any origin may call: the API reads a bearer token, and never a cookie.
   router.use(cors({ exposedHeaders: ['Retry-After'], maxAge: 86_400 }));
   router.use((request, response, next) => {

@@ -1,5 +1,5 @@
 import { billingEndpoint } from '@knotyard/contract/api/billing';
-import { API_ROOT, PATH_PARAMETER } from '@knotyard/contract/endpoint';
+import { PATH_PARAMETER } from '@knotyard/contract/endpoint';
 import express, {
   type ErrorRequestHandler,
   type RequestHandler,
@@ -10,8 +10,7 @@ import type { Context } from '../services/context';
 import { Refusal } from '../services/refusal';
 import { readSignedEvent, receiveEvent } from '../services/revenue/events';
 
-export const BILLING_PATH =
-  API_ROOT + billingEndpoint.path.replace(PATH_PARAMETER, ':$1');
+export const BILLING_PATH = billingEndpoint.path.replace(PATH_PARAMETER, ':$1');
 
 // A source has no form to show a fault beside, so the sentence names the field.
 const namingField = ({ code, message, details }: Refusal): Refusal => {

@@ -21,7 +21,7 @@ const serializeError = (error: LoggedError): object => {
 
 // Buffered, because one write per line is a measurable share of a cached read.
 const createStdoutDestination = (): DestinationStream =>
-  pino.destination({ sync: false, minLength: 4096, periodicFlush: 100 });
+  pino.destination({ sync: false, minLength: 8192, periodicFlush: 100 });
 
 export const createLogger = (
   level = 'info',
