@@ -62,7 +62,10 @@ const entryTable = (table: string): string => `
   create index on search_${table} (standing) include (id, name, alias);
   create index on search_${table} (name, standing) include (id, alias);
   create index on search_${table} (alias, standing) where alias is not null;
-  create index on search_${table} using gin (search_keys(terms)) with (fastupdate = off);
+  create index search_${table}_keys on search_${table}
+    using gin (search_keys(terms)) with (fastupdate = off);
+  -- No plan uses the statistics, and ANALYZE takes seconds to compute them.
+  alter index search_${table}_keys alter column 1 set statistics 0;
 
   create trigger learn after insert on search_${table}
     referencing new table as entries execute function learn_words();
