@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+import { currencyCode } from '../services/currency';
 import { findDayOrder, readDay } from '../services/typed/day';
 import { readMoney } from '../services/typed/money';
+import { parsePrice } from '../services/typed/price';
 
 describe('money', () => {
   it.each([
@@ -48,6 +50,60 @@ describe('money', () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe('prices', () => {
+  it.each([
+    ['free', 'month', 0],
+    [' Free forever ', 'once', 0],
+    ['9', 'year', 900],
+    ['$9/mo', 'month', 900],
+    ['$9 / Month', 'month', 900],
+    ['9/m', 'month', 900],
+    ['9m', 'year', 900_000_000],
+    ['9,99 USD per month', 'month', 999],
+    ['$9/mo. billed monthly', 'month', 900],
+    ['$1,200 a year', 'year', 120_000],
+    ['80k p.a.', 'year', 8_000_000],
+    ['80k/yr', 'year', 8_000_000],
+    ['$70 an hour', 'hour', 7000],
+    ['$99 one-time', 'once', 9900],
+  ])('parses %s for the period %s', (input, period, expected) => {
+    expect(parsePrice(input, period)).toBe(expected);
+  });
+
+  it.each([
+    ['$90/yr', 'month', 'is yearly, but this field takes the monthly amount'],
+    ['$9/mo', 'once', 'is monthly, but this field takes the one-time amount'],
+    ['$5 a week', 'month', 'is weekly'],
+    ['$9/mo billed annually', 'year', 'both monthly and yearly'],
+    ['$9/seat/mo', 'month', 'must be a plain amount'],
+    ['€9/mo', 'month', 'in USD'],
+    ['1.200/mo', 'month', 'ambiguous'],
+    ['free trial', 'month', 'isn’t an amount'],
+    ['monthly', 'month', '“monthly” isn’t an amount'],
+  ])('refuses %s for the period %s', (input, period, expectedMessage) => {
+    expect(() => parsePrice(input, period)).toThrow(expectedMessage);
+  });
+
+  it('mistakes no currency’s sign for a period', () => {
+    const currencies = Intl.supportedValuesOf('currency').filter(
+      code => currencyCode.safeParse(code).success,
+    );
+
+    for (const currency of currencies) {
+      const input = (70).toLocaleString('en-CA', {
+        style: 'currency',
+        currency,
+        currencyDisplay: 'narrowSymbol',
+        maximumFractionDigits: 0,
+      });
+
+      expect(parsePrice(`${input}/h`, 'hour', currency)).toBe(
+        readMoney('70', currency),
+      );
+    }
   });
 });
 

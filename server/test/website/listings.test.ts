@@ -116,6 +116,49 @@ test('saves tiers past a blank row, and removes one', async () => {
   expect((await shown()).pricing).toEqual([free]);
 });
 
+test('saves prices that are written with a period, or as “free”', async () => {
+  await browser.submit(editPath, 'Save listing', {
+    statedCloudCost: '$40 a month',
+    'pricing.0.name': 'Hobby',
+    'pricing.0.priceCents': 'free',
+    'pricing.1.name': 'Solo',
+    'pricing.1.priceCents': '$9/mo',
+  });
+
+  expect(await product.reload()).toMatchObject({
+    statedCloudCost: 4000,
+    pricing: [
+      { priceCents: 0, interval: 'month' },
+      { priceCents: 900, interval: 'month' },
+    ],
+  });
+});
+
+test('refuses a price that contradicts its tier’s interval', async () => {
+  const { faults } = await browser.submit(editPath, 'Save listing', {
+    'pricing.0.name': 'Team',
+    'pricing.0.priceCents': '$9/mo',
+    'pricing.0.interval': 'year',
+  });
+
+  expect(faults).toEqual({
+    'pricing.0.priceCents':
+      '“$9/mo” is monthly, but this field takes the yearly amount.',
+  });
+});
+
+test('refuses pay that contradicts its job’s period', async () => {
+  const { faults } = await browser.submit(
+    `/products/${product.id}/jobs`,
+    'Post job',
+    { payMinCents: '$70/hr', payMaxCents: '150k/yr', period: 'hour' },
+  );
+
+  expect(faults).toEqual({
+    payMaxCents: '“150k/yr” is yearly, but this field takes the hourly amount.',
+  });
+});
+
 test('points at the row of a stack that is at fault, and keeps its history', async () => {
   const refused = await browser.submit(editPath, 'Save listing', {
     'stack.0.name': 'Redis',

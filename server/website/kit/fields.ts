@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { Refusal } from '../../services/refusal';
 import { readDay, readMonth } from '../../services/typed/day';
 import { readMoney } from '../../services/typed/money';
+import { parsePrice, type Period } from '../../services/typed/price';
 
 // How a form's text becomes a service's input. The rules are the service's.
 
@@ -38,11 +39,15 @@ const figure = <Value>(read: (typed: string) => Value): z.ZodType<Value> =>
       }
     });
 
-/** Minor units, from `$1,200` or `80k`. */
-export const moneyIn = (currency: string): z.ZodType<number> =>
-  figure(typed => readMoney(typed, currency));
+/** Cents, from `$1,200` or `80k`. */
+export const dollars = figure(readMoney);
 
-export const dollars = moneyIn('USD');
+/** Minor units for one `period`. It also accepts `free` and `$9/mo`. */
+export const pricePer = (
+  period: Period,
+  currency?: string,
+): z.ZodType<number> => figure(input => parsePrice(input, period, currency));
+
 export const typedDay = figure(readDay);
 export const typedMonth = figure(readMonth);
 

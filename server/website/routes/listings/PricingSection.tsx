@@ -1,25 +1,40 @@
 import { type PricingTier, pricingTier } from '@knotyard/contract/api/products';
 import type React from 'react';
+import { z } from 'zod';
 import { MAX_TIERS } from '../../../services/listings/listings';
 import { FieldRows } from '../../components/FieldRows';
 import { Section } from '../../components/Section';
 import { SelectField } from '../../components/SelectField';
 import { TextField } from '../../components/TextField';
 import { typeMoney } from '../../format';
-import { dollars, optional, rows, text } from '../../kit/fields';
+import { optional, pricePer, text } from '../../kit/fields';
 import type { Texts } from '../../kit/typed';
 import { EditorCard } from './EditorCard';
 
 // Monthly has no value, so that a row nobody touched is wholly blank.
 const INTERVALS: Texts = { '': 'Monthly', year: 'Yearly', once: 'Once' };
 
-export const pricingField = rows({
-  name: text,
-  priceCents: dollars,
-  interval: optional(pricingTier.shape.interval).transform(
-    interval => interval ?? 'month',
-  ),
-});
+const tierRow = z
+  .object({
+    name: text,
+    priceCents: text,
+    interval: optional(pricingTier.shape.interval).transform(
+      interval => interval ?? 'month',
+    ),
+  })
+  .transform((tier, context) => {
+    // The price is parsed last, because it may name an interval of its own.
+    const price = pricePer(tier.interval).safeParse(tier.priceCents);
+    if (price.success) {
+      return { ...tier, priceCents: price.data };
+    }
+    for (const { message } of price.error.issues) {
+      context.addIssue({ code: 'custom', path: ['priceCents'], message });
+    }
+    return z.NEVER;
+  });
+
+export const pricingField = z.array(tierRow).default([]);
 
 export const serializeTier = (tier: PricingTier): Texts => ({
   name: tier.name,

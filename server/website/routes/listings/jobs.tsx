@@ -14,7 +14,7 @@ import { DeleteForm } from '../../components/DeleteForm';
 import { Page } from '../../components/Page';
 import { Rows } from '../../components/Rows';
 import { Section } from '../../components/Section';
-import { checkbox, moneyIn, text } from '../../kit/fields';
+import { checkbox, pricePer, text } from '../../kit/fields';
 import { form, page } from '../../kit/route';
 import { paths } from '../../paths';
 import { JobForm } from './JobForm';
@@ -34,9 +34,9 @@ const JOB = {
   applyUrl: text,
 };
 
-/** Pay can only be read once its currency is known. */
+/** Pay can only be read once its currency and period are known. */
 const withPay = (job: z.output<z.ZodObject<typeof JOB>>): JobInput => {
-  const pay = moneyIn(job.currency);
+  const pay = pricePer(job.period, job.currency);
   const range = z.object({ payMinCents: pay, payMaxCents: pay });
   return { ...job, ...parseInput(range, job) };
 };

@@ -18,9 +18,9 @@ import { Section } from '../../components/Section';
 import { typeMoney } from '../../format';
 import {
   checkbox,
-  dollars,
   optional,
   pictureChange,
+  pricePer,
   text,
   typedDay,
   upload,
@@ -119,7 +119,7 @@ export const listingRoutes = [
     access: 'member',
     fields: {
       ...DETAILS,
-      statedCloudCost: optional(dollars),
+      statedCloudCost: optional(pricePer('month')),
       dropPicture: checkbox,
       pricing: pricingField,
       stack: stackField,

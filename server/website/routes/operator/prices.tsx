@@ -12,14 +12,14 @@ import { Row, Rows } from '../../components/Rows';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
 import { typeMoney, writeDay, writeMoney } from '../../format';
-import { dollars, text, typedDay } from '../../kit/fields';
+import { pricePer, text, typedDay } from '../../kit/fields';
 import { form } from '../../kit/route';
 import { operatorPaths } from './operatorPaths';
 
 const FIELDS = {
   date: typedDay,
-  oldPrice: dollars,
-  newPrice: dollars,
+  oldPrice: pricePer('month'),
+  newPrice: pricePer('month'),
   note: text,
 };
 
