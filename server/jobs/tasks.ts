@@ -1,5 +1,6 @@
 import type { Context } from '../services/context';
 import type { JobPayloads } from '../services/jobQueue';
+import { mailReport } from '../services/moderation/reportMail';
 import { mailNotification } from '../services/notifications/mail';
 import { pushNotification } from '../services/notifications/push';
 import { refreshRevenue } from '../services/revenue/refresh';
@@ -14,6 +15,7 @@ type Tasks = {
 
 export const tasks: Tasks = {
   mailNotification,
+  mailReport,
   pushNotification,
   refreshRevenue,
   refreshStackFigures,

@@ -15,6 +15,7 @@ export interface JobPayloads {
   /** Queued by the database's own triggers. */
   refreshStackFigures: object;
   mailNotification: { notificationId: string };
+  mailReport: { reportId: string; email: string };
   pushNotification: { notificationId: string; deviceId: string };
 }
 

@@ -6,6 +6,7 @@ import {
   saveReport,
 } from '../../db/queries/reports';
 import type { Context } from '../context';
+import { queueReportMails } from '../moderation/reportMail';
 import { found, Refusal } from '../refusal';
 
 type ReportInput = ValidInputOf<'fileReport'>;
@@ -28,10 +29,12 @@ const targetOf = ({
 };
 
 export const fileReport = async (
-  { db, rateLimiter }: Context,
+  context: Context,
   reporterId: string,
   input: ReportInput,
 ): Promise<Report> => {
+  const { db, rateLimiter } = context;
+  const receivedAt = context.clock();
   const { targetType, targetId } = targetOf(input);
   await rateLimiter.consume('reports', reporterId);
 
@@ -51,6 +54,11 @@ export const fileReport = async (
       // A block hides these, and must not put them out of a report's reach.
       await db.query(reportSharedConversations, report);
     }
-    return found(row, 'report').saved;
+    const { saved } = found(row, 'report');
+    // A repeated report updates the earlier row, which keeps its `createdAt`.
+    if (new Date(saved.createdAt) >= receivedAt) {
+      await queueReportMails(context, saved.id);
+    }
+    return saved;
   });
 };

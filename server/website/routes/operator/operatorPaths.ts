@@ -1,4 +1,5 @@
 import type { ContentKind } from '../../../services/moderation/content';
+import { getReportPath } from '../../../services/moderation/reportMail';
 import { paths } from '../../paths';
 
 const ROOT = paths.operator;
@@ -10,7 +11,7 @@ export const operatorPaths = {
   tools: `${ROOT}/tools`,
   auditLog: `${ROOT}/audit-log`,
   liftBar: `${ROOT}/bars/lift`,
-  report: (id: string): string => `${ROOT}/reports/${id}`,
+  report: getReportPath,
   conversation: (id: string): string => `${ROOT}/conversations/${id}`,
   content: (kind: ContentKind, id: string): string => `${ROOT}/${kind}s/${id}`,
   person: (id: string): string => `${ROOT}/people/${id}`,
