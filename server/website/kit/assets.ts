@@ -7,6 +7,7 @@ import { brand } from '@knotyard/contract/tokens';
 import express, { Router } from 'express';
 import sharp from 'sharp';
 import { base } from '../styles/base';
+import { compact } from '../styles/compact';
 import { content } from '../styles/content';
 import { forms } from '../styles/forms';
 import { landing } from '../styles/landing';
@@ -38,7 +39,9 @@ const asset = (type: string, body: string): Asset => ({
 
 export const stylesheet = asset(
   'css',
-  [...fontFaces, base, layout, parts, forms, content, landing].join('\n'),
+  [...fontFaces, base, layout, parts, forms, content, landing, compact].join(
+    '\n',
+  ),
 );
 
 const drawIcon = (cornerRadius: string): string => {

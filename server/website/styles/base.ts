@@ -76,5 +76,5 @@ summary::-webkit-details-marker { display: none; }
 .stack { display: flex; flex-direction: column; gap: var(--md); }
 .cluster { display: flex; flex-wrap: wrap; align-items: center; gap: var(--xs); }
 .spread { display: flex; align-items: center; justify-content: space-between; gap: var(--sm); }
-.pair { display: grid; grid-template-columns: 1fr 1fr; gap: var(--sm); }
+.pair { display: grid; grid-template-columns: repeat(auto-fit, minmax(7rem, 1fr)); gap: var(--sm); }
 `;

@@ -30,13 +30,14 @@ export const content = `
 .byline .caption { display: block; }
 .row > .whole { flex-basis: 100%; }
 
-.rank { min-width: 1rem; color: var(--muted); font: var(--font-label); text-align: center; }
+.rank { min-width: 1.125rem; color: var(--muted); font: var(--font-label); text-align: center; }
 .tally {
-  display: grid; flex: none; place-content: center; justify-items: center; min-width: 48px; height: 52px;
+  display: grid; flex: none; place-content: center; justify-items: center;
+  min-width: 48px; min-height: 52px; padding: 6px;
   border-radius: var(--radius-button); background: var(--well); font: var(--font-label);
 }
 .date-tile {
-  display: grid; flex: none; place-content: center; width: 52px; height: 52px;
+  display: grid; flex: none; place-content: center; width: 3.25rem; height: 3.25rem;
   border: 1px solid var(--hairline); border-radius: var(--radius-control);
   background: var(--brand-ink); color: var(--brand-dateTileText); font: var(--font-tag); text-align: center;
 }
@@ -44,7 +45,8 @@ export const content = `
 
 .figure { font: var(--font-figure); }
 .price { font: var(--font-section); }
-.tiles { display: grid; grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr)); gap: var(--sm); }
+.tiles { display: flex; flex-wrap: wrap; gap: var(--sm); }
+.tiles > * { display: grid; flex: 1 1 8.75rem; align-content: space-between; }
 .chart { display: grid; grid-template-columns: auto 1fr; gap: var(--xs); margin-top: var(--xxs); }
 .chart svg { width: 100%; height: clamp(7rem, 25vw, 11rem); overflow: visible; }
 .chart :is(line, polyline) { vector-effect: non-scaling-stroke; }
@@ -65,10 +67,10 @@ progress { width: 100%; height: 6px; appearance: none; overflow: hidden; border:
 .timeline li { position: relative; padding: 0 0 var(--md) var(--lg); }
 .timeline li:last-child { padding-bottom: 0; }
 .timeline li::before {
-  content: ''; position: absolute; top: 4px; left: 0; width: 8px; height: 8px;
+  content: ''; position: absolute; top: calc(0.5rem - 4px); left: 0; width: 8px; height: 8px;
   border-radius: 50%; background: var(--brand-timelineDot);
 }
 .timeline li:not(:last-child)::after {
-  content: ''; position: absolute; inset: 16px auto 0 3.5px; border-left: 1px solid var(--hairline);
+  content: ''; position: absolute; inset: 1rem auto 0 3.5px; border-left: 1px solid var(--hairline);
 }
 `;

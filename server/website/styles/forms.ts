@@ -11,7 +11,7 @@ export const forms = `
 .button.outlined { border-color: var(--outline); background: none; color: var(--ink); }
 .button.danger { background: var(--falling); }
 .chip {
-  flex: none; max-width: 100%; min-height: var(--size-target); padding: 0 var(--md);
+  flex: none; max-width: 100%; min-height: var(--size-target); padding: var(--xs) var(--md);
   border-radius: var(--radius-chip);
   background: var(--well); color: var(--ink); font: var(--font-label);
 }
@@ -28,8 +28,9 @@ input, select, textarea {
   background: var(--card); color: inherit; font: var(--font-reading);
   scroll-margin-block: 6rem;
 }
+input { text-overflow: ellipsis; }
 textarea { resize: vertical; }
-select, [type=date] { appearance: none; height: var(--size-button); }
+select, [type=date] { appearance: none; height: calc(1.5rem + 2 * var(--sm) + 2px); }
 select {
   padding-right: var(--xl);
   background:
@@ -42,6 +43,8 @@ select {
 .field [aria-invalid] { border-color: var(--falling); outline-color: var(--falling); }
 .fault { display: flex; gap: 6px; color: var(--falling); font: var(--font-body); }
 .fault .icon { height: 1.25rem; }
+/* An error message needs the full width. */
+:is(.pair, .field-row):has(.fault) > .field { grid-column: 1 / -1; }
 .code { font: var(--font-title); letter-spacing: 0.3em; text-align: center; }
 
 .check { display: flex; align-items: center; gap: var(--sm); min-height: var(--size-target); }
@@ -58,7 +61,7 @@ select {
 .upload .picture { --side: 56px; }
 .upload input { padding: var(--xs); border-style: dashed; color: var(--muted); font: var(--font-body); }
 ::file-selector-button {
-  height: 38px; margin-right: var(--sm); padding-inline: var(--md); border: 0;
+  min-height: 38px; margin-right: var(--sm); padding-inline: var(--md); border: 0;
   border-radius: var(--radius-chip); background: var(--well); color: var(--ink); font: var(--font-label);
 }
 
@@ -78,7 +81,7 @@ select {
 
 .fold[open] { flex-basis: 100%; }
 :is(main, .section, .stack) > .fold[open] { flex-basis: auto; }
-.row:has(> .fold[open]) > .fold:not([open]) { display: none; }
+:is(.row, .cluster):has(> .fold[open]) > .fold:not([open]) { display: none; }
 .fold > form { margin-block: var(--sm) var(--xxs); }
 .fold[open] > * > .when-folded, .fold:not([open]) .when-open { display: none; }
 .fold-danger:not([open]) > .chip { background: var(--fallingTint); color: var(--falling); }

@@ -4,7 +4,7 @@ body { --column: 45rem; display: flex; flex-direction: column; min-height: 100vh
 body.narrow { --column: 28rem; }
 .column { width: 100%; max-width: var(--column); margin-inline: auto; padding-inline: var(--gutter); }
 main { display: flex; flex: 1; flex-direction: column; gap: var(--lg); padding-block: var(--gutter); }
-footer { display: flex; justify-content: center; padding-bottom: var(--md); }
+footer { display: flex; flex-wrap: wrap; justify-content: center; padding-bottom: var(--md); }
 footer a { padding: var(--sm); color: var(--muted); font: var(--font-body); text-decoration: none; }
 footer a:hover { text-decoration: underline; }
 
@@ -27,19 +27,23 @@ footer a:hover { text-decoration: underline; }
 .heading { display: flex; align-items: center; gap: var(--md); }
 .heading .long { font: var(--font-section); }
 .heading p { margin-top: var(--xxs); }
-.heading a { color: inherit; }
-.heading .picture { --side: 64px; outline: 3px solid var(--brand-glass); }
+.heading a { padding-block: var(--sm); color: inherit; }
+.heading .picture { --side: 64px; align-self: flex-start; outline: 3px solid var(--brand-glass); }
+/* Right-to-left text stays beside its picture. */
+.heading .picture + div, .who { text-align: left; }
 
 .account { position: relative; }
-.account > .chip { display: flex; padding-left: 6px; max-width: 15rem; text-align: start; }
+.account > .chip { display: flex; padding-block: var(--xxs); padding-left: 6px; max-width: 15rem; }
 .account .picture { --side: 32px; }
 .account > .chip > .icon { font-size: 0.7em; }
 .account[open] > summary::before { content: ''; position: fixed; inset: 0; z-index: 2; cursor: default; }
 .who > * { display: block; overflow: hidden; line-height: 1rem; text-overflow: ellipsis; white-space: nowrap; }
 .who small { font: var(--font-caption); }
+.who bdi { margin-block: -0.125rem; line-height: 1.25rem; }
 .menu {
   position: absolute; top: calc(100% + var(--xs)); right: 0; z-index: 3;
-  width: 15rem; padding: var(--xs); background: var(--card); color: var(--ink);
+  width: min(15rem, 100vw - 2 * var(--gutter));
+  padding: var(--xs); background: var(--card); color: var(--ink);
   border: 1px solid var(--hairline); border-radius: var(--radius-card);
   box-shadow: var(--brand-cardShadow);
 }
@@ -65,11 +69,6 @@ footer a:hover { text-decoration: underline; }
 /* A fault that shows beside its field isn't said twice. */
 main:has(.fault) .refusal { display: none; }
 
-@media (width < 22.5rem) {
-  :root { --gutter: var(--sm); --md: var(--sm); }
-  main { padding-block: var(--lg); }
-  .row .picture { --side: 36px; }
-}
 @media (min-width: 48rem) {
   h1 { font: var(--font-figure); }
   .heading .long { font: var(--font-title); }

@@ -14,9 +14,10 @@ export const parts = `
   gap: var(--xs) var(--sm); padding-block: var(--sm);
 }
 .row + .row { border-top: 1px solid var(--hairline); }
-.row > .icon { color: var(--muted); font-size: 0.8em; }
+:is(.row, .byline) > .icon { color: var(--muted); font-size: 0.8em; }
 .row > :is(form, details, a) { position: relative; }
-.row-text { flex: 1 1 5rem; }
+.row-text { flex: 1 1 5rem; text-align: left; }
+.row-text .tag { margin-block: 2px; }
 .row-title { display: flex; flex-wrap: wrap; align-items: center; gap: 0 var(--xs); font: var(--font-rowTitle); }
 .row-title a { color: inherit; text-decoration: none; }
 .row-title a::after { content: ''; position: absolute; inset: 0; }
@@ -52,12 +53,14 @@ export const parts = `
 }
 .empty > strong { font: var(--font-heading); text-wrap: balance; }
 .empty > p { max-width: 26rem; }
+.empty > p:last-child { margin-bottom: var(--xs); }
 .empty > :is(.button, form) { width: 100%; max-width: 24rem; margin-top: var(--xs); }
 
-.tabs { display: flex; padding: 2px; overflow-x: auto; background: var(--well); border-radius: 10px; }
+.tabs { display: flex; flex-wrap: wrap; padding: 2px; background: var(--well); border-radius: 10px; }
 .tabs a {
-  display: grid; flex: 1 0 auto; place-items: center; min-height: var(--size-target);
-  padding-inline: var(--xs); border-radius: var(--radius-control); outline-offset: -2px;
+  display: grid; flex: 1 0 auto; place-items: center;
+  min-width: var(--size-target); min-height: var(--size-target);
+  padding: 0.25rem; border-radius: var(--radius-control); outline-offset: -2px;
   color: var(--muted); font: var(--font-label); text-decoration: none;
 }
 .tabs a:is(:hover, :active) { color: var(--ink); }

@@ -86,7 +86,7 @@ export const launchRoutes = [
               <TextField
                 name="launchDate"
                 label="Launch day"
-                hint="It goes live at 00:00 UTC. Choose today, and it goes live at once."
+                hint="It goes live at 00:00 UTC, or at once if that day is today."
                 type="date"
                 min={today}
               />

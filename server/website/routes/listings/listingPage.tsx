@@ -45,7 +45,8 @@ export const listingPage = (
           />
           {listing.hidden && (
             <Callout tone="bad">
-              A moderator has taken this listing out of public view.
+              A moderator has taken this listing out of public view. To appeal,{' '}
+              <a href={paths.contact}>write to us</a>.
             </Callout>
           )}
           {await showTab(visit, listing)}

@@ -1,5 +1,6 @@
 import type React from 'react';
 import type { Account } from '../../../services/moderation/search';
+import { EmailAddress } from '../../components/EmailAddress';
 import { Tag } from '../../components/Tag';
 import { PersonRow } from './PersonRow';
 
@@ -14,7 +15,13 @@ export const AccountRow: React.FC<AccountRowProps> = ({ account }) => (
     detail={
       <>
         <p>@{account.handle}</p>
-        <p>{account.email ?? 'No email address'}</p>
+        <p>
+          {account.email ? (
+            <EmailAddress address={account.email} />
+          ) : (
+            'No email address'
+          )}
+        </p>
       </>
     }
   />

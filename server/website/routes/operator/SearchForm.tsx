@@ -6,7 +6,7 @@ interface SearchFormProps {
 }
 
 export const SearchForm: React.FC<SearchFormProps> = ({ label, query }) => (
-  <form className="spread" role="search">
+  <form className="look-up" role="search">
     <input
       name="q"
       type="search"
@@ -14,7 +14,8 @@ export const SearchForm: React.FC<SearchFormProps> = ({ label, query }) => (
       placeholder={label}
       defaultValue={query}
       autoCapitalize="none"
+      dir="auto"
     />
-    <button className="chip filled">Find</button>
+    <button className="button">Find</button>
   </form>
 );

@@ -8,7 +8,7 @@ import {
 } from '../../../services/moderation/tools';
 import { Empty } from '../../components/Empty';
 import { Form } from '../../components/Form';
-import { Row, Rows } from '../../components/Rows';
+import { Rows } from '../../components/Rows';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
 import { typeMoney, writeDay, writeMoney } from '../../format';
@@ -44,7 +44,7 @@ interface PricesSectionProps {
 }
 
 export const PricesSection: React.FC<PricesSectionProps> = ({ tool }) => (
-  <Section title="Price changes">
+  <Section title="Price changes" hint="In US dollars a month.">
     <Rows
       empty={
         <Empty
@@ -54,10 +54,14 @@ export const PricesSection: React.FC<PricesSectionProps> = ({ tool }) => (
         />
       }>
       {tool.priceChanges.map(({ id, date, oldPrice, newPrice, note }) => (
-        <Row
-          key={id}
-          title={`${writeMoney(oldPrice)} to ${writeMoney(newPrice)}`}
-          detail={[writeDay(date), note].filter(Boolean).join(' · ')}>
+        <li key={id} className="row">
+          <div className="whole">
+            <p className="row-title">
+              {writeMoney(oldPrice)} to {writeMoney(newPrice)}
+            </p>
+            {note && <p dir="auto">{note}</p>}
+          </div>
+          <p className="row-text muted">{writeDay(date)}</p>
           <Form
             action={operatorPaths.price(id)}
             behind="Edit"
@@ -78,7 +82,7 @@ export const PricesSection: React.FC<PricesSectionProps> = ({ tool }) => (
             submit="Delete price change"
             look="danger"
           />
-        </Row>
+        </li>
       ))}
     </Rows>
     <Form
