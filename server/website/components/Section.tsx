@@ -20,7 +20,7 @@ export const Section: React.FC<SectionProps> = ({
   <section id={id} className="section">
     <div className="spread">
       <div>
-        <h2>{title}</h2>
+        <h2 dir="auto">{title}</h2>
         {hint && <p className="muted">{hint}</p>}
       </div>
       {aside}

@@ -20,7 +20,7 @@ markdown.renderer.rules.image = (tokens, index) =>
 
 // A wide table scrolls, so the keyboard must be able to focus it.
 markdown.renderer.rules.table_open = () =>
-  '<div class="table-scroller" tabindex="0"><table>';
+  '<div class="table-scroller" tabindex="0"><table dir="auto">';
 markdown.renderer.rules.table_close = () => '</table></div>';
 
 markdown.core.ruler.push('fit_page', ({ tokens }) => {
@@ -28,6 +28,10 @@ markdown.core.ruler.push('fit_page', ({ tokens }) => {
     // The page has its own title, and allows no `style` to align a column.
     token.tag = token.tag === 'h1' ? 'h2' : token.tag;
     token.attrs = token.attrs?.filter(([name]) => name !== 'style') ?? null;
+    // Each block has its own direction. Code has no opening token, so stays LTR.
+    if (token.level === 0 && token.nesting === 1) {
+      token.attrSet('dir', 'auto');
+    }
   }
 });
 
@@ -47,7 +51,6 @@ interface WritingProps {
 export const Writing: React.FC<WritingProps> = ({ text, isMarkdown }) => (
   <div
     className="prose whole"
-    dir="auto"
     dangerouslySetInnerHTML={{
       __html: (isMarkdown ? markdown : plain).render(text),
     }}

@@ -57,7 +57,17 @@ const askWhat = async ({
   return (
     <Page
       title={`Write to ${person.displayName}`}
-      lead={`@${person.handle}${product ? ` · about ${product.name}` : ''}`}
+      lead={
+        <>
+          @{person.handle}
+          {product && (
+            <>
+              {' '}
+              · about <bdi>{product.name}</bdi>
+            </>
+          )}
+        </>
+      }
       picture={<Avatar of={person} />}>
       <Card>
         <Form

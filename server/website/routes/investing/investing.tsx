@@ -29,7 +29,8 @@ export const investingRoutes = [
           {investor?.approvedAt ? (
             <>
               <Callout tone="good">
-                <strong>{investor.name}</strong> is a verified {investor.type}.
+                <strong dir="auto">{investor.name}</strong> is a verified{' '}
+                {investor.type}.
               </Callout>
               {await showWatching(visit)}
             </>

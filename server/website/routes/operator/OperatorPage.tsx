@@ -15,7 +15,7 @@ const TABS = {
 
 interface OperatorPageProps {
   title: string;
-  lead: string;
+  lead: React.ReactNode;
   picture?: React.ReactNode;
   /** A link to the parent page, rendered instead of the tabs. */
   back?: { label: string; href: string };
@@ -33,7 +33,7 @@ export const OperatorPage: React.FC<OperatorPageProps> = ({
       back && (
         <a className="chip" href={back.href}>
           <Icon of={faChevronLeft} />
-          {back.label}
+          <bdi>{back.label}</bdi>
         </a>
       )
     }>

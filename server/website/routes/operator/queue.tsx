@@ -29,7 +29,12 @@ const EMPTY = {
 
 const renderCaseRow = (report: CaseSummary, now: Date): ReactElement => {
   const { id, targetType, title, accused, reason, reportCount } = report;
-  const author = title ? ` by ${getDisplayName(accused)}` : '';
+  const author = title && (
+    <>
+      {' '}
+      by <bdi>{getDisplayName(accused)}</bdi>
+    </>
+  );
   return (
     <Row
       key={id}
@@ -42,7 +47,12 @@ const renderCaseRow = (report: CaseSummary, now: Date): ReactElement => {
           {reportCount > 1 && ` · ${reportCount} reports`}
         </Tag>
       }
-      detail={`${getSubjectLabel(targetType)}${author} · ${writeAgo(new Date(report.createdAt), now)}`}
+      detail={
+        <>
+          {getSubjectLabel(targetType)}
+          {author} · {writeAgo(new Date(report.createdAt), now)}
+        </>
+      }
     />
   );
 };

@@ -1,5 +1,6 @@
 import { faWrench } from '@fortawesome/free-solid-svg-icons';
 import type { Tool } from '@knotyard/contract/api/tools';
+import type React from 'react';
 import { parseJson } from '../../../services/json';
 import { searchTools } from '../../../services/moderation/search';
 import {
@@ -7,6 +8,7 @@ import {
   deleteTool,
   updateTool,
 } from '../../../services/moderation/tools';
+import { counted } from '../../../services/stacks/reportWords';
 import { readTool } from '../../../services/stacks/tools';
 import { Card } from '../../components/Card';
 import { DeleteForm } from '../../components/DeleteForm';
@@ -36,8 +38,11 @@ const INPUTS = (
   </>
 );
 
-const describeTool = ({ category, productCount }: Tool): string =>
-  `${category} · ${productCount} ${productCount === 1 ? 'product' : 'products'}`;
+const describeTool = ({ category, productCount }: Tool): React.ReactElement => (
+  <>
+    <bdi>{category}</bdi> · {counted(productCount, 'product')}
+  </>
+);
 
 export const toolRoutes = [
   page({

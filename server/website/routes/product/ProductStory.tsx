@@ -19,7 +19,7 @@ export const ProductStory: React.FC<ProductStoryProps> = ({
       <Section title="Built with">
         <p className="cluster">
           {stack.map(({ toolId, name }) => (
-            <span key={toolId} className="chip">
+            <span key={toolId} className="chip" dir="auto">
               {name}
             </span>
           ))}
@@ -31,7 +31,9 @@ export const ProductStory: React.FC<ProductStoryProps> = ({
         <dl className="tiles">
           {pricing.map(({ name, priceCents, interval }, index) => (
             <div key={index} className="card">
-              <dt className="muted">{name}</dt>
+              <dt className="muted">
+                <bdi>{name}</bdi>
+              </dt>
               <dd>
                 <span className="price">{price(priceCents)}</span>{' '}
                 {priceCents > 0 && (

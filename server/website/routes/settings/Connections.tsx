@@ -56,7 +56,8 @@ export const Connections: React.FC<ConnectionsProps> = ({
             submit={`Disconnect ${sourceName}`}
             look="danger">
             <Callout tone="bad">
-              Its revenue leaves {product.name}’s page and the rankings at once.
+              Its revenue leaves <bdi>{product.name}</bdi>’s page and the
+              rankings at once.
             </Callout>
           </Form>
         </Row>

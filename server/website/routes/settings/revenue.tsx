@@ -86,7 +86,14 @@ export const revenueRoutes = [
       const product = await findOwnListing(visit.context, listingOf(visit));
       const sources = visit.context.settings.BILLING_SOURCES;
       return (
-        <Page title="Connect revenue" lead={`For ${product.name}`} isNarrow>
+        <Page
+          title="Connect revenue"
+          lead={
+            <>
+              For <bdi>{product.name}</bdi>
+            </>
+          }
+          isNarrow>
           <IconRows items={CONSEQUENCES} />
           <div className="stack">
             {sources.length === 0 && (
