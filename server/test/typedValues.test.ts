@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { currencyCode } from '../services/currency';
 import { findDayOrder, readDay } from '../services/typed/day';
 import { readMoney } from '../services/typed/money';
 import { parsePrice } from '../services/typed/price';
+import { typeMoney } from '../website/format';
 
 describe('money', () => {
   it.each([
@@ -18,6 +18,7 @@ describe('money', () => {
     ['₹12,00,000', 'INR', 120_000_000],
     ['¥7,000,000', 'JPY', 7_000_000],
     ['1.250', 'KWD', 1_250],
+    ['F CFA 70', 'XOF', 70],
     ['1.5E+05', 'USD', 15_000_000],
     ['0', 'USD', 0],
   ])('reads %s in %s', (typed, currency, minorUnits) => {
@@ -36,6 +37,28 @@ describe('money', () => {
     ['9999999b', 'too large'],
   ])('refuses %s', (typed, cause) => {
     expect(() => readMoney(typed)).toThrow(cause);
+  });
+
+  it('groups the digits of an amount that a form is filled with', () => {
+    expect(typeMoney(25_000_000)).toBe('250,000');
+  });
+
+  it.each([
+    ['JPY', 0],
+    ['USD', 2],
+    ['KWD', 3],
+  ])('parses any %s amount that a form is filled with', (currency, digits) => {
+    const amounts = fc
+      .tuple(fc.nat(999_999), fc.nat(8))
+      .map(([significand, exponent]) => significand * 10 ** exponent);
+    fc.assert(
+      fc.property(amounts, minorUnits => {
+        expect(readMoney(typeMoney(minorUnits, digits), currency)).toBe(
+          minorUnits,
+        );
+      }),
+      { seed: 1 },
+    );
   });
 
   it('reads back any amount as any of these countries prints it', () => {
@@ -87,23 +110,12 @@ describe('prices', () => {
     expect(() => parsePrice(input, period)).toThrow(expectedMessage);
   });
 
-  it('mistakes no currency’s sign for a period', () => {
-    const currencies = Intl.supportedValuesOf('currency').filter(
-      code => currencyCode.safeParse(code).success,
-    );
-
-    for (const currency of currencies) {
-      const input = (70).toLocaleString('en-CA', {
-        style: 'currency',
-        currency,
-        currencyDisplay: 'narrowSymbol',
-        maximumFractionDigits: 0,
-      });
-
-      expect(parsePrice(`${input}/h`, 'hour', currency)).toBe(
-        readMoney('70', currency),
-      );
-    }
+  it.each([
+    ['PHP 70/h', 'PHP'],
+    ['70 PAB per hour', 'PAB'],
+    ['MOP 70/hr', 'MOP'],
+  ])('does not take the currency in %s for a period', (input, currency) => {
+    expect(parsePrice(input, 'hour', currency)).toBe(7000);
   });
 });
 

@@ -67,7 +67,9 @@ export const readMoney = (typed: string, currency = 'USD'): number => {
   if (!reading) {
     throw refuse('isn’t an amount. Write it like 1,200.50 or 80k.');
   }
-  const signs = [before.trim(), after.trim()].filter(Boolean);
+  const signs = [before, after]
+    .map(sign => sign.replace(/\s/g, ''))
+    .filter(Boolean);
   if (signs.some(sign => !currencySigns.memo(currency).includes(sign))) {
     throw refuse(`must be a plain amount in ${currency}.`);
   }
