@@ -6,7 +6,7 @@ import {
 import type React from 'react';
 import type { Refusal } from '../../services/refusal';
 import { describeRefusal } from '../format';
-import { FrameContext, useFrame } from '../kit/frame';
+import { type Frame, FrameContext, useFrame } from '../kit/frame';
 import { formatUserInput } from '../kit/typed';
 import { paths, withQuery } from '../paths';
 import { Empty } from './Empty';
@@ -20,6 +20,30 @@ const HEADINGS = new Map([
 ]);
 const ANY_OTHER = { title: 'That didn’t work', icon: faLifeRing };
 
+const TOO_LARGE_HINT = 'Go back, and use less text or a smaller picture.';
+
+const getNextStep = (
+  { code }: Refusal,
+  { user, path }: Frame,
+): { label: string; href: string } => {
+  if (code === 'internal' || code === 'unavailable') {
+    return { label: 'Try again', href: path };
+  }
+  if (code === 'signed_out') {
+    return {
+      label: 'Sign in again',
+      href: withQuery(paths.signIn, { next: path }),
+    };
+  }
+  if (user) {
+    return { label: 'Go to your yard', href: paths.home };
+  }
+  // An expired link would fail again, so it is not passed as `next`.
+  return code === 'expired'
+    ? { label: 'Sign in again', href: paths.signIn }
+    : { label: 'See today’s launches', href: paths.front };
+};
+
 interface ErrorPageProps {
   refusal: Refusal;
 }
@@ -28,26 +52,19 @@ export const ErrorPage: React.FC<ErrorPageProps> = ({ refusal }) => {
   const { refused, ...frame } = useFrame();
   const { title, icon } = HEADINGS.get(refusal.code) ?? ANY_OTHER;
   const unsaved = refused && formatUserInput(refused.typed);
-  const isSignedOut = refusal.code === 'signed_out';
-  const needsSignIn =
-    isSignedOut || (refusal.code === 'expired' && !frame.user);
-  // An expired link would fail again, so it is no destination.
-  const next = isSignedOut ? frame.path : undefined;
+  const nextStep = getNextStep(refusal, frame);
 
   return (
     // Signing in from the masthead mustn't lead back to the same error.
     <FrameContext value={{ ...frame, path: paths.front }}>
       <Page title={title} isNarrow>
-        <Empty icon={icon} title={describeRefusal(refusal)}>
-          {needsSignIn ? (
-            <a className="button" href={withQuery(paths.signIn, { next })}>
-              Sign in again
-            </a>
-          ) : (
-            <a className="button" href={frame.user ? paths.home : paths.front}>
-              {frame.user ? 'Go to your yard' : 'See today’s launches'}
-            </a>
-          )}
+        <Empty
+          icon={icon}
+          title={describeRefusal(refusal)}
+          detail={refusal.code === 'too_large' && TOO_LARGE_HINT}>
+          <a className="button" href={nextStep.href}>
+            {nextStep.label}
+          </a>
         </Empty>
         {unsaved && (
           <Section

@@ -17,6 +17,8 @@ declare global {
   namespace Express {
     interface Locals {
       member?: { caller: Caller; user: User };
+      /** Why `member` could not be loaded. */
+      sessionError?: unknown;
       refused?: RefusedForm;
     }
   }
@@ -26,10 +28,15 @@ export const identifyMember =
   (context: Context): RequestHandler =>
   async (request, response, next) => {
     const { session } = readCookies(context, request);
-    const caller = session && (await findCaller(context, session));
-    if (caller) {
-      const user = await readAccount(context, caller.userId);
-      response.locals.member = { caller, user };
+    try {
+      const caller = session && (await findCaller(context, session));
+      if (caller) {
+        const user = await readAccount(context, caller.userId);
+        response.locals.member = { caller, user };
+      }
+    } catch (error) {
+      // `admit` throws it after a form is parsed, so the input can be returned.
+      response.locals.sessionError = error;
     }
     next();
   };
@@ -48,6 +55,9 @@ export const admit = async (
   request: Request,
   response: Response,
 ): Promise<Visit> => {
+  if (response.locals.sessionError) {
+    throw response.locals.sessionError;
+  }
   const visit: Visit = {
     context,
     client: identifyClient(request, 'website'),
