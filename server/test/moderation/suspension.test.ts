@@ -233,4 +233,20 @@ describe('the people list', () => {
 
     expect(await listPeople('show=suspended')).toEqual(['Ada']);
   });
+
+  it('keeps the filter in the search form', async () => {
+    const page = await server.operatorBrowser.get(
+      '/operator/people?show=suspended',
+    );
+
+    expect(page.formWith('Find').values.show).toBe('suspended');
+  });
+
+  it('keeps the search in the filter links', async () => {
+    const { html } = await server.operatorBrowser.get('/operator/people?q=ada');
+
+    expect(
+      html.querySelector('[aria-label=Show] a:last-child').getAttribute('href'),
+    ).toBe('/operator/people?show=suspended&q=ada');
+  });
 });

@@ -126,3 +126,23 @@ describe('link previews', () => {
     expect(type).toBe(expectedType);
   });
 });
+
+test('a product with no details says what will show', async () => {
+  const { id } = await server.product(bo, 'Tern');
+
+  expect((await browser.get(`/products/${id}`)).text).toContain(
+    'No details yet',
+  );
+});
+
+test.each([
+  ['.NET', 'N'],
+  ['???', '?'],
+  ['👩🏽‍💻 Devs', '👩🏽‍💻'],
+])('the logo placeholder for %s is %s', async (name, expectedInitial) => {
+  const { id } = await server.product(bo, name);
+
+  const { html } = await browser.get(`/products/${id}`);
+
+  expect(html.querySelector('.heading .picture').text).toBe(expectedInitial);
+});

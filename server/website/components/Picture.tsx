@@ -5,9 +5,15 @@ import type React from 'react';
 
 const graphemes = new Intl.Segmenter();
 
+// Skipped so that `.NET` gets an N.
+const LEADING_PUNCTUATION = /^\p{P}+(?=\S)/u;
+
 // A flag or a joined emoji spans several code points.
 const getInitial = (name: string): string | undefined =>
-  graphemes.segment(name).containing(0)?.segment.toUpperCase();
+  graphemes
+    .segment(name.replace(LEADING_PUNCTUATION, ''))
+    .containing(0)
+    ?.segment.toUpperCase();
 
 interface PictureProps {
   name: string;

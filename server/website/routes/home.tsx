@@ -1,4 +1,5 @@
 import { faBriefcase, faPenNib } from '@fortawesome/free-solid-svg-icons';
+import { isOperator } from '../../services/accounts/profile';
 import { listOwnArticles } from '../../services/community/articles';
 import { readListingsOf } from '../../services/dashboard/dashboard';
 import { listOwnJobs } from '../../services/directory/jobs';
@@ -33,6 +34,16 @@ export const homeRoutes = [
           lead="All that you’ve listed, written and posted."
           actions={
             <>
+              {isOperator(context, user) && (
+                <a className="chip filled" href={paths.operator}>
+                  Review reports
+                </a>
+              )}
+              {user.role !== 'founder' && (
+                <a className="chip filled" href={paths.investing}>
+                  Products you watch
+                </a>
+              )}
               <a className="chip" href={paths.newThread}>
                 Start a thread
               </a>

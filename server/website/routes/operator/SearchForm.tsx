@@ -3,9 +3,15 @@ import type React from 'react';
 interface SearchFormProps {
   label: string;
   query?: string;
+  /** The selected filter, which a search keeps. */
+  filter?: string;
 }
 
-export const SearchForm: React.FC<SearchFormProps> = ({ label, query }) => (
+export const SearchForm: React.FC<SearchFormProps> = ({
+  label,
+  query,
+  filter,
+}) => (
   <form className="look-up" role="search">
     <input
       name="q"
@@ -16,6 +22,7 @@ export const SearchForm: React.FC<SearchFormProps> = ({ label, query }) => (
       autoCapitalize="none"
       dir="auto"
     />
+    {filter && <input type="hidden" name="show" value={filter} />}
     <button className="button">Find</button>
   </form>
 );

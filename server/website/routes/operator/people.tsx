@@ -45,10 +45,15 @@ export const peopleRoutes = [
           title="People"
           lead="Find someone, and all they’ve published.">
           <div className="stack">
-            <SearchForm label="Name, handle or email" query={q} />
+            <SearchForm
+              label="Name, handle or email"
+              query={q}
+              filter={selected}
+            />
             <Filters
               options={{ everyone: 'Everyone', suspended: 'Suspended' }}
               selected={selected}
+              query={q}
             />
             {bar && (
               <Empty
@@ -65,7 +70,12 @@ export const peopleRoutes = [
             )}
             <Rows
               empty={
-                !bar && <Empty icon={faMagnifyingGlass} {...EMPTY[selected]} />
+                !bar && (
+                  <Empty
+                    icon={faMagnifyingGlass}
+                    {...EMPTY[q ? 'everyone' : selected]}
+                  />
+                )
               }>
               {items.map(account => (
                 <AccountRow key={account.id} account={account} />

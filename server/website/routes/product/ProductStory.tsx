@@ -1,6 +1,8 @@
+import { faSailboat } from '@fortawesome/free-solid-svg-icons';
 import type { Product } from '@knotyard/contract/api/products';
 import type React from 'react';
 import { price } from '../../../services/stacks/reportWords';
+import { Empty } from '../../components/Empty';
 import { Section } from '../../components/Section';
 import { writeDay } from '../../format';
 
@@ -15,6 +17,13 @@ export const ProductStory: React.FC<ProductStoryProps> = ({
   product: { stack, pricing, timeline },
 }) => (
   <>
+    {[stack, pricing, timeline].every(items => items.length === 0) && (
+      <Empty
+        icon={faSailboat}
+        title="No details yet"
+        detail="Its stack, pricing and timeline will show here once they’re added."
+      />
+    )}
     {stack.length > 0 && (
       <Section title="Built with">
         <p className="cluster">
