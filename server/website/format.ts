@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Refusal } from '../services/refusal';
 import { dated, percent, signed } from '../services/stacks/reportWords';
@@ -59,11 +60,10 @@ export const writeShortDollars = (cents: number): string =>
 export const typeMoney = (minorUnits: number | null, digits = 2): string =>
   minorUnits === null
     ? ''
-    : formatNumber(minorUnits / 10 ** digits, {
-        minimumFractionDigits: digits,
-        // With three decimal digits, `80,000` alone would be ambiguous.
-        trailingZeroDisplay: digits === 3 ? 'auto' : 'stripIfInteger',
-      });
+    : Big(minorUnits)
+        .div(10 ** digits)
+        .toFixed(digits)
+        .replace(/\.0+$/, '');
 
 export const describeRefusal = ({ code, message, details }: Refusal): string =>
   code === 'rate_limited' && details.retryAfterSeconds
