@@ -39,25 +39,31 @@ const MailLayout: React.FC<Letter> = ({
     <head>
       <meta charSet="utf-8" />
       <meta name="viewport" content="width=device-width" />
+      <meta name="color-scheme" content="light dark" />
       <title>{subject}</title>
+      <style>{DARK_THEME}</style>
     </head>
     <body style={styles.page}>
-      <div style={styles.card}>
+      <div className="card" style={styles.card}>
         <div style={styles.banner}>Knotyard</div>
         <div style={styles.content}>
           <h1 style={styles.heading}>{heading}</h1>
           <p dir="auto" style={styles.body}>
             {body}
           </p>
-          {code && <p style={styles.code}>{code}</p>}
+          {code && (
+            <p className="code" style={styles.code}>
+              {code}
+            </p>
+          )}
           {action && (
-            <a href={action.url} style={styles.action}>
+            <a href={action.url} className="action" style={styles.action}>
               {action.label}
             </a>
           )}
         </div>
       </div>
-      <p style={styles.footnote}>
+      <p className="footnote" style={styles.footnote}>
         {footnote}{' '}
         {footLink && (
           <a href={footLink.url} style={styles.footLink}>
@@ -99,9 +105,19 @@ const font = (variant: keyof typeof typeScale): React.CSSProperties => ({
   lineHeight: `${typeScale[variant].line}px`,
 });
 
+// `!important` overrides the inline styles below.
+const DARK_THEME = `@media (prefers-color-scheme: dark) {
+  body { background-color: ${palettes.dark.page} !important; }
+  .card { background-color: ${palettes.dark.card} !important; color: ${palettes.dark.ink} !important; }
+  .code { background-color: ${palettes.dark.well} !important; }
+  .action { background-color: ${palettes.dark.ink} !important; color: ${palettes.dark.onInk} !important; }
+  .footnote { color: ${palettes.dark.muted} !important; }
+  .footnote a { color: ${palettes.dark.link} !important; }
+}`;
+
 // Inline, since many mail programs drop style sheets.
 const styles = {
-  page: { margin: 0, padding: space.gutter, backgroundColor: colors.well },
+  page: { margin: 0, padding: space.md, backgroundColor: colors.well },
   card: {
     maxWidth: WIDTH,
     margin: '0 auto',
@@ -112,11 +128,12 @@ const styles = {
   },
   banner: {
     ...font('section'),
-    padding: space.lg,
+    padding: space.gutter,
+    color: brand.ink,
     backgroundColor: brand.headerGradient[2],
     backgroundImage: `linear-gradient(${brand.gradientAngle}deg, ${brand.headerGradient.join()})`,
   },
-  content: { padding: space.lg, overflowWrap: 'anywhere' },
+  content: { padding: space.gutter, overflowWrap: 'anywhere' },
   heading: { ...font('section'), margin: 0 },
   body: {
     ...font('reading'),
@@ -134,11 +151,12 @@ const styles = {
   },
   action: {
     ...font('rowTitle'),
-    display: 'inline-block',
-    padding: `${space.sm}px ${space.lg}px`,
+    display: 'block',
+    padding: space.md,
     borderRadius: radius.button,
     backgroundColor: colors.ink,
     color: colors.onInk,
+    textAlign: 'center',
     textDecoration: 'none',
   },
   footnote: {
