@@ -13,6 +13,7 @@ import { expect, test } from './support/fixtures';
 import { press } from './support/website';
 
 const VIEWPORT = { width: 320, height: 640 };
+const DEFAULT_FONT_SIZE = 16;
 
 // These redirect on success, so the only page that they render is an error.
 const REDIRECT_PATHS = [
@@ -60,11 +61,38 @@ const getUrl = ({ url, context }, path) =>
         (_, segment) => `${segment}/${getRecord(segment).id}`,
       );
 
-const auditPage = async (page, label) => {
+/** Changes the browser's text size setting, which media queries follow too. */
+const setFontSize = async (page, pixels) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: pixels } });
+  await expect(page.locator('html')).toHaveCSS('font-size', `${pixels}px`);
+};
+
+const expectNoOverflow = async (page, label) => {
   const pageWidth = await page
     .locator('html')
     .evaluate(html => html.scrollWidth);
   expect.soft(pageWidth, `Width of ${label}`).toBe(VIEWPORT.width);
+
+  const overflowingTexts = await page
+    .locator('.button, .chip, .date-tile, .tabs, .tally')
+    .evaluateAll(elements =>
+      elements
+        .filter(
+          element =>
+            element.scrollWidth > element.clientWidth ||
+            element.scrollHeight > element.clientHeight,
+        )
+        .map(element => element.textContent),
+    );
+  expect.soft(overflowingTexts, `Overflow in ${label}`).toEqual([]);
+};
+
+const auditPage = async (page, label) => {
+  for (const fontSize of [2 * DEFAULT_FONT_SIZE, DEFAULT_FONT_SIZE]) {
+    await setFontSize(page, fontSize);
+    await expectNoOverflow(page, `${label} (${fontSize}px text)`);
+  }
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     await expectNoAccessibilityViolations(page, `${label} (${colorScheme})`);
@@ -108,6 +136,7 @@ for (const access of new Set(pageRoutes.map(route => route.access))) {
     page,
     server,
   }) => {
+    test.slow();
     await SET_UP_BY_ACCESS[access](page, server);
 
     for (const { path } of pageRoutes.filter(
@@ -171,4 +200,21 @@ test('an investor’s pages are accessible', async ({ page, server }) => {
     await expect(page.getByText(product.name).first()).toBeVisible();
     await auditPage(page, path);
   }
+});
+
+test('a mail follows the dark theme', async ({ page, server }) => {
+  await page.setContent(server.mail.sent[0].html);
+  const getBackgroundColor = async colorScheme => {
+    await page.emulateMedia({ colorScheme });
+    return page
+      .locator('body')
+      .evaluate(
+        body =>
+          body.ownerDocument.defaultView.getComputedStyle(body).backgroundColor,
+      );
+  };
+
+  expect(await getBackgroundColor('dark')).not.toBe(
+    await getBackgroundColor('light'),
+  );
 });

@@ -1,16 +1,17 @@
-import type React from 'react';
+import React from 'react';
 
 interface EmailAddressProps {
-  address: string;
+  address: string | null;
 }
 
-/** Wraps before the `@` rather than in the middle of the domain. */
-export const EmailAddress: React.FC<EmailAddressProps> = ({ address }) => {
-  const [localPart, domain] = address.split('@');
-  return (
-    <>
-      {localPart}
-      <wbr />@{domain}
-    </>
-  );
-};
+/** Wraps before an `@` or a dot rather than in the middle of a word. */
+export const EmailAddress: React.FC<EmailAddressProps> = ({ address }) => (
+  <span className="email">
+    {address?.split(/(?=[@.])/).map((part, index) => (
+      <React.Fragment key={index}>
+        {index > 0 && <wbr />}
+        {part}
+      </React.Fragment>
+    )) ?? 'No email address'}
+  </span>
+);

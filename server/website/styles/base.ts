@@ -67,6 +67,8 @@ summary::-webkit-details-marker { display: none; }
 
 .muted { color: var(--muted); font: var(--font-body); }
 .caption { color: var(--muted); font: var(--font-caption); }
+/* An address that fits on a line of its own is not split. */
+.email { display: inline-block; }
 .centred { text-align: center; }
 .unseen {
   position: absolute; width: 1px; height: 1px;

@@ -17,7 +17,7 @@ export const compact = `
   .code { letter-spacing: 0.1em; }
   .spread, .upload { flex-wrap: wrap; row-gap: var(--xxs); }
   .field-row, .look-up { display: flex; flex-direction: column; align-items: stretch; }
-  .rank + .picture { display: none; }
+  .rank + .picture, .date-tile { display: none; }
   .row:has(.tally) > .row-text { flex-basis: 0; }
   .row > .whole + .row-text { flex-basis: 100%; }
   ::file-selector-button { display: block; margin-bottom: var(--xs); }

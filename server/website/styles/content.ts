@@ -2,7 +2,7 @@
 export const content = `
 .prose > * + *, .prose li + li { margin-top: 0.75em; }
 .prose > * + :is(h2, h3, h4) { margin-top: 1.4em; }
-.prose :is(ul, ol) { padding-inline-start: var(--lg); }
+.prose :is(ul, ol) { padding-inline-start: 1.5em; }
 .prose blockquote {
   padding-inline-start: var(--md); color: var(--muted);
   border-inline-start: 3px solid var(--brand-timelineDot);

@@ -50,7 +50,7 @@ footer a:hover { text-decoration: underline; }
 .menu > p { padding: var(--xs) var(--sm); }
 .menu > a {
   display: flex; align-items: center; gap: var(--sm); min-height: var(--size-target);
-  padding-inline: var(--sm); border-radius: var(--radius-control);
+  padding: var(--xs) var(--sm); border-radius: var(--radius-control);
   color: inherit; text-decoration: none;
 }
 .menu > a:is(:hover, :active) { background: var(--well); }

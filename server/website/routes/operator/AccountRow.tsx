@@ -16,11 +16,7 @@ export const AccountRow: React.FC<AccountRowProps> = ({ account }) => (
       <>
         <p>@{account.handle}</p>
         <p>
-          {account.email ? (
-            <EmailAddress address={account.email} />
-          ) : (
-            'No email address'
-          )}
+          <EmailAddress address={account.email} />
         </p>
       </>
     }

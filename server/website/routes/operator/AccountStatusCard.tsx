@@ -3,6 +3,7 @@ import type React from 'react';
 import type { Account } from '../../../services/moderation/search';
 import { Card } from '../../components/Card';
 import { DeleteForm } from '../../components/DeleteForm';
+import { EmailAddress } from '../../components/EmailAddress';
 import { Icon } from '../../components/Icon';
 import { Avatar } from '../../components/Picture';
 import { Tag } from '../../components/Tag';
@@ -42,7 +43,9 @@ export const AccountStatusCard: React.FC<AccountStatusCardProps> = ({
         ) : (
           <Tag tone="good">{isOperator ? 'Operator' : 'Active'}</Tag>
         )}
-        <span className="muted">{account.email ?? 'No email address'}</span>
+        <span className="muted">
+          <EmailAddress address={account.email} />
+        </span>
       </div>
       <dl className="pair">
         <div>

@@ -12,6 +12,7 @@ import {
 } from '../../../services/moderation/investors';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
+import { EmailAddress } from '../../components/EmailAddress';
 import { Empty } from '../../components/Empty';
 import { MoreLink } from '../../components/MoreLink';
 import { Avatar } from '../../components/Picture';
@@ -47,7 +48,7 @@ const renderApplication = (application: Application): ReactElement => {
           <a href={operatorPaths.person(applicant.id)}>
             <bdi>{applicant.displayName}</bdi>
           </a>{' '}
-          · {email ?? 'no email address'}
+          · <EmailAddress address={email} />
         </p>
       </div>
       {evidence && <Writing text={evidence} />}
