@@ -109,7 +109,7 @@ describe.each(Object.entries(PAYLOADS))(
       );
 
       expect(new Set(received.sent.map(({ to }) => to))).toEqual(
-        new Set([fixture.owner.email]),
+        new Set([fixture.owner.email, fixture.operator.email]),
       );
       expect(
         received.sent.flatMap(({ html }) => findInjectedElements(html)),
