@@ -162,6 +162,32 @@ Nowhere,Chef,80k,90k,USD,Oslo,postloom.example/3`;
   ]);
 });
 
+it('accepts “free” and a named period in a tool price', async () => {
+  await run(
+    'tool-prices',
+    'tool,date,old price,new price\nMailbarge,2026-03-01,Free,$9/mo',
+  );
+
+  expect(
+    await server.sql(
+      'select old_price::integer, new_price::integer from tool_price_changes',
+    ),
+  ).toEqual([{ old_price: 0, new_price: 900 }]);
+});
+
+it('refuses pay only when it names another period than its row', async () => {
+  await importExamples();
+  const file = `company,title,pay min,pay max,currency,location,apply url,period
+Postloom,Writer,$40/hr,50,USD,Oslo,postloom.example/1,Hourly
+Postloom,Editor,80k a year,90k,USD,Oslo,postloom.example/2,N/A
+Postloom,Chef,$40/hr,50,USD,Oslo,postloom.example/3,`;
+
+  expect(await refusalOf('jobs', file)).toEqual([
+    expect.stringMatching(/^Row 4, pay min: “\$40\/hr” is hourly/),
+    'Nothing was imported.',
+  ]);
+});
+
 it('gives no product to another owner', async () => {
   await importExamples();
 

@@ -2,12 +2,21 @@ import { email } from '@knotyard/contract/fields';
 import { parseInput, Refusal } from '../refusal';
 import { readDay } from '../typed/day';
 import { readMoney } from '../typed/money';
+import { parsePrice } from '../typed/price';
 import { webAddress } from '../webAddress';
 import type { Surroundings } from './importKind';
+
+const NULL_MARKER = /^(\$? ?[-–—]+|#?n\/a|na|nan|null|none|\\n)$/i;
+
+export const isBlankCell = (cell: string): boolean =>
+  cell === '' || NULL_MARKER.test(cell);
 
 export const readText = (typed: string): string => typed.replace(/\s+/g, ' ');
 
 export const readDollars = (typed: string): number => readMoney(typed);
+
+export const readMonthlyPrice = (cell: string): number =>
+  parsePrice(cell, 'month');
 
 export const readDate = (typed: string, { dayOrder }: Surroundings): string =>
   readDay(typed, dayOrder());

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '../refusal';
 import { type DayOrder, findDayOrder } from '../typed/day';
+import { isBlankCell } from './cells';
 import type { Column, ImportKind, Surroundings } from './importKind';
 import type { TableRow } from './table';
 
@@ -15,14 +16,12 @@ export interface ReadRow {
   values: Record<string, unknown>;
 }
 
-const MEANS_NOTHING = /^(\$? ?[-–—]+|#?n\/a|na|nan|null|none|\\n)$/i;
-
 const readCell = (
   { read, isOptional }: Column<unknown>,
   typed: string,
   surroundings: Surroundings,
 ): unknown => {
-  if (isOptional && (!typed || MEANS_NOTHING.test(typed))) {
+  if (isOptional && isBlankCell(typed)) {
     return undefined;
   }
   if (!typed) {

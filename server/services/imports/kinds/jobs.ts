@@ -1,8 +1,14 @@
 import { currencyCode } from '../../currency';
 import { saveJob } from '../../directory/jobs';
 import { parseInput, Refusal } from '../../refusal';
-import { readMoney } from '../../typed/money';
-import { readChoice, readFlag, readText, readWebAddress } from '../cells';
+import { parsePrice } from '../../typed/price';
+import {
+  isBlankCell,
+  readChoice,
+  readFlag,
+  readText,
+  readWebAddress,
+} from '../cells';
 import { findProductId } from '../findProduct';
 import {
   type ImportKind,
@@ -13,19 +19,21 @@ import {
   type Surroundings,
 } from '../importKind';
 
-const readPay = (typed: string, { cells }: Surroundings): number => {
-  const currency = currencyCode.safeParse(cells.currency).data;
-  if (!currency) {
-    throw new Refusal('invalid', 'Pay can’t be read without its currency.');
-  }
-  return readMoney(typed, currency);
-};
-
 const readPeriod = readChoice({
   year: /^(per |a |\/)?(year(ly)?|yr|annual(ly)?|annum)$/,
   month: /^(per |a |\/)?(month(ly)?|mo)$/,
   hour: /^(per |an |\/)?(hour(ly)?|hr?)$/,
 });
+
+const readPay = (typed: string, { cells }: Surroundings): number => {
+  const currency = currencyCode.safeParse(cells.currency).data;
+  if (!currency) {
+    throw new Refusal('invalid', 'Pay can’t be read without its currency.');
+  }
+  const periodCell = cells.period ?? '';
+  const period = isBlankCell(periodCell) ? 'year' : readPeriod(periodCell);
+  return parsePrice(typed, period, currency);
+};
 
 const columns = {
   company: required(readText),

@@ -11,8 +11,8 @@ import { wasDisconnected } from '../../revenue/connections';
 import { websiteKeyOf } from '../../webAddress';
 import {
   readDate,
-  readDollars,
   readEmail,
+  readMonthlyPrice,
   readNames,
   readText,
   readWebAddress,
@@ -26,7 +26,7 @@ const columns = {
   tagline: optional(readText),
   'launch date': optional(readDate, 'launchDate'),
   stack: optional(readNames),
-  'cloud cost': optional(readDollars, 'statedCloudCost'),
+  'cloud cost': optional(readMonthlyPrice, 'statedCloudCost'),
   'billing source': optional(readText, 'sourceId'),
   'billing account': optional(readText, 'account'),
 };

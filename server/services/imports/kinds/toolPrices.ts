@@ -1,5 +1,5 @@
 import { savePriceChange } from '../../stacks/catalog';
-import { readDate, readDollars, readText } from '../cells';
+import { readDate, readMonthlyPrice, readText } from '../cells';
 import {
   type ImportKind,
   optional,
@@ -11,8 +11,8 @@ import {
 const columns = {
   tool: required(readText),
   date: required(readDate),
-  'old price': required(readDollars, 'oldPrice'),
-  'new price': required(readDollars, 'newPrice'),
+  'old price': required(readMonthlyPrice, 'oldPrice'),
+  'new price': required(readMonthlyPrice, 'newPrice'),
   note: optional(readText),
 };
 
