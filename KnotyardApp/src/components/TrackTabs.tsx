@@ -1,43 +1,33 @@
 import React from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { brand, radius, size, space } from '@knotyard/contract/tokens';
-import { layout } from '../styles/layout';
 import { themedStyles } from '../styles/theme';
 import type { ChooserProps } from '../types/choices';
+import { TabList } from './TabList';
 import { Text } from './Text';
 
 /** A screen's first level of segments. */
-export const TrackTabs = <Value,>({
-  label,
-  choices,
-  value,
-  onChange,
-}: ChooserProps<Value>): React.ReactElement => {
+export const TrackTabs = <Value,>(
+  props: ChooserProps<Value>,
+): React.ReactElement => {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
-      {choices.map(choice => {
-        const isChosen = choice.value === value;
-        return (
-          <Pressable
-            key={String(choice.value)}
-            role="tab"
-            aria-selected={isChosen}
-            onPress={() => onChange(choice.value)}
-            style={({ pressed }) => [styles.tab, pressed && layout.pressed]}>
-            <View style={[styles.face, isChosen && styles.chosen]}>
-              <Text
-                centered
-                variant="label"
-                maxFontSizeMultiplier={1.4}
-                tone={isChosen ? 'ink' : 'muted'}>
-                {choice.label}
-              </Text>
-            </View>
-          </Pressable>
-        );
-      })}
-    </View>
+    <TabList
+      {...props}
+      style={styles.track}
+      tabStyle={styles.tab}
+      renderTab={(label, isSelected) => (
+        <View style={[styles.face, isSelected && styles.selected]}>
+          <Text
+            centered
+            variant="label"
+            maxFontSizeMultiplier={1.4}
+            tone={isSelected ? 'ink' : 'muted'}>
+            {label}
+          </Text>
+        </View>
+      )}
+    />
   );
 };
 
@@ -54,5 +44,5 @@ const useStyles = themedStyles(colors => ({
     padding: space.xxs,
     borderRadius: radius.control - 1,
   },
-  chosen: { backgroundColor: colors.raised, boxShadow: brand.cardShadow },
+  selected: { backgroundColor: colors.raised, boxShadow: brand.cardShadow },
 }));
