@@ -39,7 +39,7 @@ export const Text: React.FC<TextProps> = ({
       style={[
         typeStyle(variant),
         { color: colors[tone] },
-        centered && styles.centered,
+        centered ? styles.centered : styles.leftAligned,
         style,
       ]}
       {...props}
@@ -47,4 +47,8 @@ export const Text: React.FC<TextProps> = ({
   );
 };
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  // Platforms differ in their default alignment of right-to-left text.
+  leftAligned: { textAlign: 'left' },
+});

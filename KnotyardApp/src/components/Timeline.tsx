@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { brand, space } from '@knotyard/contract/tokens';
 import { layout } from '../styles/layout';
 import { themedStyles } from '../styles/theme';
+import { Paragraph } from './Paragraph';
 import { Text } from './Text';
 
 interface TimelineProps {
@@ -25,7 +26,7 @@ export const Timeline: React.FC<TimelineProps> = ({ entries }) => {
               <Text variant="caption" tone="muted">
                 {caption}
               </Text>
-              <Text>{text}</Text>
+              <Paragraph>{text}</Paragraph>
             </View>
           </View>
         );

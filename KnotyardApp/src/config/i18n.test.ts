@@ -18,3 +18,9 @@ test('a name is never read as part of the string around it', () => {
     `Upvote ${name}, 2 votes`,
   );
 });
+
+test('a right-to-left name is isolated from the sentence around it', () => {
+  expect(i18n.t('reports.blocked', { name: 'ליאור' })).toBe(
+    '\u200E\u2068ליאור\u2069 is blocked.',
+  );
+});

@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import { isolateText } from '../utils/bidi';
 import { LOCALE } from './locale';
 import {
   common,
@@ -56,8 +57,8 @@ void i18next.init({
   lng: LOCALE,
   resources: { [LOCALE]: { translation } },
   initAsync: false,
-  // Strings end up in native text, never in HTML.
-  interpolation: { escapeValue: false },
+  // Values end up in native text, so they need bidi isolation, not HTML escaping.
+  interpolation: { escape: isolateText },
 });
 
 export const i18n = i18next;

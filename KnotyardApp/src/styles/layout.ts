@@ -26,6 +26,7 @@ export const layout = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   // No row gap: a chip's touch target already extends above and below it.
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  rightAligned: { textAlign: 'right' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

@@ -1,4 +1,7 @@
+import { isolateText } from './bidi';
+
 /** Joins the truthy `details` with a middle dot: "Question · 3 replies". */
 export const joinDetails = (
   details: (string | false | null | undefined)[],
-): string => details.filter(Boolean).join(' · ');
+): string =>
+  details.flatMap(detail => (detail ? isolateText(detail) : [])).join(' · ');

@@ -6,7 +6,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import fc from 'fast-check';
-import { Image, ScrollView } from 'react-native';
+import { Image, ScrollView, StyleSheet } from 'react-native';
 import { MarkdownReader } from './MarkdownReader';
 
 /** Presses every link, and gives the addresses that opened. */
@@ -17,6 +17,14 @@ const read = markdown => {
   );
   screen.queryAllByRole('link').forEach(link => fireEvent.press(link));
   return opened;
+};
+
+const getAncestorStyles = text => {
+  const styles = [];
+  for (let node = screen.getByText(text); node; node = node.parent) {
+    styles.push(StyleSheet.flatten(node.props.style) ?? {});
+  }
+  return styles;
 };
 
 it('opens written and bare web links, but takes no name for one', () => {
@@ -116,5 +124,24 @@ it('renders any jumble of marks, and opens only web addresses from it', () => {
       },
     ),
     { seed: 7, numRuns: 300 },
+  );
+});
+
+it.each([
+  { block: 'paragraph', prefix: '', rtlStyle: { textAlign: 'right' } },
+  { block: 'quote', prefix: '> ', rtlStyle: { borderRightWidth: 3 } },
+  {
+    block: 'list item',
+    prefix: '- ',
+    rtlStyle: { flexDirection: 'row-reverse' },
+  },
+])('mirrors only the right-to-left $block', ({ prefix, rtlStyle }) => {
+  read(`${prefix}שלום\n\n${prefix}Hello`);
+
+  expect(getAncestorStyles('שלום')).toContainEqual(
+    expect.objectContaining(rtlStyle),
+  );
+  expect(getAncestorStyles('Hello')).not.toContainEqual(
+    expect.objectContaining(rtlStyle),
   );
 });

@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 import { radius, space } from '@knotyard/contract/tokens';
 import { themedStyles } from '../../styles/theme';
+import { getNodeText } from './getNodeText';
 
 // Flexbox can't size a column by all its rows, so its longest text does.
 const LETTER_WIDTH = { th: 7, td: 8.5 };
@@ -13,12 +14,6 @@ const ALIGNMENTS: Record<string, 'center' | 'flex-end'> = {
   'text-align:right': 'flex-end',
 };
 
-const lengthOf = (node: ASTNode): number =>
-  node.children.reduce(
-    (sum, child) => sum + lengthOf(child),
-    node.content?.length ?? 0,
-  );
-
 const measureColumns = (table: ASTNode): number[] => {
   const widths: number[] = [];
   const cells = table.children
@@ -26,7 +21,7 @@ const measureColumns = (table: ASTNode): number[] => {
     .flatMap(row => row.children);
   for (const cell of cells) {
     const width =
-      lengthOf(cell) * LETTER_WIDTH[cell.type === 'th' ? 'th' : 'td'];
+      getNodeText(cell).length * LETTER_WIDTH[cell.type === 'th' ? 'th' : 'td'];
     widths[cell.index] = Math.max(
       widths[cell.index] ?? space.lg,
       Math.min(width, WIDEST_TEXT),

@@ -1,14 +1,20 @@
 import React from 'react';
 import { ScrollView, Text as Span, View } from 'react-native';
 import {
+  type ASTNode,
   hasParents,
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
+import { layout } from '../../styles/layout';
+import { isRightToLeft } from '../../utils/bidi';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { getNodeText } from './getNodeText';
 import { MarkdownTable, TableCell } from './MarkdownTable';
 import type { useStyles } from './styles';
+
+const isRtlNode = (node: ASTNode): boolean => isRightToLeft(getNodeText(node));
 
 const cell: RenderFunction = (node, children) => (
   <TableCell key={node.key} node={node}>
@@ -77,8 +83,25 @@ export const createRules = (
       </Text>
     ),
 
+    textgroup: (node, children) => (
+      <Span key={node.key} style={isRtlNode(node) && layout.rightAligned}>
+        {children}
+      </Span>
+    ),
+    blockquote: (node, children) => (
+      <View
+        key={node.key}
+        style={[
+          styles.quote,
+          isRtlNode(node) ? styles.rtlQuote : styles.ltrQuote,
+        ]}>
+        {children}
+      </View>
+    ),
     list_item: (node, children, [list]) => (
-      <View key={node.key} style={styles.list_item}>
+      <View
+        key={node.key}
+        style={[styles.list_item, isRtlNode(node) && styles.rtlListItem]}>
         <Text variant="reading" tone="muted" style={styles.listMarker}>
           {list?.type === 'ordered_list'
             ? `${(list.attributes.start ?? 1) + node.index}.`

@@ -1,6 +1,8 @@
 import React, { Fragment, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { MarkdownIt } from 'react-native-markdown-display';
+import { layout } from '../../styles/layout';
+import { isRightToLeft } from '../../utils/bidi';
 import { Text } from '../Text';
 
 const { linkify } = new MarkdownIt();
@@ -21,7 +23,10 @@ export const LinkedText: React.FC<LinkedTextProps> = ({ text, onOpenLink }) => {
   const endOf = (index: number): number => links[index]?.lastIndex ?? 0;
 
   return (
-    <Text selectable variant="reading">
+    <Text
+      selectable
+      variant="reading"
+      style={isRightToLeft(text) && layout.rightAligned}>
       {links.map((link, index) => (
         <Fragment key={link.index}>
           {text.slice(endOf(index - 1), link.index)}

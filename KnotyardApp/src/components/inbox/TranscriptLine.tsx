@@ -8,6 +8,7 @@ import { brand, radius, space } from '@knotyard/contract/tokens';
 import { themedStyles } from '../../styles/theme';
 import { formatDate } from '../../utils/formatDate';
 import { useClockValue } from '../../utils/useClock';
+import { Paragraph } from '../Paragraph';
 import { Text } from '../Text';
 
 const formatDayLabel = (date: string, t: TFunction): string => {
@@ -56,9 +57,12 @@ export const TranscriptLine: React.FC<TranscriptLineProps> = memo(
           role="article"
           aria-label={t('inbox.spokenMessage', { sender, body })}
           style={[styles.bubble, isOwn && styles.ownBubble]}>
-          <Text selectable variant="reading" style={isOwn && styles.ownText}>
+          <Paragraph
+            selectable
+            variant="reading"
+            style={isOwn && styles.ownText}>
             {body}
-          </Text>
+          </Paragraph>
         </View>
         {stamp ? (
           <Text variant="caption" tone="muted" style={styles.stamp}>

@@ -6,10 +6,10 @@ import { Card } from '../../components/Card';
 import { Byline } from '../../components/community/Byline';
 import { DetailPage } from '../../components/DetailPage';
 import { MarkdownReader } from '../../components/MarkdownReader/MarkdownReader';
+import { Paragraph } from '../../components/Paragraph';
 import { PersonRow } from '../../components/PersonRow';
 import { Shimmer } from '../../components/Shimmer';
 import { Skeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
 import { useArticle } from '../../hooks/useArticles';
 import { useOpenPage, useSummary } from '../../hooks/useSummaries';
 import { useWebsite } from '../../hooks/useWebsite';
@@ -35,9 +35,9 @@ export const ArticleScreen: React.FC<ScreenProps<'Article'>> = ({ route }) => {
         hero={
           summary && (
             <View style={[layout.gutter, layout.stack, styles.heading]}>
-              <Text selectable role="heading" variant="title">
+              <Paragraph selectable role="heading" variant="title">
                 {summary.title}
-              </Text>
+              </Paragraph>
               <Byline
                 author={summary.author}
                 details={describeArticle(summary)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Notification } from '@knotyard/contract/api/notifications';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { forceLeftToRight } from '../../utils/bidi';
 import { useTimeAgo } from '../../utils/useClock';
 import { KindDisc } from './KindDisc';
 
@@ -23,7 +24,7 @@ export const NotificationRow: React.FC<NotificationRowProps> = ({
     <Row
       alignTop
       leading={<KindDisc kind={kind} />}
-      title={title}
+      title={forceLeftToRight(title)}
       subtitle={detail}
       unreadLabel={readAt ? undefined : t('notifications.unread')}
       onPress={() => onOpen(notification)}>

@@ -10,6 +10,7 @@ import { Row } from '../../components/Row';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { PushMessage } from '../../services/pushGateway';
 import { PaletteContext, useScheme } from '../../styles/theme';
+import { forceLeftToRight } from '../../utils/bidi';
 import { KindDisc } from './KindDisc';
 
 const SHOWN_FOR_MS = 5000;
@@ -44,7 +45,7 @@ export const PushBanner: React.FC<PushBannerProps> = ({
         <Card flush>
           <Row
             leading={<KindDisc kind={message.kind} />}
-            title={message.title}
+            title={forceLeftToRight(message.title)}
             onPress={() => onOpen(message)}
             action={
               <IconButton

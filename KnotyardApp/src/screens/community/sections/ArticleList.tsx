@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { WritingCard } from '../../../components/community/WritingCard';
 import { ItemList } from '../../../components/ItemList/ItemList';
-import { Text } from '../../../components/Text';
+import { Paragraph } from '../../../components/Paragraph';
 import { useArticles } from '../../../hooks/useArticles';
 import { useOpenPage } from '../../../hooks/useSummaries';
 import { useWebsiteAction } from '../../shared/useWebsiteAction';
@@ -26,11 +26,11 @@ export const ArticleList: React.FC = () => {
           details={describeArticle(article)}
           onPress={() => openArticle(article)}
           onAuthorPress={openFounder}>
-          <Text variant="heading">{article.title}</Text>
+          <Paragraph variant="heading">{article.title}</Paragraph>
           {article.body ? (
-            <Text tone="muted" numberOfLines={3}>
+            <Paragraph tone="muted" numberOfLines={3}>
               {article.body}
-            </Text>
+            </Paragraph>
           ) : null}
         </WritingCard>
       )}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { HeldUnderFinger } from '../../../components/community/HeldUnderFinger';
 import { ItemList } from '../../../components/ItemList/ItemList';
-import { Text } from '../../../components/Text';
+import { Paragraph } from '../../../components/Paragraph';
 import { useShipEvents } from '../../../hooks/useFeeds';
 import { FeedRow } from './FeedRow';
 
@@ -21,7 +21,7 @@ export const ShippingFeed: React.FC = () => {
           keyOf={({ id }) => id}
           renderItem={({ product, text, createdAt }) => (
             <FeedRow product={product} timestamp={createdAt}>
-              <Text>{text}</Text>
+              <Paragraph>{text}</Paragraph>
             </FeedRow>
           )}
           empty={{

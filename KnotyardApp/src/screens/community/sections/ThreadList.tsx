@@ -11,7 +11,7 @@ import { SortLine } from '../../../components/community/SortLine';
 import { WritingCard } from '../../../components/community/WritingCard';
 import { FilterChips } from '../../../components/FilterChips';
 import { ItemList } from '../../../components/ItemList/ItemList';
-import { Text } from '../../../components/Text';
+import { Paragraph } from '../../../components/Paragraph';
 import { useOpenPage } from '../../../hooks/useSummaries';
 import { useThreads } from '../../../hooks/useThreads';
 import { formatAgo } from '../../../utils/formatDate';
@@ -73,7 +73,7 @@ export const ThreadList: React.FC = () => {
           onPress={() => openThread(thread)}
           onAuthorPress={openFounder}>
           <KindPill kind={thread.kind} />
-          <Text variant="rowTitle">{thread.title}</Text>
+          <Paragraph variant="rowTitle">{thread.title}</Paragraph>
         </WritingCard>
       )}
       empty={{

@@ -5,7 +5,7 @@ import { space } from '@knotyard/contract/tokens';
 import { Byline } from '../../../components/community/Byline';
 import { KindPill } from '../../../components/community/KindPill';
 import { LinkedText } from '../../../components/community/LinkedText';
-import { Text } from '../../../components/Text';
+import { Paragraph } from '../../../components/Paragraph';
 import { useOpenPage } from '../../../hooks/useSummaries';
 import { useWebsite } from '../../../hooks/useWebsite';
 import { layout } from '../../../styles/layout';
@@ -23,9 +23,9 @@ export const ThreadOpening: React.FC<ThreadOpeningProps> = ({ thread }) => {
   return (
     <View style={styles.opening}>
       <KindPill kind={thread.kind} />
-      <Text selectable role="heading" variant="section">
+      <Paragraph selectable role="heading" variant="section">
         {thread.title}
-      </Text>
+      </Paragraph>
       <View style={layout.row}>
         <Byline
           author={thread.author}

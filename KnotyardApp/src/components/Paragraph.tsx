@@ -1,0 +1,16 @@
+import React from 'react';
+import { layout } from '../styles/layout';
+import { isRightToLeft } from '../utils/bidi';
+import { Text } from './Text';
+
+interface ParagraphProps extends React.ComponentProps<typeof Text> {
+  children: string;
+}
+
+/** A block of a user's writing, aligned to the side that its script starts on. */
+export const Paragraph: React.FC<ParagraphProps> = ({ style, ...props }) => (
+  <Text
+    style={[isRightToLeft(props.children) && layout.rightAligned, style]}
+    {...props}
+  />
+);
