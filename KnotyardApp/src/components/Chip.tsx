@@ -5,6 +5,7 @@ import { layout } from '../styles/layout';
 import { themedStyles } from '../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useIsSingleColumn } from './useIsNarrow';
 
 interface ChipProps extends Pick<
   PressableProps,
@@ -26,6 +27,7 @@ export const Chip: React.FC<ChipProps> = ({
   ...props
 }) => {
   const styles = useStyles();
+  const maxLines = useIsSingleColumn() ? 3 : 1;
   const tone = filled ? 'onInk' : 'ink';
   return (
     <Pressable
@@ -39,7 +41,11 @@ export const Chip: React.FC<ChipProps> = ({
       {...props}>
       <View style={[styles.chip, filled && styles.filled]}>
         {icon && <Icon name={icon} size={12} tone={tone} />}
-        <Text variant="label" tone={tone} style={layout.shrink}>
+        <Text
+          variant="label"
+          tone={tone}
+          numberOfLines={maxLines}
+          style={layout.shrink}>
           {label}
         </Text>
       </View>

@@ -6,6 +6,8 @@ it.each([
   ['postloom', 'P'],
   ['élan', 'É'],
   ['🪢 Knots', '🪢'],
+  ['👩🏽‍💻 Dev', '👩🏽‍💻'],
+  ['❤️ Notes', '❤️'],
   ['🇸🇪 Fika', '🇸🇪'],
   ['🇸🇪🇳🇴 Nordic', '🇸🇪'],
 ])('renders the initial of %s as %s', (name, expectedInitial) => {

@@ -5,8 +5,10 @@ import { brand } from '@knotyard/contract/tokens';
 import { usePalette } from '../styles/theme';
 import { Text } from './Text';
 
-// A flag emoji is a pair of regional indicator code points.
-const INITIAL_PATTERN = /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.)/u;
+// A flag (two regional indicators), or one code point with any skin tone,
+// variation selector and joined emoji. Hermes has no Intl.Segmenter.
+const INITIAL_PATTERN =
+  /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\u{1F3FB}-\u{1F3FF}]|\uFE0F|\u200D.)*)/u;
 
 interface LogoProps {
   name: string;

@@ -18,6 +18,7 @@ export const PersonRow: React.FC<PersonRowProps> = ({
     <Row
       title={displayName}
       subtitle={t('community.handle', { handle })}
+      subtitleLines={rowProps.subtitle ? undefined : 1}
       leading={<Logo round name={displayName} url={avatarUrl} />}
       {...rowProps}
     />

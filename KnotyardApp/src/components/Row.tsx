@@ -15,9 +15,13 @@ const ARROWS = {
 
 export interface RowProps {
   title: string;
+  /** Overrides the line limit of `title`; 0 is unlimited. */
+  titleLines?: number;
   /** Beside the title. */
   badge?: React.ReactNode;
   subtitle?: string;
+  /** Overrides the line limit of `subtitle`. */
+  subtitleLines?: number;
   /** Under the subtitle. */
   children?: React.ReactNode;
   rank?: number;
@@ -37,8 +41,10 @@ export interface RowProps {
 
 export const Row: React.FC<RowProps> = ({
   title,
+  titleLines,
   badge,
   subtitle,
+  subtitleLines,
   children,
   rank,
   leading,
@@ -83,14 +89,14 @@ export const Row: React.FC<RowProps> = ({
         <View style={styles.titleLine}>
           <Text
             variant="rowTitle"
-            numberOfLines={maxLines}
+            numberOfLines={titleLines ?? maxLines}
             style={layout.shrink}>
             {title}
           </Text>
           {badge}
         </View>
         {subtitle ? (
-          <Text tone="muted" numberOfLines={maxLines}>
+          <Text tone="muted" numberOfLines={subtitleLines ?? maxLines}>
             {subtitle}
           </Text>
         ) : null}

@@ -105,7 +105,11 @@ export const MenuPopover: React.FC<MenuPopoverProps> = ({
               <View style={styles.icon}>
                 <Icon name={item.icon} tone={tone} />
               </View>
-              <Text variant="reading" tone={tone} style={layout.shrink}>
+              <Text
+                variant="reading"
+                tone={tone}
+                numberOfLines={2}
+                style={layout.shrink}>
                 {item.label}
               </Text>
             </Touchable>

@@ -81,3 +81,9 @@ it('says what will appear while there is nothing', async () => {
 
   expect(screen.getByText('No notifications yet')).toBeOnTheScreen();
 });
+
+it('never truncates a title, which ends with what happened', async () => {
+  await openApp('/notifications', watched);
+
+  expect(screen.getByText(watched.title)).toHaveProp('numberOfLines', 0);
+});

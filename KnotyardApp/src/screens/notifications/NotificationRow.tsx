@@ -25,6 +25,7 @@ export const NotificationRow: React.FC<NotificationRowProps> = ({
       alignTop
       leading={<KindDisc kind={kind} />}
       title={forceLeftToRight(title)}
+      titleLines={0}
       subtitle={detail}
       unreadLabel={readAt ? undefined : t('notifications.unread')}
       onPress={() => onOpen(notification)}>

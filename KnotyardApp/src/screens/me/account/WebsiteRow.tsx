@@ -28,6 +28,7 @@ export const WebsiteRow: React.FC<WebsiteRowProps> = ({ page, subtitle }) => {
     <Row
       title={t(`me.pages.${page}`)}
       subtitle={subtitle}
+      subtitleLines={1}
       leading={<IconDisc icon={ICONS[page]} />}
       leadsTo="website"
       onPress={() => openWebsite(websitePaths[page])}
