@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { brand } from '@knotyard/contract/tokens';
 import { AppTheme } from '../styles/AppTheme';
 import { useOverlayEntry } from './overlayStack';
+import { PinnedTextContext } from './Text';
 import { ToastOutlet } from './Toast/ToastOutlet';
 
 interface OverlayProps {
@@ -34,7 +35,7 @@ export const Overlay: React.FC<OverlayProps> = ({
       navigationBarTranslucent
       aria-label={label}
       onRequestClose={onClose}>
-      {/* Its opener may stand on a masthead, whose palette it mustn't inherit. */}
+      {/* Resets the palette and text scale of a header that opened it. */}
       <AppTheme>
         <GestureHandlerRootView>
           <Pressable
@@ -43,8 +44,10 @@ export const Overlay: React.FC<OverlayProps> = ({
             onPress={() => onClose()}
             style={[StyleSheet.absoluteFill, styles.scrim]}
           />
-          {children}
-          <ToastOutlet edge="top" />
+          <PinnedTextContext value={false}>
+            {children}
+            <ToastOutlet edge="top" />
+          </PinnedTextContext>
         </GestureHandlerRootView>
       </AppTheme>
     </Modal>

@@ -7,6 +7,7 @@ import { describeError } from '../utils/describeError';
 import { Card } from './Card';
 import { Chip } from './Chip';
 import { Text } from './Text';
+import { useIsStacked } from './useIsNarrow';
 
 interface RetryRowProps {
   error: Error;
@@ -15,9 +16,10 @@ interface RetryRowProps {
 
 export const RetryRow: React.FC<RetryRowProps> = ({ error, onRetry }) => {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   return (
-    <Card style={[layout.row, styles.card]}>
-      <Text role="alert" style={layout.fill}>
+    <Card style={!isStacked && [layout.row, styles.card]}>
+      <Text role="alert" style={!isStacked && layout.fill}>
         {describeError(error)}
       </Text>
       <Chip filled label={t('common.tryAgain')} onPress={onRetry} />

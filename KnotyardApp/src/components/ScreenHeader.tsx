@@ -7,7 +7,7 @@ import { brand, size, space } from '@knotyard/contract/tokens';
 import { layout } from '../styles/layout';
 import { usePalette } from '../styles/theme';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { PinnedTextContext, Text } from './Text';
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -36,46 +36,47 @@ export const ScreenHeader: React.FC<ScreenHeaderProps> = ({
   const isOnLight = usePalette().ink === brand.ink;
 
   return (
-    <View
-      style={[
-        styles.header,
-        { paddingTop: Math.max(top, space.xs) + space.xs },
-      ]}>
-      {isFocused && (
-        <StatusBar barStyle={isOnLight ? 'dark-content' : 'light-content'} />
-      )}
-      <View style={styles.bar}>
-        {back && (
-          <IconButton
-            icon="chevron-left"
-            label={t('common.back')}
-            onPress={navigation.goBack}
-          />
+    <PinnedTextContext value>
+      <View
+        style={[
+          styles.header,
+          { paddingTop: Math.max(top, space.xs) + space.xs },
+        ]}>
+        {isFocused && (
+          <StatusBar barStyle={isOnLight ? 'dark-content' : 'light-content'} />
         )}
-        <View style={layout.fill}>
-          <View style={layout.row}>
-            {title ? (
-              <Text
-                role="heading"
-                variant={back ? 'heading' : 'title'}
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
-                style={layout.shrink}>
-                {title}
+        <View style={styles.bar}>
+          {back && (
+            <IconButton
+              icon="chevron-left"
+              label={t('common.back')}
+              onPress={navigation.goBack}
+            />
+          )}
+          <View style={layout.fill}>
+            <View style={layout.row}>
+              {title ? (
+                <Text
+                  role="heading"
+                  variant={back ? 'heading' : 'title'}
+                  numberOfLines={2}
+                  style={layout.shrink}>
+                  {title}
+                </Text>
+              ) : null}
+              {badge}
+            </View>
+            {subtitle ? (
+              <Text variant="caption" tone="muted" numberOfLines={1}>
+                {subtitle}
               </Text>
             ) : null}
-            {badge}
           </View>
-          {subtitle ? (
-            <Text variant="caption" tone="muted" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          ) : null}
+          {actions && <View style={layout.row}>{actions}</View>}
         </View>
-        {actions && <View style={layout.row}>{actions}</View>}
+        {children}
       </View>
-      {children}
-    </View>
+    </PinnedTextContext>
   );
 };
 

@@ -60,7 +60,7 @@ const Panel: React.FC<SheetProps> = ({ title, onClose, children }) => {
         <GestureDetector gesture={drag}>
           <View collapsable={false} style={layout.gutter}>
             <View style={styles.grabber} />
-            <Text role="heading" variant="section">
+            <Text role="heading" variant="section" numberOfLines={3}>
               {title}
             </Text>
           </View>

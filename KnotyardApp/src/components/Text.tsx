@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { createContext, useContext } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -19,6 +19,20 @@ const MAX_SCALE: Partial<Record<TextVariant, number>> = {
   heading: 1.8,
 };
 
+// Text that doesn't scroll away must leave room for the content that does.
+const MAX_PINNED_SCALE = 1.4;
+
+/** True inside a header or banner that stays on screen. */
+export const PinnedTextContext = createContext(false);
+
+const getMaxScale = (
+  variant: TextVariant,
+  isPinned: boolean,
+): number | undefined =>
+  isPinned
+    ? Math.min(MAX_SCALE[variant] ?? Infinity, MAX_PINNED_SCALE)
+    : MAX_SCALE[variant];
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
@@ -33,9 +47,10 @@ export const Text: React.FC<TextProps> = ({
   ...props
 }) => {
   const colors = usePalette();
+  const isPinned = useContext(PinnedTextContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALE[variant]}
+      maxFontSizeMultiplier={getMaxScale(variant, isPinned)}
       style={[
         typeStyle(variant),
         { color: colors[tone] },

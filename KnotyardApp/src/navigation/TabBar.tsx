@@ -55,6 +55,9 @@ export const TabBar: React.FC<BottomTabBarProps> = ({
             aria-label={
               count ? t('common.withUnread', { label, count }) : label
             }
+            // The labels have no room to grow, so iOS enlarges them on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={handlePress}
             style={({ pressed }) => [styles.tab, pressed && layout.pressed]}>
             {name === 'Search' ? (
@@ -69,7 +72,7 @@ export const TabBar: React.FC<BottomTabBarProps> = ({
               variant={isChosen ? 'tag' : 'caption'}
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
+              allowFontScaling={false}
               style={styles.label}>
               {label}
             </Text>

@@ -42,6 +42,7 @@ export const MarkdownTable: React.FC<TablePartProps> = ({ node, children }) => {
   return (
     <ScrollView
       horizontal
+      persistentScrollbar
       tabIndex={0}
       alwaysBounceHorizontal={false}
       style={styles.frame}

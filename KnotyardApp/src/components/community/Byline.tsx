@@ -5,6 +5,7 @@ import { size } from '@knotyard/contract/tokens';
 import { layout } from '../../styles/layout';
 import { Logo } from '../Logo';
 import { Text } from '../Text';
+import { useIsSingleColumn } from '../useIsNarrow';
 
 interface BylineProps {
   author: Person;
@@ -20,31 +21,37 @@ export const Byline: React.FC<BylineProps> = ({
   details,
   badge,
   onPress,
-}) => (
-  <Pressable
-    role="button"
-    onPress={() => onPress(author)}
-    style={({ pressed }) => [
-      layout.row,
-      styles.byline,
-      pressed && layout.pressed,
-    ]}>
-    <Logo round size={36} name={author.displayName} url={author.avatarUrl} />
-    <View style={layout.shrink}>
-      <View style={layout.row}>
-        <Text variant="label" numberOfLines={1} style={layout.shrink}>
-          {author.displayName}
-        </Text>
+}) => {
+  const maxNameLines = useIsSingleColumn() ? 2 : 1;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress(author)}
+      style={({ pressed }) => [
+        layout.row,
+        styles.byline,
+        pressed && layout.pressed,
+      ]}>
+      <Logo round size={36} name={author.displayName} url={author.avatarUrl} />
+      <View style={layout.shrink}>
+        <View style={layout.row}>
+          <Text
+            variant="label"
+            numberOfLines={maxNameLines}
+            style={layout.shrink}>
+            {author.displayName}
+          </Text>
+        </View>
+        <View style={layout.wrap}>
+          {badge}
+          <Text variant="caption" tone="muted" style={layout.shrink}>
+            {details}
+          </Text>
+        </View>
       </View>
-      <View style={layout.wrap}>
-        {badge}
-        <Text variant="caption" tone="muted" style={layout.shrink}>
-          {details}
-        </Text>
-      </View>
-    </View>
-  </Pressable>
-);
+    </Pressable>
+  );
+};
 
 const styles = StyleSheet.create({
   byline: { flexGrow: 1, flexShrink: 1, minHeight: size.target },

@@ -8,10 +8,11 @@ import { Card } from '../Card';
 import { Logo } from '../Logo';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsStacked } from '../useIsNarrow';
 
 interface WritingCardProps {
   author: Person;
-  /** After the author's handle. */
+  /** After the author's handle, or above it with large text. */
   details: string;
   /** A control of its own, in the upper right corner. */
   action?: React.ReactNode;
@@ -30,11 +31,19 @@ export const WritingCard: React.FC<WritingCardProps> = ({
   children,
 }) => {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
+  const detailsText = (
+    <Text variant="caption" tone="muted">
+      {details}
+    </Text>
+  );
+
   return (
     <Card flush>
       <View style={styles.top}>
         <Touchable onPress={onPress} style={styles.body}>
           {children}
+          {isStacked && detailsText}
         </Touchable>
         {action && <View style={styles.action}>{action}</View>}
       </View>
@@ -53,11 +62,7 @@ export const WritingCard: React.FC<WritingCardProps> = ({
             {t('community.handle', { handle: author.handle })}
           </Text>
         </Pressable>
-        <View style={styles.details}>
-          <Text variant="caption" tone="muted">
-            {details}
-          </Text>
-        </View>
+        {!isStacked && <View style={styles.details}>{detailsText}</View>}
       </View>
     </Card>
   );

@@ -4,6 +4,7 @@ import { radius, space } from '@knotyard/contract/tokens';
 import { layout } from '../../styles/layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsStacked } from '../useIsNarrow';
 
 interface EntryHeadingProps {
   logo: React.ReactNode;
@@ -21,10 +22,12 @@ export const EntryHeading: React.FC<EntryHeadingProps> = ({
   trailing,
   onPress,
 }) => {
+  const isStacked = useIsStacked();
   const content = (
     <>
-      {logo}
+      {!isStacked && logo}
       <View style={layout.fill}>
+        {isStacked && logo}
         <Text variant="rowTitle">{title}</Text>
         <Text tone="muted">{subtitle}</Text>
       </View>

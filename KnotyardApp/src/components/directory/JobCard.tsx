@@ -17,6 +17,7 @@ import { MrrBadge } from '../MrrBadge';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsStacked } from '../useIsNarrow';
 import { EntryHeading } from './EntryHeading';
 
 interface JobCardProps {
@@ -34,6 +35,7 @@ export const JobCard: React.FC<JobCardProps> = ({
   onApply,
 }) => {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const { title, company, currency, location } = job;
   const growth = company.mrrGrowthPct;
   const remoteNote =
@@ -59,8 +61,9 @@ export const JobCard: React.FC<JobCardProps> = ({
           )}
           unit={t(`directory.jobs.per.${job.period}`, { currency })}
         />
-        <View style={layout.row}>
-          <View style={[layout.wrap, styles.evidence]}>
+        <View style={!isStacked && layout.row}>
+          <View
+            style={[layout.wrap, styles.evidence, !isStacked && layout.fill]}>
             <MrrBadge named cents={company.verifiedMrr} />
             {growth !== null && (
               <Pill
@@ -95,10 +98,11 @@ const styles = StyleSheet.create({
   menu: { position: 'absolute', top: 6, right: space.xxs },
   menuSpace: { width: space.md },
   body: { paddingHorizontal: space.md, paddingBottom: space.xxs },
-  evidence: { flex: 1, paddingVertical: space.xs },
+  evidence: { paddingVertical: space.xs },
   apply: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: 6,
     minHeight: size.target,
     marginRight: -space.xs,

@@ -10,6 +10,7 @@ import { formatDate } from '../../utils/formatDate';
 import { useClockValue } from '../../utils/useClock';
 import { Paragraph } from '../Paragraph';
 import { Text } from '../Text';
+import { useIsSingleColumn } from '../useIsNarrow';
 
 const formatDayLabel = (date: string, t: TFunction): string => {
   if (isToday(date)) {
@@ -49,6 +50,7 @@ export const TranscriptLine: React.FC<TranscriptLineProps> = memo(
   ({ body, sender, isOwn, dayLabelDate, stamp }) => {
     const { t } = useTranslation();
     const styles = useStyles();
+    const maxWidth = useIsSingleColumn() ? '95%' : '80%';
     return (
       <View style={[styles.line, isOwn && styles.ownLine]}>
         {dayLabelDate ? <DayLabel date={dayLabelDate} /> : null}
@@ -56,7 +58,7 @@ export const TranscriptLine: React.FC<TranscriptLineProps> = memo(
           accessible
           role="article"
           aria-label={t('inbox.spokenMessage', { sender, body })}
-          style={[styles.bubble, isOwn && styles.ownBubble]}>
+          style={[styles.bubble, isOwn && styles.ownBubble, { maxWidth }]}>
           <Paragraph
             selectable
             variant="reading"
@@ -90,7 +92,6 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   bubble: {
-    maxWidth: '80%',
     paddingHorizontal: space.sm + 2,
     paddingVertical: space.xs + 2,
     borderWidth: StyleSheet.hairlineWidth,

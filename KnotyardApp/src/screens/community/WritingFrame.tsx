@@ -1,6 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Article } from '@knotyard/contract/api/articles';
 import type { Thread } from '@knotyard/contract/api/threads';
 import { space } from '@knotyard/contract/tokens';
@@ -59,7 +59,7 @@ export const WritingFrame: React.FC<WritingFrameProps> = ({
         actions={writing && renderActions(writing)}
       />
       {writing && blockedIds.has(writing.authorId) ? (
-        <View style={[layout.gutter, styles.cover]}>
+        <ScrollView contentContainerStyle={[layout.gutter, styles.cover]}>
           <EmptyState
             icon="ban"
             title={t('community.blockedAuthor.title')}
@@ -69,7 +69,7 @@ export const WritingFrame: React.FC<WritingFrameProps> = ({
               onPress: () => openFounder(writing.author),
             }}
           />
-        </View>
+        </ScrollView>
       ) : (
         children
       )}
@@ -77,4 +77,4 @@ export const WritingFrame: React.FC<WritingFrameProps> = ({
   );
 };
 
-const styles = StyleSheet.create({ cover: { paddingTop: space.xs } });
+const styles = StyleSheet.create({ cover: { paddingVertical: space.xs } });

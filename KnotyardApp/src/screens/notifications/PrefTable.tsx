@@ -10,6 +10,7 @@ import { size, space } from '@knotyard/contract/tokens';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
+import { useIsStacked } from '../../components/useIsNarrow';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSetNotificationPref } from '../../hooks/useNotifications';
 import { layout } from '../../styles/layout';
@@ -56,6 +57,7 @@ export const PrefTable: React.FC<PrefTableProps> = ({
   onEmailNeeded,
 }) => {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   const known = prefs.filter(({ kind }) =>
     notificationKind.options.includes(kind),
   );
@@ -77,7 +79,9 @@ export const PrefTable: React.FC<PrefTableProps> = ({
       </View>
       {known.map(pref => (
         <View key={pref.kind} style={styles.row}>
-          <Text variant="reading" style={layout.fill}>
+          <Text
+            variant="reading"
+            style={isStacked ? styles.stackedLabel : layout.fill}>
             {t(`notifications.kinds.${pref.kind}`)}
           </Text>
           {CHANNELS.map(channel => (
@@ -97,12 +101,14 @@ export const PrefTable: React.FC<PrefTableProps> = ({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: space.sm,
+    columnGap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: 6,
   },
+  stackedLabel: { width: '100%' },
   headings: { paddingTop: space.sm },
   heading: { width: size.target },
 });

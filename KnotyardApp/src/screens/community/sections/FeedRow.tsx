@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ProductSummary } from '@knotyard/contract/api/products';
 import { ProductRow } from '../../../components/ProductRow';
 import { Text } from '../../../components/Text';
+import { useIsStacked } from '../../../components/useIsNarrow';
 import { useOpenPage } from '../../../hooks/useSummaries';
 import { formatAgo } from '../../../utils/formatDate';
 
@@ -17,20 +18,29 @@ export const FeedRow: React.FC<FeedRowProps> = ({
   product,
   timestamp,
   children,
-}) => (
-  <ProductRow
-    alignTop
-    product={product}
-    badge={
-      <Text variant="caption" tone="muted" style={styles.timestamp}>
-        {formatAgo(timestamp)}
-      </Text>
-    }
-    subtitle={undefined}
+}) => {
+  const isStacked = useIsStacked();
+  return (
+    <ProductRow
+      alignTop
+      product={product}
+      badge={
+        <Text
+          variant="caption"
+          tone="muted"
+          style={isStacked ? styles.stackedTimestamp : styles.timestamp}>
+          {formatAgo(timestamp)}
+        </Text>
+      }
+      subtitle={undefined}
 
-    onPress={useOpenPage('Product')}>
-    {children}
-  </ProductRow>
-);
+      onPress={useOpenPage('Product')}>
+      {children}
+    </ProductRow>
+  );
+};
 
-const styles = StyleSheet.create({ timestamp: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({
+  timestamp: { marginLeft: 'auto' },
+  stackedTimestamp: { width: '100%' },
+});

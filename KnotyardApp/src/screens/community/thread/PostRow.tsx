@@ -7,6 +7,7 @@ import { websitePaths } from '@knotyard/contract/website';
 import { Byline } from '../../../components/community/Byline';
 import { LinkedText } from '../../../components/community/LinkedText';
 import { Pill } from '../../../components/Pill';
+import { useIsStacked } from '../../../components/useIsNarrow';
 import { useOpenPage } from '../../../hooks/useSummaries';
 import { useWebsite } from '../../../hooks/useWebsite';
 import { useTimeAgo } from '../../../utils/useClock';
@@ -26,7 +27,22 @@ export const PostRow: React.FC<PostRowProps> = memo(({ post, isByStarter }) => {
   const openFounder = useOpenPage('Founder');
   const authorItems = useAuthorItems();
   const timeAgo = useTimeAgo(post.createdAt);
+  const isStacked = useIsStacked();
   const name = t('community.replies.by', { name: post.author.displayName });
+
+  const actions = (
+    <>
+      <ReportMenu
+        plain
+        targetType="post"
+        targetId={post.id}
+        name={name}
+        person={post.author}
+        items={authorItems(post.authorId, websitePaths.thread(post.threadId))}
+      />
+      <Upvote targetType="post" target={post} name={name} />
+    </>
+  );
 
   return (
     <View style={styles.post}>
@@ -41,22 +57,20 @@ export const PostRow: React.FC<PostRowProps> = memo(({ post, isByStarter }) => {
           }
           onPress={openFounder}
         />
-        <ReportMenu
-          plain
-          targetType="post"
-          targetId={post.id}
-          name={name}
-          person={post.author}
-          items={authorItems(post.authorId, websitePaths.thread(post.threadId))}
-        />
-        <Upvote targetType="post" target={post} name={name} />
+        {!isStacked && actions}
       </View>
       <LinkedText text={post.body} onOpenLink={openLink} />
+      {isStacked && <View style={styles.actions}>{actions}</View>}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   post: { gap: space.xxs, padding: space.md, paddingTop: space.sm },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+  },
   top: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -33,7 +33,7 @@ export const ClosingTime: React.FC<ClosingTimeProps> = ({
   const closingKey = isTomorrow(closesAt) ? 'closesTomorrow' : 'closes';
 
   return (
-    <Text maxFontSizeMultiplier={1.5}>
+    <Text>
       {countsDown
         ? t('discover.board.closesIn', { left, time })
         : t(`discover.board.${closingKey}`, { time })}

@@ -29,7 +29,7 @@ export const DateTile: React.FC<DateTileProps> = ({ day, lastDay, onPick }) => {
         aria-label={t('discover.board.pickDayShowing', { day: formatDay(day) })}
         onPress={() => setIsPicking(true)}
         style={styles.tile}>
-        <Text variant="label" maxFontSizeMultiplier={1.5} style={styles.text}>
+        <Text variant="label" style={styles.text}>
           {formatDay(day, 'MMM')}
         </Text>
         <Text variant="section" style={styles.text}>

@@ -5,6 +5,7 @@ import type { Product, ProductSummary } from '@knotyard/contract/api/products';
 import { radius, size, space } from '@knotyard/contract/tokens';
 import { Logo } from '../../../components/Logo';
 import { Text } from '../../../components/Text';
+import { useIsStacked } from '../../../components/useIsNarrow';
 import { useOpenPage } from '../../../hooks/useSummaries';
 import { layout } from '../../../styles/layout';
 import { themedStyles } from '../../../styles/theme';
@@ -48,12 +49,13 @@ export const ProductHero: React.FC<ProductHeroProps> = ({
   product,
 }) => {
   const styles = useStyles();
+  const isStacked = useIsStacked();
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, isStacked && styles.stacked]}>
       {summary && (
         <>
           <Logo name={summary.name} url={summary.logoUrl} size={68} />
-          <View style={layout.fill}>
+          <View style={!isStacked && layout.fill}>
             <Text
               role="heading"
               variant={summary.name.length > LONG_NAME ? 'section' : 'title'}>
@@ -84,6 +86,7 @@ const useStyles = themedStyles(colors => ({
     borderBottomRightRadius: radius.header,
     backgroundColor: colors.linkTint,
   },
+  stacked: { flexDirection: 'column' },
   // Its target reaches down to the hero's edge, and doubles as padding.
   byline: {
     minHeight: size.target,
