@@ -12,19 +12,22 @@ const SWEEP = 400;
 interface ShimmerProps {
   width?: DimensionValue;
   height?: number;
+  /** `card` stands out on a tinted background, where `well` does not. */
+  tone?: 'well' | 'card';
 }
 
 export const Shimmer: React.FC<ShimmerProps> = ({
   width = '100%',
   height = 12,
+  tone = 'well',
 }) => {
   const { Gradient } = useNativeViews();
-  const { well, hairline } = usePalette();
+  const colors = usePalette();
   return (
     <ShimmerPlaceholder
       // Its types ask for a class, but it renders any component.
       LinearGradient={Gradient as React.ComponentClass<GradientProps>}
-      shimmerColors={[well, hairline, well]}
+      shimmerColors={[colors[tone], colors.hairline, colors[tone]]}
       stopAutoRun={useReducedMotion()}
       isInteraction={false}
       width={SWEEP}

@@ -6,11 +6,11 @@ import { Skeleton } from '../Skeleton';
 export const TranscriptSkeleton: React.FC = () => (
   <View style={styles.atFoot}>
     <Skeleton>
-      <Shimmer width="70%" height={68} />
+      <Shimmer tone="card" width="70%" height={68} />
       <View style={styles.own}>
-        <Shimmer width="55%" height={44} />
+        <Shimmer tone="card" width="55%" height={44} />
       </View>
-      <Shimmer width="45%" height={44} />
+      <Shimmer tone="card" width="45%" height={44} />
     </Skeleton>
   </View>
 );

@@ -10,7 +10,7 @@ export const discover = {
   board: {
     title: 'Launch board',
     today: 'Today’s launches',
-    earlier: 'Earlier launches',
+    earlier: 'Past launches',
     countToday_one: '{{count, number}} launch today',
     countToday_other: '{{count, number}} launches today',
     count_one: '{{count, number}} launch',
@@ -27,7 +27,7 @@ export const discover = {
     emptyTodayTitle: 'No launches yet today',
     emptyTodayBody: 'Launches appear here as they go live.',
     launchYours: 'Launch your product',
-    emptyTitle: 'Nothing launched that day',
+    emptyTitle: 'No launches that day',
     emptyBody: 'Tap the date to choose another day.',
     order: 'Order',
     sorts: { rank: 'Launch day', mrr: 'Where are they now' },

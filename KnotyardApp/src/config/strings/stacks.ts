@@ -30,6 +30,7 @@ export const stacks = {
     tooFew: 'Median cost: not enough data yet',
     medianCostAt: 'Median cloud cost\n({{band}} MRR)',
     noFigure: '—',
+    products: 'Products',
     builtWith: 'Built with it',
     builtWithNamed: 'Built with {{name}}',
     unusedTitle: 'No products yet',

@@ -21,7 +21,11 @@ export const ToolProductsScreen: React.FC<ScreenProps<'ToolProducts'>> = ({
     <>
       <ScreenHeader
         back
-        title={tool && t('stacks.tool.builtWithNamed', { name: tool.name })}
+        title={
+          tool
+            ? t('stacks.tool.builtWithNamed', { name: tool.name })
+            : t('stacks.tool.products')
+        }
         subtitle={tool && t('stacks.products', { count: tool.productCount })}
       />
       <ItemList

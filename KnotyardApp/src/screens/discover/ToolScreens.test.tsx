@@ -173,3 +173,11 @@ describe('a tool’s page', () => {
     },
   );
 });
+
+it('titles a tool’s product list when the tool fails to load', async () => {
+  await open(`/tools/${harborhost.id}/products`, {
+    getTool: failing('timeout'),
+  });
+
+  expect(screen.getByRole('heading', { name: 'Products' })).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { ada, aUser, ben, tokenOf } from '../../../test/fixtures/basics';
+import { ada, aUser, ben, page, tokenOf } from '../../../test/fixtures/basics';
 import { failing } from '../../../test/memoryApi';
 import { pullToRefresh, renderApp } from '../../../test/renderApp';
 import { completeSignIn } from '../../../test/signIn';
@@ -98,4 +98,27 @@ it('shows the next account nothing of one that left with a request in flight', a
     expect(screen.queryByText(/Okafor|ada@/)).toBeNull();
   }
   expect([...storage.items.values()].join()).not.toContain(ada.email);
+});
+
+it('recovers the profile and the listings from a single retry row', async () => {
+  const { api } = await openMe({
+    getMe: failing('unreachable'),
+    listMyListings: failing('unreachable'),
+  });
+  api.answer('getMe', ada);
+  api.answer('listMyListings', page([]));
+
+  await tap('Try again');
+
+  expect(screen.getByText('@ada')).toBeOnTheScreen();
+  expect(screen.getByText('No products yet')).toBeOnTheScreen();
+});
+
+it('reports a failed refresh of the listings alone', async () => {
+  const { api } = await openMe();
+  api.fail('listMyListings', 'timeout');
+
+  await pullToRefresh();
+
+  expect(screen.getByText('This is taking too long.')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { Chip } from '../../../components/Chip';
 import { DetailPage } from '../../../components/DetailPage';
 import { Masthead } from '../../../components/Masthead';
 import { ProfileSummary } from '../../../components/ProfileSummary';
-import { useCache } from '../../../hooks/useCache';
+import { useMyListings } from '../../../hooks/useListings';
 import { useViewer } from '../../../hooks/useViewer';
 import { useWebsiteAction } from '../../shared/useWebsiteAction';
 import { MyListingsSection } from '../listings/MyListingsSection';
@@ -19,14 +19,17 @@ interface MemberPageProps {
 
 export const MemberPage: React.FC<MemberPageProps> = ({ viewerId }) => {
   const { t } = useTranslation();
-  const cache = useCache();
   const viewer = useViewer();
+  const listings = useMyListings();
   const editProfileAction = useWebsiteAction('profile');
   // Null counts as an answer, so settings and Sign out never wait for one.
   const user = viewer.data ?? null;
+  // Either retry row refreshes both reads, so only one is shown.
+  const hasListingsRetryRow = listings.error && !listings.data;
+  const error = hasListingsRetryRow ? null : (viewer.error ?? listings.error);
 
   const refresh = async (): Promise<void> => {
-    await Promise.all([viewer.refresh(), cache.refresh('listMyListings')]);
+    await Promise.all([viewer.refresh(), listings.refresh()]);
   };
 
   return (
@@ -36,11 +39,11 @@ export const MemberPage: React.FC<MemberPageProps> = ({ viewerId }) => {
           <ProfileSummary person={user} role={user.role} knots={user.knots} />
         )}
       </Masthead>
-      <DetailPage read={{ ...viewer, data: user, refresh }}>
+      <DetailPage read={{ ...viewer, data: user, error, refresh }}>
         {() => (
           <>
             {user && <SetupReminders user={user} />}
-            <MyListingsSection />
+            <MyListingsSection read={{ ...listings, refresh }} />
             <AccountSections
               viewerId={viewerId}
               email={user?.email ?? undefined}

@@ -1,6 +1,7 @@
 import React from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { Listing } from '@knotyard/contract/api/listings';
 import { Chip } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { ReadFallback } from '../../../components/ReadFallback';
@@ -8,16 +9,21 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { Shimmer } from '../../../components/Shimmer';
 import { Skeleton } from '../../../components/Skeleton';
-import { useMyListings } from '../../../hooks/useListings';
+import type { Read } from '../../../types/reads';
 import { ListingRow } from './ListingRow';
 import { useNoListings } from './useNoListings';
 
 const SHOWN = 3;
 
-export const MyListingsSection: React.FC = () => {
+interface MyListingsSectionProps {
+  read: Read<Listing[]>;
+}
+
+export const MyListingsSection: React.FC<MyListingsSectionProps> = ({
+  read,
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const read = useMyListings();
   const noListings = useNoListings();
   const title = t('listings.title');
 
