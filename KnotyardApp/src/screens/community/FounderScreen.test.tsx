@@ -119,3 +119,13 @@ it('shows an investor’s directory entry on their page', async () => {
   expect(screen.getByText(investor.name)).toBeOnTheScreen();
   expect(screen.getByText('$100K–500K')).toBeOnTheScreen();
 });
+
+it('opens on the first tab that has any items', async () => {
+  await open({
+    answers: {
+      getFounder: aFounder({ products: page([]), articles: page([]) }),
+    },
+  });
+
+  expect(screen.getByRole('tab', { name: 'Threads' })).toBeSelected();
+});

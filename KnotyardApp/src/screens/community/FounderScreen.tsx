@@ -1,6 +1,7 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Founder } from '@knotyard/contract/api/founders';
 import { space } from '@knotyard/contract/tokens';
 import { InvestorCard } from '../../components/directory/InvestorCard';
 import type { EmptyStateProps } from '../../components/EmptyState';
@@ -27,18 +28,26 @@ const KINDS = {
   threads: { icon: 'comments', newPage: 'newThread' },
 } as const;
 
+const KIND_NAMES = Object.keys(KINDS) as WorkKind[];
+
+/** The first kind with any items, since most investors list no products. */
+const getDefaultKind = (founder: Founder | undefined): WorkKind =>
+  KIND_NAMES.find(kind => founder?.[kind].items.length) ?? 'products';
+
 export const FounderScreen: React.FC<ScreenProps<'Founder'>> = ({
   navigation,
   route,
 }) => {
   const { id } = route.params;
   const { t } = useTranslation();
-  const [kind, setKind] = useState<WorkKind>('products');
-  const newWorkAction = useWebsiteAction(KINDS[kind].newPage);
   const read = useFounder(id);
+  const [selectedKind, setSelectedKind] = useState<WorkKind>();
+  const isViewer = useViewerId() === id;
+  const kind =
+    selectedKind ?? (isViewer ? 'products' : getDefaultKind(read.data));
+  const newWorkAction = useWebsiteAction(KINDS[kind].newPage);
   const work = useFounderWork(id, read, kind);
   const person = useSummary('Founder', id, read);
-  const isViewer = useViewerId() === id;
   const isHiddenByBlock = useBlockedIds().has(id) && kind !== 'products';
 
   const empty: EmptyStateProps = isHiddenByBlock
@@ -74,12 +83,12 @@ export const FounderScreen: React.FC<ScreenProps<'Founder'>> = ({
               <FounderStats founder={read.data} />
               <TrackTabs
                 label={t('community.founder.work')}
-                choices={(Object.keys(KINDS) as WorkKind[]).map(value => ({
+                choices={KIND_NAMES.map(value => ({
                   value,
                   label: t(`community.founder.${value}`),
                 }))}
                 value={kind}
-                onChange={setKind}
+                onChange={setSelectedKind}
               />
             </View>
           )
