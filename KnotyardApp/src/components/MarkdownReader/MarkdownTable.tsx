@@ -8,6 +8,8 @@ import { getNodeText } from './getNodeText';
 // Flexbox can't size a column by all its rows, so its longest text does.
 const LETTER_WIDTH = { th: 7, td: 8.5 };
 const WIDEST_TEXT = 132;
+// Small enough for three columns to fit a 320-point screen.
+const CELL_PADDING = 6;
 
 const ALIGNMENTS: Record<string, 'center' | 'flex-end'> = {
   'text-align:center': 'center',
@@ -54,19 +56,27 @@ export const MarkdownTable: React.FC<TablePartProps> = ({ node, children }) => {
   );
 };
 
+export const TableRow: React.FC<TablePartProps> = ({ node, children }) => {
+  const styles = useStyles();
+  const isHeader = node.children[0]?.type === 'th';
+  return (
+    <View role="row" style={[styles.row, !isHeader && styles.ruled]}>
+      {children}
+    </View>
+  );
+};
+
 export const TableCell: React.FC<TablePartProps> = ({ node, children }) => {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const textWidth = useContext(ColumnWidths)[node.index] ?? 0;
-  const isHeader = node.type === 'th';
   return (
     <View
-      role={isHeader ? 'columnheader' : 'cell'}
+      role={node.type === 'th' ? 'columnheader' : 'cell'}
       style={[
         styles.cell,
-        !isHeader && styles.ruled,
         {
-          width: textWidth * fontScale + 2 * space.sm,
+          width: textWidth * fontScale + 2 * CELL_PADDING,
           alignItems: ALIGNMENTS[node.attributes.style],
         },
       ]}>
@@ -84,9 +94,10 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   stretch: { flexGrow: 1 },
+  row: { flexDirection: 'row', paddingHorizontal: CELL_PADDING },
   cell: {
     flexGrow: 1,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: CELL_PADDING,
     paddingVertical: space.xs + 2,
   },
   ruled: { borderTopWidth: 1, borderTopColor: colors.hairline },

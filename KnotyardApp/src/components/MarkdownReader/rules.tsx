@@ -11,7 +11,7 @@ import { isRightToLeft } from '../../utils/bidi';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { getNodeText } from './getNodeText';
-import { MarkdownTable, TableCell } from './MarkdownTable';
+import { MarkdownTable, TableCell, TableRow } from './MarkdownTable';
 import type { useStyles } from './styles';
 
 const isRtlNode = (node: ASTNode): boolean => isRightToLeft(getNodeText(node));
@@ -117,9 +117,9 @@ export const createRules = (
       </MarkdownTable>
     ),
     tr: (node, children) => (
-      <View key={node.key} role="row" style={styles.tr}>
+      <TableRow key={node.key} node={node}>
         {children}
-      </View>
+      </TableRow>
     ),
     th: cell,
     td: cell,

@@ -50,7 +50,6 @@ export const useStyles = themedStyles(colors => {
     },
     code: { ...CODE, padding: space.sm },
     thead: { backgroundColor: colors.well },
-    tr: { flexDirection: 'row' },
     th: { ...typeStyle('tag'), color: colors.muted },
     td: typeStyle('body'),
   };

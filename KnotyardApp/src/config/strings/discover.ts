@@ -63,7 +63,7 @@ export const discover = {
     growth: {
       tab: 'Growth',
       title: 'Growth',
-      summary: 'Change in verified MRR over the last three months.',
+      summary: 'Change in verified MRR over three months.',
       body: 'Verified MRR today, less verified MRR at the end of the month three months ago, as a share of that earlier figure.\n\nA product that had no revenue then has no growth figure. Small products move fastest, so filter the ranking by MRR to compare like with like.',
     },
     efficiency: {

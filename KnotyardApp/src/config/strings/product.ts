@@ -7,6 +7,7 @@ export const product = {
   message: 'Message the founder',
   founder: 'Founder',
   revenue: 'Monthly recurring revenue',
+  revenueShort: 'MRR',
   revenueDefinition:
     '$t(discover.metrics.mrr.body)\n\nGrowth sets it against the end of the month three months ago. The chart shows each month’s last figure, with a ring where there was a launch, a milestone or a stack change.',
   verified: 'Verified',

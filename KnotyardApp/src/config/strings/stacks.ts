@@ -83,7 +83,7 @@ export const stacks = {
   },
   comparison: {
     title: 'How you compare',
-    band: 'Among verified products at {{band}} MRR',
+    band: 'Verified products at {{band}} MRR',
     growth: 'Growth in 3 months',
     efficiency: 'Efficiency',
     median: 'Median {{median}} across {{total, number}} products',

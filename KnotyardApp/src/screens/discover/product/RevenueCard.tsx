@@ -10,6 +10,7 @@ import { getTrendStyle } from '../../../components/getTrendStyle';
 import { MrrChart } from '../../../components/MrrChart/MrrChart';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { useIsNarrow } from '../../../components/useIsNarrow';
 import { useViewerId } from '../../../hooks/useSession';
 import { useWebsite } from '../../../hooks/useWebsite';
 import { layout } from '../../../styles/layout';
@@ -43,6 +44,7 @@ const Unverified: React.FC<RevenueCardProps> = ({ product }) => {
 
 export const RevenueCard: React.FC<RevenueCardProps> = ({ product }) => {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { verifiedMrr, mrrGrowthPct, mrrHistory, timeline } = product;
   if (verifiedMrr === null) {
     return <Unverified product={product} />;
@@ -56,7 +58,9 @@ export const RevenueCard: React.FC<RevenueCardProps> = ({ product }) => {
   return (
     <Card style={styles.card}>
       <View style={layout.spread}>
-        <Text tone="muted">{t('product.revenue')}</Text>
+        <Text tone="muted">
+          {t(isNarrow ? 'product.revenueShort' : 'product.revenue')}
+        </Text>
         <Pill tone="rising" icon="circle-check" label={t('product.verified')} />
       </View>
       <View style={layout.wrap}>

@@ -5,6 +5,7 @@ import { size, space } from '@knotyard/contract/tokens';
 import { websitePaths } from '@knotyard/contract/website';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsSingleColumn } from '../../../components/useIsNarrow';
 import { useWebsite } from '../../../hooks/useWebsite';
 
 const DOCUMENTS = ['terms', 'privacy'] as const;
@@ -12,12 +13,13 @@ const DOCUMENTS = ['terms', 'privacy'] as const;
 export const Consent: React.FC = () => {
   const { t } = useTranslation();
   const { openWebsite } = useWebsite();
+  const hasLargeText = useIsSingleColumn();
   return (
     <View style={[styles.line, styles.consent]}>
       <Text centered variant="caption" tone="muted">
         {t('signIn.consent')}
       </Text>
-      <View style={styles.line}>
+      <View style={[styles.line, !hasLargeText && styles.links]}>
         {DOCUMENTS.map((page, index) => (
           <React.Fragment key={page}>
             {index > 0 && (
@@ -41,8 +43,9 @@ export const Consent: React.FC = () => {
 };
 
 const styles = StyleSheet.create({
-  // Offsets the empty part of the links' touch targets.
-  consent: { marginBottom: -space.sm },
+  consent: { marginBottom: -space.sm, paddingVertical: space.sm },
+  // The links' touch targets overlap the padding, so wrapped lines stay close.
+  links: { marginVertical: -space.sm },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
