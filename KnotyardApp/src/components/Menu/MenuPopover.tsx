@@ -9,7 +9,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { radius, size, space } from '@knotyard/contract/tokens';
+import { brand, radius, size, space } from '@knotyard/contract/tokens';
 import { layout } from '../../styles/layout';
 import { themedStyles } from '../../styles/theme';
 import { Card } from '../Card';
@@ -87,7 +87,7 @@ export const MenuPopover: React.FC<MenuPopoverProps> = ({
         role="button"
         aria-label={t('common.close')}
         onPress={onClose}
-        style={layout.fill}
+        style={styles.scrim}
       />
       <Card flush role="menu" style={[styles.menu, place]}>
         {items.map(item => {
@@ -121,6 +121,8 @@ export const MenuPopover: React.FC<MenuPopoverProps> = ({
 };
 
 const useStyles = themedStyles(colors => ({
+  // Sets the menu apart from cards of the same colour behind it.
+  scrim: { flex: 1, opacity: 0.5, backgroundColor: brand.scrim },
   menu: {
     position: 'absolute',
     right: space.gutter,

@@ -25,22 +25,28 @@ export const Composer: React.FC<ComposerProps> = ({ conversationId }) => {
   const draft = useDraft(conversationId);
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(draft.text.trim());
+  const isTooLong = length > MAX;
 
   return (
     <View style={styles.tray}>
       {length >= COUNT_FROM && (
         <Text
           variant="tag"
-          tone={length > MAX ? 'falling' : 'muted'}
+          tone={isTooLong ? 'falling' : 'muted'}
           style={styles.length}>
           {t('inbox.length', { length, max: MAX })}
         </Text>
       )}
-      <View style={[styles.pill, isFocused && styles.focused]}>
+      <View
+        style={[
+          styles.pill,
+          isFocused && styles.focused,
+          isTooLong && styles.invalid,
+        ]}>
         <TextInput
           multiline
           aria-label={t('inbox.message')}
-          aria-invalid={length > MAX}
+          aria-invalid={isTooLong}
           placeholder={t('inbox.message')}
           placeholderTextColor={colors.muted}
           value={draft.text}
@@ -75,6 +81,7 @@ const useStyles = themedStyles(colors => ({
     boxShadow: brand.cardShadow,
   },
   focused: { borderColor: colors.focus },
+  invalid: { borderColor: colors.falling },
   input: {
     ...typeStyle('reading'),
     flex: 1,
