@@ -7,6 +7,8 @@ export const me = {
   addEmail: 'Add an email address',
   addEmailWhy: 'For notifications, and a second way to sign in.',
 
+  investingSummary: 'The products you watch',
+
   account: 'Account',
   publicPage: 'My public page',
   notificationSettings: 'Notification settings',

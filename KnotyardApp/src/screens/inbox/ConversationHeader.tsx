@@ -2,14 +2,12 @@ import React from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Conversation } from '@knotyard/contract/api/inbox';
-import {
-  InvestorBadge,
-  isInvestor,
-} from '../../components/inbox/InvestorBadge';
+import { InvestorBadge } from '../../components/inbox/InvestorBadge';
 import { otherPartyName } from '../../components/inbox/otherPartyName';
 import type { MenuItem } from '../../components/Menu/MenuPopover';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useIsNarrow } from '../../components/useIsNarrow';
+import { isInvestor } from '../../utils/isInvestor';
 import { joinDetails } from '../../utils/joinDetails';
 import { ReportMenu } from '../shared/ReportMenu/ReportMenu';
 

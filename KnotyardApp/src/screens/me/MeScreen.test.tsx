@@ -122,3 +122,17 @@ it('reports a failed refresh of the listings alone', async () => {
 
   expect(screen.getByText('This is taking too long.')).toBeOnTheScreen();
 });
+
+it.each([
+  { role: 'investor', expectedOrder: ['Investing', 'My Listings'] },
+  { role: 'founder', expectedOrder: ['My Listings', 'Investing'] },
+])(
+  'shows $expectedOrder for the role $role',
+  async ({ role, expectedOrder }) => {
+    await openMe({ getMe: aUser({ role }) });
+
+    const titles = screen.getAllByText(/^(Investing|My Listings)$/);
+
+    expect(titles.map(title => title.props.children)).toEqual(expectedOrder);
+  },
+);

@@ -10,11 +10,13 @@ import { WebsiteRow } from './WebsiteRow';
 interface AccountSectionsProps {
   viewerId: string;
   email?: string;
+  showsInvesting: boolean;
 }
 
 export const AccountSections: React.FC<AccountSectionsProps> = ({
   viewerId,
   email,
+  showsInvesting,
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -42,7 +44,7 @@ export const AccountSections: React.FC<AccountSectionsProps> = ({
           />
           <WebsiteRow page="security" subtitle={email} />
           <WebsiteRow page="revenueSources" />
-          <WebsiteRow page="investing" />
+          {showsInvesting && <WebsiteRow page="investing" />}
         </RowGroup>
       </Section>
       <Section title={t('me.yourData')}>

@@ -1,17 +1,20 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { DetailPage } from '../../../components/DetailPage';
 import { Masthead } from '../../../components/Masthead';
 import { ProfileSummary } from '../../../components/ProfileSummary';
 import { useMyListings } from '../../../hooks/useListings';
 import { useViewer } from '../../../hooks/useViewer';
+import { isInvestor } from '../../../utils/isInvestor';
 import { useWebsiteAction } from '../../shared/useWebsiteAction';
 import { MyListingsSection } from '../listings/MyListingsSection';
 import { AboutSection } from './AboutSection';
 import { AccountSections } from './AccountSections';
 import { SetupReminders } from './SetupReminders';
 import { SignOutButton } from './SignOutButton';
+import { WebsiteRow } from './WebsiteRow';
 
 interface MemberPageProps {
   viewerId: string;
@@ -43,10 +46,19 @@ export const MemberPage: React.FC<MemberPageProps> = ({ viewerId }) => {
         {() => (
           <>
             {user && <SetupReminders user={user} />}
+            {isInvestor(user) && (
+              <Card flush>
+                <WebsiteRow
+                  page="investing"
+                  subtitle={t('me.investingSummary')}
+                />
+              </Card>
+            )}
             <MyListingsSection read={{ ...listings, refresh }} />
             <AccountSections
               viewerId={viewerId}
               email={user?.email ?? undefined}
+              showsInvesting={!isInvestor(user)}
             />
             <AboutSection />
             <SignOutButton />
