@@ -45,6 +45,14 @@ describe('push and mail', () => {
     expect(await ada.api.listNotifications()).toMatchObject({ unreadCount: 2 });
   });
 
+  it('keep a title left-to-right when it starts with a right-to-left name', async () => {
+    await tell(server, ada, { title: 'שרה replied' });
+    await server.runJobs();
+
+    expect(server.pushes.sent).toMatchObject([{ title: '\u200Eשרה replied' }]);
+    expect(server.mail.sent).toMatchObject([{ subject: '\u200Eשרה replied' }]);
+  });
+
   it('go with the transaction that caused them', async () => {
     const failing = server.context.db.transaction(async () => {
       await tell(server, ada);

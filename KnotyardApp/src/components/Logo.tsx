@@ -1,14 +1,10 @@
 import React, { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { getInitial } from '@knotyard/contract/getInitial';
 import { pastelFor } from '@knotyard/contract/pastelFor';
 import { brand } from '@knotyard/contract/tokens';
 import { usePalette } from '../styles/theme';
 import { Text } from './Text';
-
-// A flag (two regional indicators), or one code point with any skin tone,
-// variation selector and joined emoji. Hermes has no Intl.Segmenter.
-const INITIAL_PATTERN =
-  /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\u{1F3FB}-\u{1F3FF}]|\uFE0F|\u200D.)*)/u;
 
 interface LogoProps {
   name: string;
@@ -22,7 +18,6 @@ interface LogoProps {
 export const Logo: React.FC<LogoProps> = ({ name, url, size = 44, round }) => {
   // The address and not a flag, because lists recycle their rows.
   const [brokenUrl, setBrokenUrl] = useState<string>();
-  const initial = name.match(INITIAL_PATTERN)?.[0] ?? '';
   const hasImage = url && url !== brokenUrl;
   const { well } = usePalette();
 
@@ -51,7 +46,7 @@ export const Logo: React.FC<LogoProps> = ({ name, url, size = 44, round }) => {
           variant="section"
           allowFontScaling={false}
           style={[styles.initial, { fontSize: size * 0.44, lineHeight: size }]}>
-          {initial.toUpperCase()}
+          {getInitial(name)}
         </Text>
       )}
     </View>

@@ -1,6 +1,6 @@
 import React from 'react';
+import { isRightToLeft } from '@knotyard/contract/bidi';
 import { layout } from '../styles/layout';
-import { isRightToLeft } from '../utils/bidi';
 import { Text } from './Text';
 
 interface ParagraphProps extends React.ComponentProps<typeof Text> {

@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { isolateText } from '../utils/bidi';
+import { isolateText } from '@knotyard/contract/bidi';
 import { LOCALE } from './locale';
 import {
   common,

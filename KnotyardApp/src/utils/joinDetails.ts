@@ -1,4 +1,4 @@
-import { isolateText } from './bidi';
+import { isolateText } from '@knotyard/contract/bidi';
 
 /** Joins the truthy `details` with a middle dot: "Question · 3 replies". */
 export const joinDetails = (

@@ -1,4 +1,5 @@
 import type { NotificationKind } from '@knotyard/contract/api/notifications';
+import { forceLeftToRight } from '@knotyard/contract/bidi';
 import { dueMail } from '../../db/queries/notifications';
 import type { Context } from '../context';
 import type { JobPayloads } from '../jobQueue';
@@ -25,7 +26,7 @@ export const mailNotification = async (
   const optOut = unsubscribeUrl(context, due.notification);
   await context.mailer.send({
     ...composeMail(due.email, {
-      subject: title,
+      subject: forceLeftToRight(title),
       heading: title,
       body: detail,
       action: {

@@ -1,3 +1,4 @@
+import { forceLeftToRight } from '@knotyard/contract/bidi';
 import type { ValidInputOf } from '@knotyard/contract/endpoints';
 import { upsertDevice } from '../../db/queries/devices';
 import { duePush } from '../../db/queries/notifications';
@@ -28,7 +29,7 @@ export const pushNotification = async (
     platform: due.platform,
     notificationId: id,
     kind,
-    title,
+    title: forceLeftToRight(title),
     body: detail,
     targetRef,
   });

@@ -1,19 +1,8 @@
 import type { Person } from '@knotyard/contract/api/people';
 import type { ProductSummary } from '@knotyard/contract/api/products';
+import { getInitial } from '@knotyard/contract/getInitial';
 import { pastelFor } from '@knotyard/contract/pastelFor';
 import type React from 'react';
-
-const graphemes = new Intl.Segmenter();
-
-// Skipped so that `.NET` gets an N.
-const LEADING_PUNCTUATION = /^\p{P}+(?=\S)/u;
-
-// A flag or a joined emoji spans several code points.
-const getInitial = (name: string): string | undefined =>
-  graphemes
-    .segment(name.replace(LEADING_PUNCTUATION, ''))
-    .containing(0)
-    ?.segment.toUpperCase();
 
 interface PictureProps {
   name: string;

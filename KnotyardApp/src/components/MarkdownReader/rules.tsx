@@ -6,8 +6,8 @@ import {
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
+import { isRightToLeft } from '@knotyard/contract/bidi';
 import { layout } from '../../styles/layout';
-import { isRightToLeft } from '../../utils/bidi';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { getNodeText } from './getNodeText';

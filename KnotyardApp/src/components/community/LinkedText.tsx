@@ -1,8 +1,8 @@
 import React, { Fragment, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { MarkdownIt } from 'react-native-markdown-display';
+import { isRightToLeft } from '@knotyard/contract/bidi';
 import { layout } from '../../styles/layout';
-import { isRightToLeft } from '../../utils/bidi';
 import { Text } from '../Text';
 
 const { linkify } = new MarkdownIt();

@@ -1,9 +1,9 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Notification } from '@knotyard/contract/api/notifications';
+import { forceLeftToRight } from '@knotyard/contract/bidi';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { forceLeftToRight } from '../../utils/bidi';
 import { useTimeAgo } from '../../utils/useClock';
 import { KindDisc } from './KindDisc';
 

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palettes, space } from '@knotyard/contract/tokens';
+import { forceLeftToRight } from '@knotyard/contract/bidi';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { PushMessage } from '../../services/pushGateway';
 import { PaletteContext, useScheme } from '../../styles/theme';
-import { forceLeftToRight } from '../../utils/bidi';
 import { KindDisc } from './KindDisc';
 
 const SHOWN_FOR_MS = 5000;
