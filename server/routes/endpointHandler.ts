@@ -54,11 +54,11 @@ export const createEndpointHandler = (
 
   if (access === 'public' && method === 'GET') {
     return async (request, response) => {
-      const body = request.headers['cache-control']?.includes('no-cache')
-        ? cache.encode(await callRoute(request))
-        : await cache.get(dayOf(context.clock()) + request.url, () =>
-            callRoute(request),
-          );
+      const key = dayOf(context.clock()) + request.url;
+      const loadBody = request.headers['cache-control']?.includes('no-cache')
+        ? cache.revalidate
+        : cache.get;
+      const body = await loadBody(key, () => callRoute(request));
       response.setHeader('Cache-Control', 'public, max-age=0, s-maxage=5');
       sendJsonBody(request, response, body);
     };
@@ -73,7 +73,7 @@ export const createEndpointHandler = (
       cache.clear();
     }
     response.setHeader('Cache-Control', 'private, no-store');
-    response.status(body.identity.length > 0 ? 200 : 204);
+    response.status(body.json === '' ? 204 : 200);
     sendJsonBody(request, response, body);
   };
 };

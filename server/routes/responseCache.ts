@@ -1,39 +1,60 @@
 import { LRUCache } from 'lru-cache';
-import {
-  createMemoizedCompress,
-  encodeJsonBody,
-  type JsonBody,
-} from './jsonBody';
+import { encodeJsonBody, type JsonBody } from './jsonBody';
 
 const TTL_MS = 1_000;
-const MAX_ENTRIES = 1_000;
+const MAX_FRESH_ENTRIES = 1_000;
+const MAX_ENCODED_ENTRIES = 10_000;
+const MAX_ENCODED_BYTES = 32 * 2 ** 20;
 
-/** Lets requests for one public URL share a query, even while it is running. */
+type LoadBody = (
+  key: string,
+  loadJson: () => Promise<string>,
+) => Promise<JsonBody>;
+
 export interface ResponseCache {
-  get(key: string, loadJson: () => Promise<string>): Promise<JsonBody>;
-  /** Encodes a public body that was loaded without the cache. */
-  encode(json: string): JsonBody;
+  /** Lets requests for one public URL share a query, even while it is running. */
+  get: LoadBody;
+  /** Always runs the query, but encodes its result only if that has changed. */
+  revalidate: LoadBody;
   clear(): void;
 }
 
+// A small Buffer retains the whole pooled allocation that it is part of.
+const estimateBytes = ({ json, gzip }: JsonBody, key: string): number =>
+  2 * (key.length + json.length) + (gzip?.buffer.byteLength ?? 0);
+
 export const createResponseCache = (): ResponseCache => {
-  const bodies = new LRUCache<string, Promise<JsonBody>>({
-    max: MAX_ENTRIES,
+  const freshBodies = new LRUCache<string, Promise<JsonBody>>({
+    max: MAX_FRESH_ENTRIES,
     ttl: TTL_MS,
   });
-  const compress = createMemoizedCompress();
-  const encode = (json: string): JsonBody => encodeJsonBody(json, compress);
+  const encodedBodies = new LRUCache<string, JsonBody>({
+    max: MAX_ENCODED_ENTRIES,
+    maxSize: MAX_ENCODED_BYTES,
+    sizeCalculation: estimateBytes,
+  });
+
+  const revalidate: LoadBody = async (key, loadJson) => {
+    const json = await loadJson();
+    let body = encodedBodies.get(key);
+    if (body?.json !== json) {
+      body = encodeJsonBody(json);
+      encodedBodies.set(key, body);
+    }
+    return body;
+  };
+
   return {
     get: (key, loadJson) => {
-      let body = bodies.get(key);
+      let body = freshBodies.get(key);
       if (!body) {
-        body = loadJson().then(encode);
-        bodies.set(key, body);
-        body.catch(() => bodies.delete(key));
+        body = revalidate(key, loadJson);
+        freshBodies.set(key, body);
+        body.catch(() => freshBodies.delete(key));
       }
       return body;
     },
-    encode,
-    clear: () => bodies.clear(),
+    revalidate,
+    clear: () => freshBodies.clear(),
   };
 };
