@@ -1,10 +1,11 @@
 import { MIN_QUERY_LENGTH } from '@knotyard/contract/api/search';
 
-/** Opens any statement that uses `bestMatches`. */
-export const WITH_ASKED = `with asked as materialized (
-  select name, terms, keys from search_fold($q) name, search_query(name))`;
+/** One row, which must be in scope of `bestMatches`. `offset 0` computes it once. */
+export const QUERY = `(
+  select name, terms, keys from search_fold($q) name, search_query(name) offset 0
+) query`;
 
-const NAME = '(select name from asked)';
+const NAME = 'query.name';
 const IS_LONG_ENOUGH = `length(${NAME}) >= ${MIN_QUERY_LENGTH}`;
 const HAS_ALIAS = `alias = ltrim(${NAME}, '@')`;
 const HAS_PREFIX = `name > ${NAME} and name < ${NAME} || U&'\\+10FFFF'`;
@@ -15,8 +16,8 @@ const TIERS = [
   { condition: HAS_ALIAS, isIndexedInOrder: true },
   { condition: `${IS_LONG_ENOUGH} and ${HAS_PREFIX}` },
   {
-    condition: `${IS_LONG_ENOUGH} and terms @@ (select terms from asked)`,
-    indexCondition: `${IS_LONG_ENOUGH} and search_keys(terms) @@ (select keys from asked)`,
+    condition: `${IS_LONG_ENOUGH} and terms @@ query.terms`,
+    indexCondition: `${IS_LONG_ENOUGH} and search_keys(terms) @@ query.keys`,
   },
 ];
 
@@ -24,11 +25,11 @@ const ABOVE_ALL = Number.MAX_SAFE_INTEGER;
 
 // A common query finds its matches among the top entries; any other has few
 // enough to fetch and sort. The result is exact either way, and the best cutoff
-// grows with the square root of the table's size.
+// grows with the square root of the table's word count.
 const TOP_ENTRIES_PER_MATCH = {
-  products: 80,
-  users: 80,
-  threads: 80,
+  threads: 160,
+  products: 120,
+  users: 40,
   tools: 10,
 };
 

@@ -12,7 +12,7 @@ import { jsonArray, jsonObject } from '../json';
 import { type PageQuery, pageQuery } from '../page';
 import { productFields } from '../presenters';
 import { toolFields } from '../tools';
-import { bestMatches, type SearchTable, WITH_ASKED } from './matches';
+import { bestMatches, QUERY, type SearchTable } from './matches';
 
 interface Group {
   table: SearchTable;
@@ -42,13 +42,13 @@ const preview = (group: Group): string =>
   );
 
 export const searchPreview = statement<{ q: string }, JsonText<SearchResults>>(`
-  ${WITH_ASKED}
   select ${jsonObject<SearchResults>({
     products: preview(GROUPS.products),
     tools: preview(GROUPS.tools),
     founders: preview(GROUPS.founders),
     threads: preview(GROUPS.threads),
-  })}`);
+  })}
+  from ${QUERY}`);
 
 export type GroupPage<Name extends SearchGroup> = Page<
   SearchResults[Name][number]
@@ -63,7 +63,7 @@ const LAST_SEEN = { tier: '$key0::bigint', standing: '$key1::bigint' };
 const pages = <Item>(group: Group): PageQuery<{ q: string }, Page<Item>> =>
   pageQuery({
     item: itemOf(group),
-    from: `(${WITH_ASKED} ${bestMatches(group.table, PAGE_SIZE + 1, LAST_SEEN)}) hit`,
+    from: `${QUERY}, lateral (${bestMatches(group.table, PAGE_SIZE + 1, LAST_SEEN)}) hit`,
     where: 'true',
     key: { 'hit.tier': 'bigint', 'hit.standing': 'bigint' },
     direction: 'desc',
