@@ -75,9 +75,37 @@ export const watcherPages = pageQuery<OwnListing, AnswerOf<'listWatchers'>>({
   direction: 'desc',
 });
 
+/** A dashboard without its statistics. */
+export type EditableListing = Listing &
+  Pick<Dashboard, 'launches' | 'missingItems' | 'stackSize'>;
+
+const editableListingFields: Fields<EditableListing> = {
+  ...listingFields,
+  launches: jsonArray(
+    jsonObject(launchFields('launch')),
+    `from launches launch where launch.product_id = product.id
+      order by launch.launch_date desc`,
+  ),
+  missingItems: jsonArray(
+    'item',
+    `from unnest('{${checklistItem.options}}'::text[]) item
+      where item <> all(product.completed_items)`,
+  ),
+  stackSize: `(select count(*) from tool_usages
+      where product_id = product.id and until is null)`,
+};
+
+const FROM_OWN_PRODUCT = `from products product
+  where product.id = $productId and product.owner_id = $userId`;
+
+export const ownEditableListing = statement<
+  OwnListing,
+  JsonText<EditableListing>
+>(`select ${jsonObject(editableListingFields)} ${FROM_OWN_PRODUCT}`);
+
 export const ownDashboard = statement<OwnListing, JsonText<Dashboard>>(`
   select ${jsonObject<Dashboard>({
-    ...listingFields,
+    ...editableListingFields,
     views30Days: viewTrendOf('product', 30),
     investorViews7Days: investorViewsOf('product', 7),
     watcherCount: `(select count(*) from watches watch where ${IS_VISIBLE_WATCH})`,
@@ -86,20 +114,7 @@ export const ownDashboard = statement<OwnListing, JsonText<Dashboard>>(`
       `from ${WATCHES} where ${IS_VISIBLE_WATCH}
       order by watch.since desc, watch.investor_id desc limit ${LATEST_WATCHERS}`,
     ),
-    launches: jsonArray(
-      jsonObject(launchFields('launch')),
-      `from launches launch where launch.product_id = product.id
-      order by launch.launch_date desc`,
-    ),
-    missingItems: jsonArray(
-      'item',
-      `from unnest('{${checklistItem.options}}'::text[]) item
-      where item <> all(product.completed_items)`,
-    ),
-    stackSize: `(select count(*) from tool_usages
-      where product_id = product.id and until is null)`,
     bandComparison: bandComparisonOf('product'),
     stackPriceChanges: stackPriceChangesOf('product'),
   })}
-  from products product
-  where product.id = $productId and product.owner_id = $userId`);
+  ${FROM_OWN_PRODUCT}`);

@@ -3,7 +3,7 @@ import {
   COMPLETE_STACK_SIZE,
   type StackEntry,
 } from '@knotyard/contract/api/products';
-import { statement } from '../statement';
+import { type JsonText, statement } from '../statement';
 
 const IS_DONE: Record<ChecklistItem, string> = {
   logo: 'logo_id is not null',
@@ -42,6 +42,11 @@ export const toolsNamed = statement<
 >(`
   select tool.id, wanted from unnest($names::text[]) wanted
   join tools tool on lower(tool.name) = lower(wanted)`);
+
+export const isProductOwner = statement<
+  { productId: string; userId: string },
+  JsonText<boolean>
+>('select to_json(owner_id = $userId) from products where id = $productId');
 
 export const stackHistory = statement<
   { productId: string },

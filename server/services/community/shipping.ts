@@ -14,6 +14,7 @@ import type { Context } from '../context';
 import { awardKnots } from '../knots';
 import {
   changeListing,
+  assertOwnListing,
   findOwnListing,
   type ListingRef,
 } from '../listings/ownership';
@@ -91,9 +92,9 @@ export const listOwnShipUpdates = async (
   listing: ListingRef,
   cursor?: string,
 ): Promise<Page<Owned<ShipEvent>>> => {
-  const { id: productId } = await findOwnListing(context, listing);
+  await assertOwnListing(context, listing);
   return parseJson(
-    await readPage(context, ownShipEventPages, { productId, cursor }),
+    await readPage(context, ownShipEventPages, { ...listing, cursor }),
   );
 };
 

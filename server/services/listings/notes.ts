@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { TimelineNoteRow } from '../../db/models/timelineNote';
 import type { Context } from '../context';
 import { parseInput, refuseField } from '../refusal';
-import { changeListing, findOwnListing, type ListingRef } from './ownership';
+import { assertOwnListing, changeListing, type ListingRef } from './ownership';
 
 // The product page carries its whole timeline.
 const MAX_NOTES = 100;
@@ -17,9 +17,9 @@ export const listOwnNotes = async (
   context: Context,
   listing: ListingRef,
 ): Promise<TimelineNoteRow[]> => {
-  const { id: productId } = await findOwnListing(context, listing);
+  await assertOwnListing(context, listing);
   return context.db.models.TimelineNote.findAll({
-    where: { productId },
+    where: { productId: listing.productId },
     order: [
       ['date', 'desc'],
       ['id', 'desc'],

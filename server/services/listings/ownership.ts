@@ -1,5 +1,7 @@
 import { Transaction } from 'sequelize';
 import type { ProductRow } from '../../db/models/product';
+import { isProductOwner } from '../../db/queries/listings';
+import { parseJson } from '../../db/statement';
 import type { Context } from '../context';
 import { found, Refusal } from '../refusal';
 import { refreshCompleteness } from './completeness';
@@ -10,13 +12,16 @@ export interface ListingRef {
   userId: string;
 }
 
+const createNotOwnerError = (): Refusal =>
+  new Refusal('forbidden', 'Only this product’s owner can do that.');
+
 const requireOwner = (
   product: ProductRow | null,
   userId: string,
 ): ProductRow => {
   const listing = found(product, 'product');
   if (listing.ownerId !== userId) {
-    throw new Refusal('forbidden', 'Only this product’s owner can do that.');
+    throw createNotOwnerError();
   }
   return listing;
 };
@@ -26,6 +31,17 @@ export const findOwnListing = async (
   { productId, userId }: ListingRef,
 ): Promise<ProductRow> =>
   requireOwner(await db.models.Product.findByPk(productId), userId);
+
+/** The check of `findOwnListing`, for a read that doesn't need the row. */
+export const assertOwnListing = async (
+  { db }: Context,
+  listing: ListingRef,
+): Promise<void> => {
+  const isOwner = found(await db.read(isProductOwner, listing), 'product');
+  if (!parseJson(isOwner)) {
+    throw createNotOwnerError();
+  }
+};
 
 /** Every write to a product's listing, launches or revenue takes this first. */
 export const lockProduct = (

@@ -10,7 +10,7 @@ import {
 import type { Context } from '../context';
 import { found, parseInput, refuseField } from '../refusal';
 import { refreshCompleteness } from './completeness';
-import { changeListing, findOwnListing, type ListingRef } from './ownership';
+import { assertOwnListing, changeListing, type ListingRef } from './ownership';
 
 export const MAX_STACK_ENTRIES = 60;
 
@@ -98,7 +98,7 @@ export const listOwnStack = async (
   context: Context,
   listing: ListingRef,
 ): Promise<UsageInput[]> => {
-  await findOwnListing(context, listing);
+  await assertOwnListing(context, listing);
   return context.db.query(stackHistory, listing);
 };
 

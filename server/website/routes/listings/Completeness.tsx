@@ -1,7 +1,7 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons';
-import type { Dashboard } from '@knotyard/contract/api/listings';
 import type { ChecklistItem } from '@knotyard/contract/api/products';
 import type React from 'react';
+import type { EditableListing } from '../../../services/dashboard/dashboard';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Section } from '../../components/Section';
@@ -17,7 +17,7 @@ const ITEMS: Record<ChecklistItem, string> = {
 };
 
 interface CompletenessProps {
-  listing: Dashboard;
+  listing: EditableListing;
 }
 
 export const Completeness: React.FC<CompletenessProps> = ({

@@ -1,6 +1,8 @@
-import type { Dashboard } from '@knotyard/contract/api/listings';
 import type { ReactElement } from 'react';
-import { readDashboard } from '../../../services/dashboard/dashboard';
+import {
+  type EditableListing,
+  readEditableListing,
+} from '../../../services/dashboard/dashboard';
 import { parseJson } from '../../../services/json';
 import type { ListingRef } from '../../../services/listings/ownership';
 import { Callout } from '../../components/Callout';
@@ -19,14 +21,19 @@ export const listingOf = ({ id, user }: MemberVisit): ListingRef => ({
 /** One of the tabs in which an owner looks after a product. */
 export const listingPage = (
   pathOf: (id: string) => string,
-  showTab: (visit: MemberVisit, listing: Dashboard) => Promise<ReactElement>,
+  showTab: (
+    visit: MemberVisit,
+    listing: EditableListing,
+  ) => Promise<ReactElement>,
 ): WebsiteRoute =>
   page({
     path: pathOf(':id'),
     access: 'member',
     show: async visit => {
       const { context, id } = visit;
-      const listing = parseJson(await readDashboard(context, listingOf(visit)));
+      const listing = parseJson(
+        await readEditableListing(context, listingOf(visit)),
+      );
       return (
         <Page
           title={listing.name}
