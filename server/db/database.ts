@@ -2,7 +2,7 @@ import { dayOf } from '@knotyard/contract/calendar';
 import pg from 'pg';
 import { QueryTypes, Sequelize } from 'sequelize';
 import { defineModels, type Models } from './models';
-import { createPipeline } from './pipeline';
+import { createPipeline, type RunQuery } from './pipeline';
 import { startWatchdog } from './watchdog';
 import type { JsonText, Statement } from './statement';
 import { afterCommit, inTransaction } from './transactionScope';
@@ -22,7 +22,6 @@ const READ_SETTINGS = [
 
 const READ_POOL_CONFIG: pg.PoolConfig = {
   max: 8,
-  pipeline: true,
   options: READ_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   // Leaves JSON unparsed.
   types: { getTypeParser: () => String },
@@ -32,6 +31,8 @@ export interface Database {
   models: Models;
   /** For the job queue, rate limits and NOTIFY, which join no transaction. */
   sidePool: pg.Pool;
+  /** Like `sidePool.query`, but concurrent queries share a connection. */
+  queryPipelined: RunQuery;
   /**
    * The JSON in a statement's one column, or undefined with no row. Prepared,
    * and on a pool that writes can't exhaust, so it sees no open transaction.
@@ -97,6 +98,7 @@ export const openDatabase = ({
       connectionString: url,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       stream: watchdog.createSocket,
+      pipeline: true,
       ...config,
     })
       .on('error', onConnectionError)
@@ -125,6 +127,7 @@ export const openDatabase = ({
   return {
     models: defineModels(sequelize),
     sidePool,
+    queryPipelined: createPipeline(sidePool),
     read: async ({ name, text, parameterNames }, parameters) => {
       const values = bindValues(parameterNames, parameters);
       const result = await runRead({ name, text, values, rowMode: 'array' });

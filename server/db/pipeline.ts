@@ -3,11 +3,13 @@ import type pg from 'pg';
 // A query waits for those before it in its batch, so batches stay small.
 const MAX_BATCH_SIZE = 8;
 
-type RunQuery = (config: pg.QueryArrayConfig) => Promise<pg.QueryArrayResult>;
+type QueryConfig = pg.QueryConfig | pg.QueryArrayConfig;
+
+export type RunQuery = (config: QueryConfig) => Promise<pg.QueryResult>;
 
 interface PendingQuery {
-  config: pg.QueryArrayConfig;
-  resolve(result: pg.QueryArrayResult): void;
+  config: QueryConfig;
+  resolve(result: pg.QueryResult): void;
   reject(error: unknown): void;
 }
 

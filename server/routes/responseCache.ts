@@ -55,6 +55,11 @@ export const createResponseCache = (): ResponseCache => {
       return body;
     },
     revalidate,
-    clear: () => freshBodies.clear(),
+    clear: () => {
+      // `clear` resets every slot, even of an empty cache.
+      if (freshBodies.size > 0) {
+        freshBodies.clear();
+      }
+    },
   };
 };

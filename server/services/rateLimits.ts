@@ -28,12 +28,12 @@ export interface RateLimiter {
   consume(limit: keyof typeof RATE_LIMITS, key: string): Promise<void>;
 }
 
-export const createRateLimiter = ({ sidePool }: Database): RateLimiter => ({
+export const createRateLimiter = (db: Database): RateLimiter => ({
   consume: async (limit, key) => {
     const limiter = new RateLimiterPostgres({
       ...RATE_LIMITS[limit],
       keyPrefix: limit,
-      storeClient: sidePool,
+      storeClient: { query: db.queryPipelined },
       storeType: 'pool',
       tableName: 'rate_limits',
       tableCreated: true,
