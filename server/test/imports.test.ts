@@ -188,6 +188,24 @@ Postloom,Chef,$40/hr,50,USD,Oslo,postloom.example/3,`;
   ]);
 });
 
+it.each([
+  ['p.a.', 'year'],
+  ['Per month', 'month'],
+  ['/hr', 'hour'],
+])('parses the pay period %s', async (cell, period) => {
+  await importExamples();
+
+  await run(
+    'jobs',
+    `company,title,pay min,pay max,currency,location,apply url,period
+Postloom,Writer,40,50,USD,Oslo,postloom.example/1,${cell}`,
+  );
+
+  expect(
+    await server.sql("select period from jobs where title = 'Writer'"),
+  ).toEqual([{ period }]);
+});
+
 it('gives no product to another owner', async () => {
   await importExamples();
 

@@ -12,16 +12,25 @@ const IS_OPEN = `job.posted_at > ${NOW} - ${LIFETIME}`;
 const WITH_COMPANY =
   'jobs job join products product on product.id = job.product_id';
 
-const JOB_FIELDS: Fields<Job> = {
-  id: 'job.id::text',
-  companyProductId: 'job.product_id::text',
-  company: jsonObject(productFields('product')),
-  title: 'job.title',
+export type JobPay = Pick<
+  Job,
+  'payMinCents' | 'payMaxCents' | 'currency' | 'currencyDigits' | 'period'
+>;
+
+export const PAY_FIELDS: Fields<JobPay> = {
   payMinCents: 'job.pay_min_cents',
   payMaxCents: 'job.pay_max_cents',
   currency: 'job.currency',
   currencyDigits: 'job.currency_digits',
   period: 'job.period',
+};
+
+const JOB_FIELDS: Fields<Job> = {
+  id: 'job.id::text',
+  companyProductId: 'job.product_id::text',
+  company: jsonObject(productFields('product')),
+  title: 'job.title',
+  ...PAY_FIELDS,
   location: 'job.location',
   remote: 'job.remote',
   applyUrl: 'job.apply_url',

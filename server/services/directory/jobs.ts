@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { JobRow } from '../../db/models/job';
 import {
   jobPages,
+  type JobPay,
   knownJob,
   type OwnJob,
   ownJobs,
@@ -23,7 +24,9 @@ import { readPage } from '../paging';
 import { found, parseInput } from '../refusal';
 import { webAddress } from '../webAddress';
 
-export type { OwnJob };
+export type { JobPay, OwnJob };
+
+export const DEFAULT_PAY_PERIOD = 'year';
 
 const NO_PAY = 'Every job shows its pay: enter an amount above zero.';
 const pay = z.int(NO_PAY).positive(NO_PAY);
@@ -34,7 +37,7 @@ const jobInput = z
     payMinCents: pay,
     payMaxCents: pay,
     currency: currencyCode,
-    period: payPeriod.default('year'),
+    period: payPeriod.default(DEFAULT_PAY_PERIOD),
     location: line(MAX_LENGTH.location),
     remote: z.boolean().optional(),
     applyUrl: webAddress,

@@ -21,12 +21,16 @@ const PERIODS = {
 
 export type Period = keyof typeof PERIODS;
 
+const buildPeriodSource = (spellings: string): string =>
+  `(/|\\b(per|an?|each|every|billed) )? ?(?<![a-z])(${spellings})\\b\\.?`;
+
+/** Matches lowercase text that names `period` and nothing else. */
+export const buildPeriodPattern = (period: Period): RegExp =>
+  new RegExp(`^${buildPeriodSource(PERIODS[period].spellings)}$`);
+
 const PERIOD_PATTERNS = Object.values(PERIODS).map(({ label, spellings }) => ({
   label,
-  pattern: new RegExp(
-    `(/|\\b(per|an?|each|every|billed) )? ?(?<![a-z])(${spellings})\\b\\.?`,
-    'gi',
-  ),
+  pattern: new RegExp(buildPeriodSource(spellings), 'gi'),
 }));
 
 const FREE_PATTERN = /^(always )?free( forever)?$/i;

@@ -1,7 +1,7 @@
 import { currencyCode } from '../../currency';
-import { saveJob } from '../../directory/jobs';
+import { DEFAULT_PAY_PERIOD, saveJob } from '../../directory/jobs';
 import { parseInput, Refusal } from '../../refusal';
-import { parsePrice } from '../../typed/price';
+import { buildPeriodPattern, parsePrice } from '../../typed/price';
 import {
   isBlankCell,
   readChoice,
@@ -20,9 +20,9 @@ import {
 } from '../importKind';
 
 const readPeriod = readChoice({
-  year: /^(per |a |\/)?(year(ly)?|yr|annual(ly)?|annum)$/,
-  month: /^(per |a |\/)?(month(ly)?|mo)$/,
-  hour: /^(per |an |\/)?(hour(ly)?|hr?)$/,
+  year: buildPeriodPattern('year'),
+  month: buildPeriodPattern('month'),
+  hour: buildPeriodPattern('hour'),
 });
 
 const readPay = (typed: string, { cells }: Surroundings): number => {
@@ -31,7 +31,9 @@ const readPay = (typed: string, { cells }: Surroundings): number => {
     throw new Refusal('invalid', 'Pay can’t be read without its currency.');
   }
   const periodCell = cells.period ?? '';
-  const period = isBlankCell(periodCell) ? 'year' : readPeriod(periodCell);
+  const period = isBlankCell(periodCell)
+    ? DEFAULT_PAY_PERIOD
+    : readPeriod(periodCell);
   return parsePrice(typed, period, currency);
 };
 
