@@ -116,6 +116,15 @@ test('saves tiers past a blank row, and removes one', async () => {
   expect((await shown()).pricing).toEqual([free]);
 });
 
+test('groups the digits of a saved tier’s price', async () => {
+  await browser.submit(editPath, 'Save listing', {
+    'pricing.0.name': 'Enterprise',
+    'pricing.0.priceCents': '999999.99',
+  });
+
+  expect((await browser.get(editPath)).text).toContain('$999,999.99 · Monthly');
+});
+
 test('saves prices that are written with a period, or as “free”', async () => {
   await browser.submit(editPath, 'Save listing', {
     statedCloudCost: '$40 a month',

@@ -6,7 +6,7 @@ import { FieldRows } from '../../components/FieldRows';
 import { Section } from '../../components/Section';
 import { SelectField } from '../../components/SelectField';
 import { TextField } from '../../components/TextField';
-import { typeMoney } from '../../format';
+import { writeMoney } from '../../format';
 import { optional, pricePer, text } from '../../kit/fields';
 import type { Texts } from '../../kit/typed';
 import { EditorCard } from './EditorCard';
@@ -38,7 +38,7 @@ export const pricingField = z.array(tierRow).default([]);
 
 export const serializeTier = (tier: PricingTier): Texts => ({
   name: tier.name,
-  priceCents: `$${typeMoney(tier.priceCents)}`,
+  priceCents: writeMoney(tier.priceCents),
   interval: tier.interval === 'month' ? '' : tier.interval,
 });
 
