@@ -21,6 +21,8 @@ const PG_CONNECTION_MESSAGE =
 interface ThrownError extends Error {
   code?: string;
   syscall?: string;
+  /** `FATAL` when PostgreSQL refuses or ends the connection. */
+  severity?: string;
   /** HTTP status, set by Express and its body parsers. */
   status?: number;
   /** The driver error that Sequelize wrapped. */
@@ -28,10 +30,11 @@ interface ThrownError extends Error {
 }
 
 export const isConnectionError = (error: ThrownError): boolean => {
-  const { code = '', message, syscall } = error.original ?? error;
+  const { code = '', message, severity, syscall } = error.original ?? error;
   return (
     error instanceof ConnectionError ||
     syscall === 'connect' ||
+    severity === 'FATAL' ||
     NETWORK_ERROR_CODES.includes(code) ||
     UNAVAILABLE_SQLSTATE.test(code) ||
     PG_CONNECTION_MESSAGE.test(message)
