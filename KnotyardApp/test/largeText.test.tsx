@@ -47,3 +47,13 @@ test('a reply shows its upvote button after its text', async () => {
 
   expect(screen.root).toHaveTextContent(/just nowBy call, with a cap\.\D*10/);
 });
+
+test('the MRR ranking abbreviates its amounts', async () => {
+  await renderApp();
+
+  await tap('Rankings', 'tab');
+
+  expect(screen.getByRole('button', { name: /Postloom/ })).toHaveTextContent(
+    /\$12\.4Kverified MRR/,
+  );
+});

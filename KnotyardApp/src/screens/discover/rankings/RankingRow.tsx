@@ -25,10 +25,13 @@ type Line = string | false;
 /** The figure that a product is ranked by, then the notes under it. */
 const FIGURES: Record<
   RankingMetric,
-  (product: CostedProduct, t: TFunction) => Line[]
+  (product: CostedProduct, t: TFunction, isNarrow: boolean) => Line[]
 > = {
-  mrr: ({ verifiedMrr }, t) => [
-    verifiedMrr !== null && formatRoundMoney(verifiedMrr),
+  mrr: ({ verifiedMrr }, t, isNarrow) => [
+    verifiedMrr !== null &&
+      (isNarrow
+        ? formatCompactMoney(verifiedMrr)
+        : formatRoundMoney(verifiedMrr)),
     t('discover.rankings.verifiedMrr'),
   ],
   growth: ({ mrrGrowthPct }, t) => [
@@ -54,7 +57,7 @@ export const RankingRow: React.FC<RankingRowProps> = memo(
   ({ entry: { rank, product }, metric }) => {
     const { t } = useTranslation();
     const isNarrow = useIsNarrow();
-    const [figure, ...notes] = FIGURES[metric](product, t);
+    const [figure, ...notes] = FIGURES[metric](product, t, isNarrow);
 
     return (
       <ProductRow
