@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import type { JobPay } from '../services/directory/jobs';
 import type { Refusal } from '../services/refusal';
 import { dated, percent, signed } from '../services/stacks/reportWords';
 
@@ -36,6 +37,13 @@ export const writeMoney = (
     currency,
     trailingZeroDisplay: 'stripIfInteger',
   });
+
+export const formatPay = (pay: JobPay): string => {
+  const range = [pay.payMinCents, pay.payMaxCents]
+    .map(amount => writeMoney(amount, pay.currency, pay.currencyDigits))
+    .join('–');
+  return `${range} per ${pay.period}`;
+};
 
 /** Rounded to whole dollars from $100 up. */
 export const formatMrr = (cents: number): string =>

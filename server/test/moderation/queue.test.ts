@@ -42,6 +42,16 @@ it('shows the target of every type of report', async () => {
   expect(await getQueue()).toHaveLength(7);
 });
 
+it('shows the pay of a reported job', async () => {
+  const { peer, content } = await createPopulatedAccount(server);
+
+  const report = await fileReport(peer, 'job', content.job);
+
+  expect((await getReportPage(report)).text).toContain(
+    '€80,000–€100,000 per year',
+  );
+});
+
 it('pages through open reports, oldest first', async () => {
   const titles = Array.from({ length: PAGE_SIZE + 1 }, (_, i) => `Spam ${i}`);
   const reporters = [ada, await server.member('Cy')];

@@ -1,6 +1,7 @@
 import type { Person } from '@knotyard/contract/api/people';
 import type { Page } from '@knotyard/contract/fields';
 import { statement } from '../../statement';
+import { type JobPay, PAY_FIELDS } from '../jobs';
 import { type Fields, isoInstant, jsonObject } from '../json';
 import { pageQuery } from '../page';
 import { productFields } from '../presenters';
@@ -35,6 +36,7 @@ export interface ContentSummary extends ContentRef {
 export interface Content extends ContentSummary {
   body: string;
   logoUrl: string | null;
+  pay: JobPay | null;
   author: Person;
 }
 
@@ -100,6 +102,8 @@ export const selectContentJson = (kind: string, id: string): string => `(
     body: 'content.body',
     logoUrl: `case when content.hidden_by is null
       then ${productFields('content').logoUrl} end`,
+    pay: `(select ${jsonObject(PAY_FIELDS)} from jobs job
+      where content.kind = 'job' and job.id = content.id)`,
     author: selectPersonJson('content.author_id'),
   })}
   from ${CONTENT} where content.kind = ${kind} and content.id = ${id})`;

@@ -3,7 +3,7 @@ import type { OwnJob } from '../../../services/directory/jobs';
 import { Logo } from '../../components/Picture';
 import { Row } from '../../components/Rows';
 import { Tag } from '../../components/Tag';
-import { writeDay, writeMoney } from '../../format';
+import { formatPay, writeDay } from '../../format';
 import { paths } from '../../paths';
 
 interface JobRowProps {
@@ -11,9 +11,6 @@ interface JobRowProps {
 }
 
 export const JobRow: React.FC<JobRowProps> = ({ job }) => {
-  const pay = [job.payMinCents, job.payMaxCents]
-    .map(amount => writeMoney(amount, job.currency, job.currencyDigits))
-    .join('–');
   const tags = {
     open: <Tag tone="good">Open until {writeDay(job.lapsesAt)}</Tag>,
     lapsed: <Tag>Lapsed</Tag>,
@@ -26,9 +23,7 @@ export const JobRow: React.FC<JobRowProps> = ({ job }) => {
       href={paths.editJob(job.id)}
       detail={
         <>
-          <p>
-            {pay} per {job.period}
-          </p>
+          <p>{formatPay(job)}</p>
           {tags[job.state]}
         </>
       }

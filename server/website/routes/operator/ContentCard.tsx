@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Logo } from '../../components/Picture';
 import { Tag } from '../../components/Tag';
 import { Writing } from '../../components/Writing';
+import { formatPay } from '../../format';
 import { paths } from '../../paths';
 import { ActionForm } from './ActionForm';
 import { operatorPaths } from './operatorPaths';
@@ -35,7 +36,7 @@ interface ContentCardProps {
 }
 
 export const ContentCard: React.FC<ContentCardProps> = ({ content }) => {
-  const { kind, id, parentId, title, body, logoUrl, state } = content;
+  const { kind, id, parentId, title, body, logoUrl, pay, state } = content;
   const { noun } = SUBJECTS[kind];
   const path = operatorPaths.content(kind, id);
   return (
@@ -55,6 +56,7 @@ export const ContentCard: React.FC<ContentCardProps> = ({ content }) => {
           <h2 dir="auto">{title}</h2>
         </div>
       )}
+      {pay && <p>{formatPay(pay)}</p>}
       <Writing text={body} />
       {state === 'removed' ? (
         <ActionForm action={`${path}/restore`} verb="Restore" noun={noun}>
