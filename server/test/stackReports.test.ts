@@ -101,6 +101,49 @@ describe('a monthly report', () => {
     ]);
   });
 
+  it('counts every price change, but lists only the 20 largest', async () => {
+    await using(['Harbor', '2025-01']);
+    for (let day = 10; day <= 31; day++) {
+      await savePriceChange(server.context, {
+        tool: 'Harbor',
+        date: `2026-03-${day}`,
+        oldPrice: 100,
+        newPrice: 100 + day,
+      });
+    }
+
+    const [{ body }] = await reportsAt('2026-04-01T00:00:00Z');
+
+    expect(body).toContain('22 price rises. These are the 20 largest');
+    expect(body.match(/\+\d+%/g)).toEqual(
+      Array.from({ length: 20 }, (_, index) => `+${31 - index}%`),
+    );
+  });
+
+  it('orders price changes by size, a newly paid tool first', async () => {
+    await using(['Harbor', '2025-01']);
+    for (const [date, oldPrice, newPrice] of [
+      ['2026-03-01', 1000, 1100],
+      ['2026-03-02', 1100, 0],
+      ['2026-03-03', 0, 500],
+    ]) {
+      await savePriceChange(server.context, {
+        tool: 'Harbor',
+        date,
+        oldPrice,
+        newPrice,
+      });
+    }
+
+    const [{ body }] = await reportsAt('2026-04-01T00:00:00Z');
+
+    expect(body.match(/Now paid|[+−]\d+%/g)).toEqual([
+      'Now paid',
+      '−100%',
+      '+10%',
+    ]);
+  });
+
   it('names no winner of a tie, and says when nothing moved', async () => {
     await using(['Harbor', '2025-01'], ['Dockside', '2025-01']);
 

@@ -9,6 +9,8 @@ import { UNSORTED_CATEGORY } from '../listings/stack';
 import { type Column, heading, paragraph, table } from './markdown';
 import { counted, dated, figure, percent, price, signed } from './reportWords';
 
+const MAX_PRICE_ROWS = 20;
+
 const TOOL: Column<ToolInMonth> = { title: 'Tool', cell: tool => tool.name };
 const PRODUCTS: Column<{ products: number }> = {
   title: 'Products',
@@ -99,6 +101,10 @@ const commonestSwitches = ({ switches, switchCount }: StackMonth): string[] =>
       table(SWITCH_COLUMNS, switches),
     ]);
 
+// A free tool that starts to charge has no percentage, and ranks first.
+const getChangeSize = ({ changePct }: StackPriceChange): number =>
+  Math.abs(changePct ?? Number.MAX_VALUE);
+
 const prices = ({ priceChanges }: StackMonth): string[] => {
   if (priceChanges.length === 0) {
     return [];
@@ -111,10 +117,19 @@ const prices = ({ priceChanges }: StackMonth): string[] => {
     rises && counted(rises, 'price rise'),
     cuts && counted(cuts, 'price cut'),
   ];
+  const largest = priceChanges
+    .toSorted((a, b) => getChangeSize(b) - getChangeSize(a))
+    .slice(0, MAX_PRICE_ROWS);
+  const omissionNote =
+    largest.length < priceChanges.length
+      ? ` These are the ${MAX_PRICE_ROWS} largest; a tool’s page has all of its own.`
+      : '';
   return [
     heading(2, 'Price changes'),
-    paragraph(`The month brought ${moves.filter(Boolean).join(' and ')}.`),
-    table(PRICE_COLUMNS, priceChanges),
+    paragraph(
+      `The month brought ${moves.filter(Boolean).join(' and ')}.${omissionNote}`,
+    ),
+    table(PRICE_COLUMNS, largest),
   ];
 };
 
