@@ -1,6 +1,6 @@
-import { dayOf } from '@knotyard/contract/calendar';
 import { type Endpoint, hasBody } from '@knotyard/contract/endpoint';
 import { type EndpointName, endpoints } from '@knotyard/contract/endpoints';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Request, RequestHandler } from 'express';
 import fastq from 'fastq';
 import { identifyCaller } from '../middleware/identifyCaller';
@@ -54,7 +54,8 @@ export const createEndpointHandler = (
 
   if (access === 'public' && method === 'GET') {
     return async (request, response) => {
-      const key = dayOf(context.clock()) + request.url;
+      const day = Math.floor(context.clock().getTime() / millisecondsInDay);
+      const key = `${day} ${request.url}`;
       const loadBody = request.headers['cache-control']?.includes('no-cache')
         ? cache.revalidate
         : cache.get;

@@ -32,10 +32,10 @@ export const readPage = async <Parameters extends object, Answer>(
   parameters: NoInfer<Parameters> & { cursor?: string },
 ): Promise<JsonText<Answer>> => {
   const { cursor } = parameters;
-  const start = cursor ? parseCursor(cursor, keyTypes) : { passed: 0 };
   const page = await db.read(cursor ? next : first, {
+    passed: 0,
     ...parameters,
-    ...start,
+    ...(cursor && parseCursor(cursor, keyTypes)),
   });
   return found(page, 'list');
 };

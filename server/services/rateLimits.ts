@@ -23,31 +23,45 @@ export const RATE_LIMITS = {
   exports: { points: 10, duration: HOUR },
 };
 
+type LimitName = keyof typeof RATE_LIMITS;
+
 export interface RateLimiter {
   /** Counts a request for `key` across all processes; throws over the limit. */
-  consume(limit: keyof typeof RATE_LIMITS, key: string): Promise<void>;
+  consume(limit: LimitName, key: string): Promise<void>;
 }
 
-export const createRateLimiter = (db: Database): RateLimiter => ({
-  consume: async (limit, key) => {
-    const limiter = new RateLimiterPostgres({
-      ...RATE_LIMITS[limit],
-      keyPrefix: limit,
-      storeClient: { query: db.queryPipelined },
-      storeType: 'pool',
-      tableName: 'rate_limits',
-      tableCreated: true,
-      clearExpiredByTimeout: false,
-    });
-    try {
-      await limiter.consume(key);
-    } catch (rejection) {
-      if (rejection instanceof RateLimiterRes) {
-        throw new Refusal('rate_limited', 'That’s too many in a short time.', {
-          retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000),
-        });
+export const createRateLimiter = (db: Database): RateLimiter => {
+  const limiters = Object.fromEntries(
+    Object.entries(RATE_LIMITS).map(([name, limit]) => [
+      name,
+      new RateLimiterPostgres({
+        ...limit,
+        keyPrefix: name,
+        storeClient: { query: db.queryPipelined },
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+      }),
+    ]),
+  ) as Record<LimitName, RateLimiterPostgres>;
+
+  return {
+    consume: async (limit, key) => {
+      try {
+        await limiters[limit].consume(key);
+      } catch (rejection) {
+        if (rejection instanceof RateLimiterRes) {
+          throw new Refusal(
+            'rate_limited',
+            'That’s too many in a short time.',
+            {
+              retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000),
+            },
+          );
+        }
+        throw rejection;
       }
-      throw rejection;
-    }
-  },
-});
+    },
+  };
+};
