@@ -13,6 +13,18 @@ interface PendingQuery {
   reject(error: unknown): void;
 }
 
+// Not pg's promise API: V8 allocates its callback in the old generation, from
+// where it keeps every result alive until the next full garbage collection.
+const sendQuery = (
+  client: pg.PoolClient,
+  config: QueryConfig,
+): Promise<pg.QueryResult> =>
+  new Promise((resolve, reject) =>
+    client.query(config, (error, result) =>
+      error ? reject(error) : resolve(result),
+    ),
+  );
+
 const runBatch = async (
   pool: pg.Pool,
   batch: PendingQuery[],
@@ -21,7 +33,7 @@ const runBatch = async (
   const socket = client.connection.stream;
   socket.cork();
   const results = batch.map(({ config, resolve, reject }) => {
-    const result = client.query(config);
+    const result = sendQuery(client, config);
     result.then(resolve, reject);
     return result;
   });
