@@ -1,7 +1,11 @@
 import { API_ROOT } from '@knotyard/contract/endpoint';
 import compression from 'compression';
 import helmet from 'helmet';
-import { drainHttpServer, type ExpressServer } from './httpServer';
+import {
+  batchRequests,
+  drainHttpServer,
+  type ExpressServer,
+} from './httpServer';
 import { createAccessLog } from './middleware/accessLog';
 import { createErrorHandler, sendJsonError } from './middleware/errorHandler';
 import { createResponseCache } from './routes/responseCache';
@@ -46,7 +50,7 @@ export const serveKnotyard = async (
   app.use(createWebsiteRouter(context, responseCache));
   // Express's own last handler would show the stack.
   app.use(createErrorHandler(context, sendJsonError));
-  httpServer.on('request', app);
+  httpServer.on('request', batchRequests(app));
   const closeSockets = await serveSockets(httpServer, context);
 
   return {

@@ -1,10 +1,12 @@
 import {
   createServer,
   IncomingMessage,
+  type RequestListener,
   type Server,
   ServerResponse,
 } from 'node:http';
 import express, { type Express } from 'express';
+import { createImmediateQueue } from './immediateQueue';
 
 const CLOSE_IDLE_INTERVAL_MS = 50;
 
@@ -34,6 +36,18 @@ export const createHttpServer = (): ExpressServer => {
     keepAliveTimeout: 65_000,
   });
   return Object.assign(server, { app });
+};
+
+/**
+ * Calls `listener` once all ready sockets have been read. Parsing, routing and
+ * sending then each run for many requests in a row, which takes less CPU than
+ * alternating between them.
+ */
+export const batchRequests = (listener: RequestListener): RequestListener => {
+  const enqueue = createImmediateQueue<Parameters<RequestListener>>(batch =>
+    batch.forEach(([request, response]) => listener(request, response)),
+  );
+  return (request, response) => enqueue([request, response]);
 };
 
 /** Stops accepting connections, and waits for in-flight requests to finish. */

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { createImmediateQueue } from '../immediateQueue';
 
 // A query waits for those before it in its batch, so batches stay small.
 const MAX_BATCH_SIZE = 8;
@@ -50,22 +51,15 @@ const runBatch = async (
  * `pool` must have pg's `pipeline` option.
  */
 export const createPipeline = (pool: pg.Pool): RunQuery => {
-  const queue: PendingQuery[] = [];
-
-  const flushQueue = (): void => {
-    while (queue.length > 0) {
-      const batch = queue.splice(0, MAX_BATCH_SIZE);
+  const enqueue = createImmediateQueue<PendingQuery>(queries => {
+    while (queries.length > 0) {
+      const batch = queries.splice(0, MAX_BATCH_SIZE);
       runBatch(pool, batch).catch(error =>
         batch.forEach(({ reject }) => reject(error)),
       );
     }
-  };
+  });
 
   return config =>
-    new Promise((resolve, reject) => {
-      if (queue.length === 0) {
-        setImmediate(flushQueue);
-      }
-      queue.push({ config, resolve, reject });
-    });
+    new Promise((resolve, reject) => enqueue({ config, resolve, reject }));
 };
