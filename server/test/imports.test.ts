@@ -206,6 +206,16 @@ Postloom,Writer,40,50,USD,Oslo,postloom.example/1,${cell}`,
   ).toEqual([{ period }]);
 });
 
+it('updates the planner’s row estimate after a large import', async () => {
+  const rows = Array.from({ length: 500 }, (_, index) => `Tool ${index},Email`);
+
+  await run('tools', ['name,category', ...rows].join('\n'));
+
+  expect(
+    await server.sql("select reltuples from pg_class where relname = 'tools'"),
+  ).toEqual([{ reltuples: 500 }]);
+});
+
 it('gives no product to another owner', async () => {
   await importExamples();
 

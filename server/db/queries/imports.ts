@@ -33,5 +33,18 @@ export const withSavepoint = async (
   }
 };
 
-/** Without it, queries are planned for the tables as they were before. */
-export const refreshStatistics = statement<object>('analyze');
+const MIN_ROWS_TO_ANALYZE = 500;
+
+/**
+ * Analyzes each table that the open transaction has inserted many rows into.
+ * Without it, queries are planned for the tables as they were before.
+ */
+export const refreshStatistics = statement<object>(`
+  do 'declare table_name regclass;
+  begin
+    for table_name in
+      select relid from pg_stat_xact_user_tables where n_tup_ins >= ${MIN_ROWS_TO_ANALYZE}
+    loop
+      execute format(''analyze %s'', table_name);
+    end loop;
+  end'`);

@@ -108,10 +108,8 @@ export const importFile = async (
       throw refuseFile(faults);
     }
     await kind.finish?.(context);
-  });
-  if (rows.length > BATCH_SIZE) {
     await context.db.query(refreshStatistics, {});
-  }
+  });
   await refreshStackFigures(context);
   return { rowCount: rows.length, ignoredHeadings: table.ignoredHeadings };
 };
