@@ -1,11 +1,13 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Read } from '../types/reads';
 import { useTimeAgo } from '../utils/useClock';
 import { Notice } from './Notice';
 import { PinnedTextContext } from './Text';
 
-type OfflineBannerProps = Pick<Read<unknown>, 'fetchedAt'>;
+interface OfflineBannerProps {
+  /** Epoch milliseconds, or 0 if nothing is cached. */
+  fetchedAt: number;
+}
 
 export const OfflineBanner: React.FC<OfflineBannerProps> = ({ fetchedAt }) => {
   const { t } = useTranslation();

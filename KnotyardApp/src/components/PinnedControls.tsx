@@ -16,7 +16,7 @@ export const PinnedControls: React.FC<PinnedControlsProps> = ({
 }) =>
   read.isOffline || children ? (
     <View style={styles.pinned}>
-      {read.isOffline && <OfflineBanner fetchedAt={read.fetchedAt} />}
+      {read.isOffline && <OfflineBanner fetchedAt={read.getFetchedAt()} />}
       {children}
     </View>
   ) : null;

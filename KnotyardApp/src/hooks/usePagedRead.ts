@@ -58,7 +58,6 @@ export const usePagedRead = <Name extends PagedName>(
   const read = source.toRead({
     data: items,
     error: query.isFetchNextPageError ? null : query.error,
-    fetchedAt: query.dataUpdatedAt,
   });
 
   const loadMore = async (): Promise<void> => {
@@ -85,7 +84,7 @@ export const usePagedRead = <Name extends PagedName>(
         queryClient.setQueryData<InfiniteData<unknown>>(
           source.queryOptions.queryKey,
           loaded => loaded && firstPages(loaded, 1),
-          { updatedAt: read.fetchedAt },
+          { updatedAt: read.getFetchedAt() },
         );
       }
       return read.refresh();

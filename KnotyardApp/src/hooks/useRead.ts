@@ -32,9 +32,5 @@ export const useRead = <Name extends EndpointName>(
   // Offline the request is paused, so a placeholder would never be replaced.
   const data =
     query.isPlaceholderData && query.isPaused ? undefined : query.data;
-  return source.toRead({
-    data,
-    error: query.error,
-    fetchedAt: query.dataUpdatedAt,
-  });
+  return source.toRead({ data, error: query.error });
 };

@@ -30,9 +30,7 @@ interface ReadSource<Name extends EndpointName> {
     input: InputOf<Name>,
     context: Pick<QueryFunctionContext, 'signal'>,
   ) => Promise<AnswerOf<Name>>;
-  toRead: <Data>(
-    outcome: Pick<Read<Data>, 'data' | 'error' | 'fetchedAt'>,
-  ) => Read<Data>;
+  toRead: <Data>(outcome: Pick<Read<Data>, 'data' | 'error'>) => Read<Data>;
 }
 
 const TRANSIENT = { meta: { transient: true }, gcTime: 5 * 60_000 };
@@ -73,14 +71,15 @@ export const useReadSource = <Name extends EndpointName>(
         // What is known to have changed mustn't come from a cache on the way.
         fresh: queryClient.getQueryState(queryKey)?.isInvalidated,
       }),
-    toRead: ({ data, error, fetchedAt }) => {
+    toRead: ({ data, error }) => {
       const isGone = isGoneError(error);
       return {
         data: isGone ? undefined : data,
         error,
         isGone,
         isOffline,
-        fetchedAt,
+        getFetchedAt: () =>
+          queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0,
         refresh: () => queryClient.invalidateQueries({ queryKey, exact: true }),
       };
     },

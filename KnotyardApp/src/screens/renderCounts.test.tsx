@@ -1,9 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { ben, page } from '../../test/fixtures/basics';
+import { ada, ben, page } from '../../test/fixtures/basics';
 import { aPost, aThread } from '../../test/fixtures/community';
 import { aLaunch, postloom } from '../../test/fixtures/discover';
+import { harborhost } from '../../test/fixtures/stacks';
 import { renderApp, settle } from '../../test/renderApp';
+import { stackPaths, tabPaths } from '../../test/screenPaths';
 
 const otherTally = { id: '99', upvotes: 3 };
 
@@ -14,6 +17,7 @@ const answers = {
     posts: page([aPost(), aPost(otherTally)]),
   },
   search: { products: [postloom], tools: [], founders: [], threads: [] },
+  searchTools: page([harborhost]),
 };
 
 // On each screen, only this target has 10 votes.
@@ -78,3 +82,48 @@ test('a keystroke in the search field re-renders no result', async () => {
   expect(searchField).toHaveDisplayValue('mail');
   expect(renderedText).not.toContain(postloom.tagline);
 });
+
+test('the first keystroke in the search field re-renders no suggestion', async () => {
+  const { user } = await renderApp({ path: '/search' });
+  expect(screen.getByText(postloom.name)).toBeOnTheScreen();
+
+  const renderedText = await recordRenderedText(() =>
+    user.type(screen.getByRole('searchbox'), 'm'),
+  );
+
+  expect(renderedText).not.toContain(postloom.name);
+});
+
+test('scrolling a product’s name into its bar re-renders no section', async () => {
+  await renderApp({ path: '/products/11' });
+
+  const renderedText = await recordRenderedText(() =>
+    fireEvent.scroll(screen.getByText('Launches'), {
+      nativeEvent: { contentOffset: { y: 200 } },
+    }),
+  );
+
+  expect(renderedText).toContain(postloom.name);
+  expect(renderedText).not.toContain('Launches');
+});
+
+// A conversation re-renders on focus for another reason: to mark messages read.
+const REFETCHED_SCREENS = [...tabPaths, ...stackPaths].filter(
+  ({ name }) => name !== 'Conversation',
+);
+
+test.each(REFETCHED_SCREENS)(
+  'a refetch of unchanged data re-renders no text on $path',
+  async ({ path }) => {
+    const { api } = await renderApp({ path, answers, signedInAs: ada });
+    await act(async () => focusManager.setFocused(false));
+    const callCount = api.calls.length;
+
+    const renderedText = await recordRenderedText(() =>
+      act(async () => focusManager.setFocused(true)),
+    );
+
+    expect(api.calls.length).toBeGreaterThan(callCount);
+    expect(renderedText).toEqual([]);
+  },
+);

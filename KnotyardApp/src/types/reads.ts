@@ -5,8 +5,11 @@ export interface Read<Data> {
   /** It doesn't exist, or isn't the viewer's to see. */
   isGone: boolean;
   isOffline: boolean;
-  /** When `data` came from the server, in epoch milliseconds; 0 if never. */
-  fetchedAt: number;
+  /**
+   * When `data` came from the server, in epoch milliseconds; 0 if never. Not a
+   * value, so that a refetch that changes nothing else causes no render.
+   */
+  getFetchedAt: () => number;
   /** Fetches again, past every cache. */
   refresh: () => Promise<void>;
 }

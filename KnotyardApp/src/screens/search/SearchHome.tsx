@@ -15,6 +15,15 @@ interface SearchHomeProps {
   onSearch: (query: string) => void;
 }
 
+// A constant element, so that a keystroke doesn't re-render it.
+const suggestions = (
+  <>
+    <DestinationGrid />
+    <FastestGrowing />
+    <PopularTools />
+  </>
+);
+
 /** The content of the Search tab while there is no query. */
 export const SearchHome: React.FC<SearchHomeProps> = ({
   isQueryTooShort,
@@ -36,9 +45,7 @@ export const SearchHome: React.FC<SearchHomeProps> = ({
       )}
       {isQueryTooShort && <Text tone="muted">{t('search.tooShort')}</Text>}
       <RecentSearches onChoose={onSearch} />
-      <DestinationGrid />
-      <FastestGrowing />
-      <PopularTools />
+      {suggestions}
     </ScrollView>
   );
 };

@@ -1,0 +1,39 @@
+import React, { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Product } from '@knotyard/contract/api/products';
+import { ToolChips } from '../../shared/ToolChips';
+import { CostCards } from './CostCards';
+import { FounderTimeline } from './FounderTimeline';
+import { LaunchHistory } from './LaunchHistory';
+import { Pricing } from './Pricing';
+import { ProductActions } from './ProductActions';
+import { ProductFounder } from './ProductFounder';
+import { RevenueCard } from './RevenueCard';
+
+interface ProductSectionsProps {
+  product: Product;
+}
+
+export const ProductSections: React.FC<ProductSectionsProps> = memo(
+  ({ product }) => {
+    const { t } = useTranslation();
+    return (
+      <>
+        <ProductActions product={product} />
+        <RevenueCard product={product} />
+        <CostCards product={product} />
+        <ToolChips
+          title={t('product.stack')}
+          tools={product.stack.map(({ toolId, name }) => ({
+            id: toolId,
+            name,
+          }))}
+        />
+        <Pricing tiers={product.pricing} />
+        <ProductFounder product={product} />
+        <FounderTimeline events={product.timeline} />
+        <LaunchHistory product={product} />
+      </>
+    );
+  },
+);
