@@ -1,4 +1,4 @@
-import React, { memo } from 'react';
+import React, { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Product } from '@knotyard/contract/api/products';
 import { ToolChips } from '../../shared/ToolChips';
@@ -17,22 +17,28 @@ interface ProductSectionsProps {
 export const ProductSections: React.FC<ProductSectionsProps> = memo(
   ({ product }) => {
     const { t } = useTranslation();
+    // The screen opens sooner without the sections that start below the fold.
+    const isFirstRender = useDeferredValue(false, true);
     return (
       <>
         <ProductActions product={product} />
         <RevenueCard product={product} />
-        <CostCards product={product} />
-        <ToolChips
-          title={t('product.stack')}
-          tools={product.stack.map(({ toolId, name }) => ({
-            id: toolId,
-            name,
-          }))}
-        />
-        <Pricing tiers={product.pricing} />
-        <ProductFounder product={product} />
-        <FounderTimeline events={product.timeline} />
-        <LaunchHistory product={product} />
+        {!isFirstRender && (
+          <>
+            <CostCards product={product} />
+            <ToolChips
+              title={t('product.stack')}
+              tools={product.stack.map(({ toolId, name }) => ({
+                id: toolId,
+                name,
+              }))}
+            />
+            <Pricing tiers={product.pricing} />
+            <ProductFounder product={product} />
+            <FounderTimeline events={product.timeline} />
+            <LaunchHistory product={product} />
+          </>
+        )}
       </>
     );
   },
