@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { aNotification, notificationPage } from './fixtures/alerts';
 import { ada } from './fixtures/basics';
+import { aPriceChange, harborhost } from './fixtures/stacks';
 import { renderApp, settle } from './renderApp';
+import { tap } from './tap';
 
 const advanceHours = async hours => {
   jest.setSystemTime(Date.now() + hours * 3_600_000);
@@ -23,6 +25,46 @@ test('a reply updates its age', async () => {
   await advanceHours(3);
 
   expect(screen.getByText('3 h ago')).toBeOnTheScreen();
+});
+
+test.each(['Threads', 'Articles', 'Shipping now', 'Milestones'])(
+  'a row in %s updates its age',
+  async tab => {
+    await renderApp({ path: '/community' });
+    await tap(tab, 'tab');
+
+    await advanceHours(3);
+
+    expect(screen.getByText(/5 h ago$/)).toBeOnTheScreen();
+  },
+);
+
+test('an article updates its age', async () => {
+  await renderApp({ path: '/articles/70' });
+
+  await advanceHours(3);
+
+  expect(screen.getByText(/5 h ago$/)).toBeOnTheScreen();
+});
+
+test('a product updates the age of its revenue data', async () => {
+  await renderApp({ path: '/products/11' });
+
+  await advanceHours(3);
+
+  expect(screen.getByText('Verified by Ledgerline, 3 h ago')).toBeOnTheScreen();
+});
+
+test('an announced price change takes effect on its date', async () => {
+  const priceChanges = [aPriceChange({ date: '2026-01-08' })];
+  await renderApp({
+    path: '/tools/31',
+    answers: { getTool: { ...harborhost, priceChanges } },
+  });
+
+  await advanceHours(24);
+
+  expect(screen.getByText('Jan 8, 2026')).toBeOnTheScreen();
 });
 
 test('a notification updates its age', async () => {

@@ -21,8 +21,8 @@ export const formatTime = (moment: Moment): string =>
 export const formatDate = (moment: Moment): string => format(moment, 'PP');
 
 /** "2 h ago", and after a week the date. */
-export const formatAgo = (moment: Moment): string => {
-  const minutes = differenceInMinutes(Date.now(), moment);
+export const formatAgo = (moment: Moment, now: number): string => {
+  const minutes = differenceInMinutes(now, moment);
   const hours = Math.floor(minutes / 60);
   const days = Math.floor(hours / 24);
 

@@ -22,16 +22,18 @@ const subscribeToMinutes = (notify: () => void): (() => void) => {
 
 /** Calls `getValue` each minute, and re-renders only if its result changed. */
 export const useClockValue = <Value extends string | number>(
-  getValue: () => Value,
-): Value => useSyncExternalStore(subscribeToMinutes, getValue);
+  getValue: (now: number) => Value,
+): Value =>
+  useSyncExternalStore(subscribeToMinutes, () => getValue(Date.now()));
 
 /** The start of the current minute, in epoch milliseconds. */
 export const useMinute = (): number =>
-  useClockValue(() => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
+  useClockValue(now => Math.floor(now / MINUTE_MS) * MINUTE_MS);
 
 /** The current UTC day. */
-export const useToday = (): string => useClockValue(() => dayOf(new Date()));
+export const useToday = (): string =>
+  useClockValue(now => dayOf(new Date(now)));
 
-/** `formatAgo(timestamp)`, updated as time passes. */
+/** Such as "2 h ago", updated as time passes. */
 export const useTimeAgo = (timestamp: string | number): string =>
-  useClockValue(() => formatAgo(timestamp));
+  useClockValue(now => formatAgo(timestamp, now));

@@ -5,6 +5,7 @@ import type { FollowedPriceChange } from '@knotyard/contract/api/tools';
 import { space } from '@knotyard/contract/tokens';
 import { layout } from '../../styles/layout';
 import { joinDetails } from '../../utils/joinDetails';
+import { useToday } from '../../utils/useClock';
 import { Chip } from '../Chip';
 import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
@@ -28,6 +29,7 @@ export const PriceHistory: React.FC<PriceHistoryProps> = ({
   onOpenTool,
 }) => {
   const { t } = useTranslation();
+  const today = useToday();
   const title = t('stacks.prices.title');
 
   return (
@@ -43,9 +45,11 @@ export const PriceHistory: React.FC<PriceHistoryProps> = ({
                 <PricePill change={change} />
               </View>
               <Text tone="muted">
-                {joinDetails([describeDate(change), change.note])}
+                {joinDetails([describeDate(change, today), change.note])}
               </Text>
-              {!isUpcoming(change) && <Text>{describeLeavers(change)}</Text>}
+              {!isUpcoming(change, today) && (
+                <Text>{describeLeavers(change, today)}</Text>
+              )}
               <View style={layout.chips}>
                 {change.leftFor.map(({ id, name, count }) => (
                   <Chip

@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackPriceChange } from '@knotyard/contract/api/tools';
 import { joinDetails } from '../../utils/joinDetails';
+import { useToday } from '../../utils/useClock';
 import { Logo } from '../Logo';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
@@ -20,6 +21,7 @@ export const StackPriceChanges: React.FC<StackPriceChangesProps> = ({
   onOpenTool,
 }) => {
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <Section title={t('stacks.ownPrices.title')}>
       {changes.length === 0 ? (
@@ -33,7 +35,7 @@ export const StackPriceChanges: React.FC<StackPriceChangesProps> = ({
               badge={<PricePill change={change} />}
               subtitle={joinDetails([
                 describePrices(change),
-                describeDate(change),
+                describeDate(change, today),
               ])}
               leading={<Logo name={change.toolName} />}
               leadsTo="screen"

@@ -7,7 +7,7 @@ import {
   type FollowedPriceChange,
   type PriceChange,
 } from '@knotyard/contract/api/tools';
-import { dayOf, monthOf } from '@knotyard/contract/calendar';
+import { monthOf, startOf } from '@knotyard/contract/calendar';
 import { formatDay, formatMonth } from '../../utils/formatDate';
 import { formatMoney } from '../../utils/formatNumber';
 
@@ -20,23 +20,23 @@ export const describePrices = ({ oldPrice, newPrice }: PriceChange): string =>
     to: describePrice(newPrice),
   });
 
-export const isUpcoming = ({ date }: PriceChange): boolean =>
-  date > dayOf(new Date());
+export const isUpcoming = ({ date }: PriceChange, today: string): boolean =>
+  date > today;
 
-export const describeDate = (change: PriceChange): string => {
+export const describeDate = (change: PriceChange, today: string): string => {
   const day = formatDay(change.date);
-  return isUpcoming(change) ? t('stacks.prices.upcoming', { day }) : day;
+  return isUpcoming(change, today) ? t('stacks.prices.upcoming', { day }) : day;
 };
 
-export const describeLeavers = ({
-  date,
-  leftCount: count,
-}: FollowedPriceChange): string => {
+export const describeLeavers = (
+  { date, leftCount: count }: FollowedPriceChange,
+  today: string,
+): string => {
   const lastMonth = format(
     addMonths(parseISO(date), AFTERMATH_MONTHS),
     'yyyy-MM',
   );
-  return lastMonth < monthOf(new Date())
+  return lastMonth < monthOf(startOf(today))
     ? t('stacks.prices.leftBy', { count, month: formatMonth(lastMonth) })
     : t('stacks.prices.leftSince', { count });
 };

@@ -1,21 +1,18 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@knotyard/contract/tokens';
 import { Card } from '../../components/Card';
-import { Byline } from '../../components/community/Byline';
 import { DetailPage } from '../../components/DetailPage';
 import { MarkdownReader } from '../../components/MarkdownReader/MarkdownReader';
-import { Paragraph } from '../../components/Paragraph';
 import { PersonRow } from '../../components/PersonRow';
 import { Shimmer } from '../../components/Shimmer';
 import { Skeleton } from '../../components/Skeleton';
 import { useArticle } from '../../hooks/useArticles';
 import { useOpenPage, useSummary } from '../../hooks/useSummaries';
 import { useWebsite } from '../../hooks/useWebsite';
-import { layout } from '../../styles/layout';
 import type { ScreenProps } from '../../types/routes';
-import { describeArticle } from './describeArticle';
+import { ArticleHeading } from './ArticleHeading';
 import { WritingFrame } from './WritingFrame';
 
 const LINE_WIDTHS = ['100%', '94%', '98%', '60%', '96%', '90%', '45%'] as const;
@@ -32,20 +29,7 @@ export const ArticleScreen: React.FC<ScreenProps<'Article'>> = ({ route }) => {
     <WritingFrame type="article" writing={summary}>
       <DetailPage
         read={read}
-        hero={
-          summary && (
-            <View style={[layout.gutter, layout.stack, styles.heading]}>
-              <Paragraph selectable role="heading" variant="title">
-                {summary.title}
-              </Paragraph>
-              <Byline
-                author={summary.author}
-                details={describeArticle(summary)}
-                onPress={openFounder}
-              />
-            </View>
-          )
-        }
+        hero={summary && <ArticleHeading article={summary} />}
         skeleton={
           <Skeleton>
             {LINE_WIDTHS.map(width => (
@@ -72,6 +56,5 @@ export const ArticleScreen: React.FC<ScreenProps<'Article'>> = ({ route }) => {
 };
 
 const styles = StyleSheet.create({
-  heading: { paddingVertical: space.xs },
   author: { marginTop: space.sm },
 });

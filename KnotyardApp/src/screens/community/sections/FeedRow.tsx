@@ -5,7 +5,7 @@ import { ProductRow } from '../../../components/ProductRow';
 import { Text } from '../../../components/Text';
 import { useIsStacked } from '../../../components/useIsNarrow';
 import { useOpenPage } from '../../../hooks/useSummaries';
-import { formatAgo } from '../../../utils/formatDate';
+import { useTimeAgo } from '../../../utils/useClock';
 
 interface FeedRowProps {
   product: ProductSummary;
@@ -20,6 +20,7 @@ export const FeedRow: React.FC<FeedRowProps> = ({
   children,
 }) => {
   const isStacked = useIsStacked();
+  const ago = useTimeAgo(timestamp);
   return (
     <ProductRow
       alignTop
@@ -29,11 +30,10 @@ export const FeedRow: React.FC<FeedRowProps> = ({
           variant="caption"
           tone="muted"
           style={isStacked ? styles.stackedTimestamp : styles.timestamp}>
-          {formatAgo(timestamp)}
+          {ago}
         </Text>
       }
       subtitle={undefined}
-
       onPress={useOpenPage('Product')}>
       {children}
     </ProductRow>

@@ -6,24 +6,16 @@ import {
   type ThreadSort,
   threadSort,
 } from '@knotyard/contract/api/threads';
-import { KindPill } from '../../../components/community/KindPill';
 import { SortLine } from '../../../components/community/SortLine';
-import { WritingCard } from '../../../components/community/WritingCard';
 import { FilterChips } from '../../../components/FilterChips';
 import { ItemList } from '../../../components/ItemList/ItemList';
-import { Paragraph } from '../../../components/Paragraph';
-import { useOpenPage } from '../../../hooks/useSummaries';
 import { useThreads } from '../../../hooks/useThreads';
-import { formatAgo } from '../../../utils/formatDate';
-import { joinDetails } from '../../../utils/joinDetails';
-import { Upvote } from '../../shared/Upvote';
 import { useWebsiteAction } from '../../shared/useWebsiteAction';
+import { ThreadCard } from './ThreadCard';
 
 export const ThreadList: React.FC = () => {
   const { t } = useTranslation();
   const newThreadAction = useWebsiteAction('newThread');
-  const openThread = useOpenPage('Thread');
-  const openFounder = useOpenPage('Founder');
   const [kind, setKind] = useState<ThreadKind>();
   const [sort, setSort] = useState<ThreadSort>('newest');
   const read = useThreads({ kind, sort });
@@ -60,22 +52,7 @@ export const ThreadList: React.FC = () => {
         />
       }
       keyOf={({ id }) => id}
-      renderItem={thread => (
-        <WritingCard
-          author={thread.author}
-          details={joinDetails([
-            t('community.replies.count', { count: thread.replyCount }),
-            formatAgo(thread.createdAt),
-          ])}
-          action={
-            <Upvote targetType="thread" target={thread} name={thread.title} />
-          }
-          onPress={() => openThread(thread)}
-          onAuthorPress={openFounder}>
-          <KindPill kind={thread.kind} />
-          <Paragraph variant="rowTitle">{thread.title}</Paragraph>
-        </WritingCard>
-      )}
+      renderItem={thread => <ThreadCard thread={thread} />}
       empty={{
         icon: 'comments',
         title: t(`community.threads.emptyTitle.${kind ?? 'all'}`),

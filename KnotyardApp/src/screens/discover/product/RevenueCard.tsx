@@ -16,6 +16,7 @@ import { useWebsite } from '../../../hooks/useWebsite';
 import { layout } from '../../../styles/layout';
 import { formatAgo } from '../../../utils/formatDate';
 import { formatPercent, formatRoundMoney } from '../../../utils/formatNumber';
+import { useClockValue } from '../../../utils/useClock';
 
 interface RevenueCardProps {
   product: Product;
@@ -46,14 +47,16 @@ export const RevenueCard: React.FC<RevenueCardProps> = ({ product }) => {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const { verifiedMrr, mrrGrowthPct, mrrHistory, timeline } = product;
+  const sources = useClockValue(now =>
+    product.revenueSources
+      .map(({ name, lastHeardAt }) =>
+        t('product.source', { name, ago: formatAgo(lastHeardAt, now) }),
+      )
+      .join('; '),
+  );
   if (verifiedMrr === null) {
     return <Unverified product={product} />;
   }
-  const sources = product.revenueSources
-    .map(({ name, lastHeardAt }) =>
-      t('product.source', { name, ago: formatAgo(lastHeardAt) }),
-    )
-    .join('; ');
 
   return (
     <Card style={styles.card}>
