@@ -35,16 +35,24 @@ export const withSavepoint = async (
 
 const MIN_ROWS_TO_ANALYZE = 500;
 
+const grownTables = statement<object, { identifier: string }>(`
+  select relid::regclass::text as identifier from pg_stat_xact_user_tables
+  where n_tup_ins >= ${MIN_ROWS_TO_ANALYZE}`);
+
 /**
- * Analyzes each table that the open transaction has inserted many rows into.
- * Without it, queries are planned for the tables as they were before.
+ * Runs `work` in a transaction, then analyzes the tables that it has grown.
+ * Otherwise queries are planned for the tables as they were before.
  */
-export const refreshStatistics = statement<object>(`
-  do 'declare table_name regclass;
-  begin
-    for table_name in
-      select relid from pg_stat_xact_user_tables where n_tup_ins >= ${MIN_ROWS_TO_ANALYZE}
-    loop
-      execute format(''analyze %s'', table_name);
-    end loop;
-  end'`);
+export const runBulkTransaction = async (
+  db: Database,
+  work: () => Promise<void>,
+): Promise<void> => {
+  const tables = await db.transaction(async () => {
+    await work();
+    return db.query(grownTables, {});
+  });
+  // After the commit, because ANALYZE's lock can deadlock with a REINDEX.
+  for (const { identifier } of tables) {
+    await db.query(statement(`analyze ${identifier}`), {});
+  }
+};

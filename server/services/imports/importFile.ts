@@ -1,6 +1,6 @@
 import {
   lockImports,
-  refreshStatistics,
+  runBulkTransaction,
   withSavepoint,
 } from '../../db/queries/imports';
 import type { Context } from '../context';
@@ -97,7 +97,7 @@ export const importFile = async (
   });
   const { rows, faults } = readRows(kind, table.rows);
 
-  await context.db.transaction(async () => {
+  await runBulkTransaction(context.db, async () => {
     await context.db.query(lockImports, {});
     for (let done = 0; done < rows.length; done += BATCH_SIZE) {
       onProgress?.(done, rows.length);
@@ -108,7 +108,6 @@ export const importFile = async (
       throw refuseFile(faults);
     }
     await kind.finish?.(context);
-    await context.db.query(refreshStatistics, {});
   });
   await refreshStackFigures(context);
   return { rowCount: rows.length, ignoredHeadings: table.ignoredHeadings };
