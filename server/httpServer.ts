@@ -44,9 +44,14 @@ export const createHttpServer = (): ExpressServer => {
  * alternating between them.
  */
 export const batchRequests = (listener: RequestListener): RequestListener => {
-  const enqueue = createImmediateQueue<Parameters<RequestListener>>(batch =>
-    batch.forEach(([request, response]) => listener(request, response)),
-  );
+  const enqueue = createImmediateQueue<Parameters<RequestListener>>(batch => {
+    for (const [request, response] of batch) {
+      // A body parser would pass an aborted request on, without its body.
+      if (!request.socket.destroyed) {
+        listener(request, response);
+      }
+    }
+  });
   return (request, response) => enqueue([request, response]);
 };
 
