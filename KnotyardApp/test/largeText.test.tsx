@@ -54,6 +54,6 @@ test('the MRR ranking abbreviates its amounts', async () => {
   await tap('Rankings', 'tab');
 
   expect(screen.getByRole('button', { name: /Postloom/ })).toHaveTextContent(
-    /\$12\.4Kverified MRR/,
+    /\$12\.4KVerified$/,
   );
 });

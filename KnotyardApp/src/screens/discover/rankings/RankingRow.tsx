@@ -32,7 +32,7 @@ const FIGURES: Record<
       (isNarrow
         ? formatCompactMoney(verifiedMrr)
         : formatRoundMoney(verifiedMrr)),
-    t('discover.rankings.verifiedMrr'),
+    t(isNarrow ? 'product.verified' : 'discover.rankings.verifiedMrr'),
   ],
   growth: ({ mrrGrowthPct }, t) => [
     mrrGrowthPct !== null && formatPercent(mrrGrowthPct),
