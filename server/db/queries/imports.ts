@@ -35,6 +35,7 @@ export const withSavepoint = async (
 
 const MIN_ROWS_TO_ANALYZE = 500;
 
+// `regclass` quotes each identifier, so it is safe to splice into a statement.
 const grownTables = statement<object, { identifier: string }>(`
   select relid::regclass::text as identifier from pg_stat_xact_user_tables
   where n_tup_ins >= ${MIN_ROWS_TO_ANALYZE}`);

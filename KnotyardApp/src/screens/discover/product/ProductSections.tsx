@@ -17,7 +17,7 @@ interface ProductSectionsProps {
 export const ProductSections: React.FC<ProductSectionsProps> = memo(
   ({ product }) => {
     const { t } = useTranslation();
-    // The screen opens sooner without the sections that start below the fold.
+    // The screen opens sooner if its lower sections follow in a second render.
     const isFirstRender = useDeferredValue(false, true);
     return (
       <>
